@@ -1,0 +1,1 @@
+"""A member's profile, sign-out, member blocks, data export and deletion."""

@@ -1,0 +1,1 @@
+"""Stored articles and clusters, and the filter that applies a user's blocks."""

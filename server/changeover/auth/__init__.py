@@ -1,0 +1,1 @@
+"""Sign-in by email code, and session tokens."""

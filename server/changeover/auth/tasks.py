@@ -1,0 +1,3 @@
+from datetime import timedelta
+
+TASK_INTERVALS: dict[str, timedelta] = {}

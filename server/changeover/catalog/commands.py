@@ -1,0 +1,3 @@
+from flask.cli import AppGroup
+
+cli = AppGroup("catalog", help="Load the shipped sources and topics.")

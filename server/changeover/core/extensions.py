@@ -1,0 +1,47 @@
+"""Configures Flask and its extensions from `Settings`."""
+
+from pathlib import Path
+
+from apiflask import APIFlask
+from flask_compress import Compress
+from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from changeover.core.config import Settings
+from changeover.core.database import build_driver_url, db
+from changeover.core.error_handlers import register_error_handlers
+from changeover.core.openapi import configure_openapi
+from changeover.core.response_headers import add_default_headers
+from changeover.core.routing import SlugConverter
+
+MAX_JSON_BODY_BYTES = 256 * 1024
+DATABASE_TIMEOUT_SECONDS = 5
+MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+
+
+def configure_database(app: APIFlask, settings: Settings) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = build_driver_url(settings.database_url)
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "pool_size": settings.database_pool_size,
+        "max_overflow": 0,
+        "pool_timeout": DATABASE_TIMEOUT_SECONDS,
+        "pool_pre_ping": True,
+        # Statement parameters hold email addresses and tokens, which must not reach the logs.
+        "hide_parameters": True,
+        "connect_args": {"connect_timeout": DATABASE_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+    }
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+
+def configure_http(app: APIFlask, settings: Settings) -> None:
+    app.config["SECRET_KEY"] = settings.secret_key.get_secret_value()
+    app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
+    app.url_map.converters["slug"] = SlugConverter
+    proxy_count = settings.trusted_proxy_count
+    # Flask documents this assignment as the way to add WSGI middleware.
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    Compress(app)
+    app.after_request(add_default_headers)
+    register_error_handlers(app)
+    configure_openapi(app)

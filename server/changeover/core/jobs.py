@@ -1,0 +1,31 @@
+"""The Celery application. Features declare tasks with `celery.shared_task`."""
+
+from collections.abc import Mapping
+from datetime import timedelta
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+
+
+def create_celery(app: Flask, broker_url: str, intervals: Mapping[str, timedelta]) -> Celery:
+    """`intervals` maps the name of each periodic task to its Beat interval."""
+
+    # celery-types declares Task as generic, but the class is not subscriptable at run time.
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery: Celery = Celery(app.name, broker=broker_url, task_cls=AppContextTask)
+    celery.conf.update(
+        task_ignore_result=True,
+        worker_prefetch_multiplier=1,
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+        beat_schedule={
+            name: {"task": name, "schedule": interval} for name, interval in intervals.items()
+        },
+    )
+    celery.set_default()
+    return celery

@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class PushSender(Protocol):
+    """Delivers one notification to one device."""

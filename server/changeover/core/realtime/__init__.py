@@ -1,0 +1,1 @@
+"""Socket.IO rooms, fed across processes by PostgreSQL NOTIFY."""

@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class ReceiptVerifier(Protocol):
+    """Checks a purchase receipt with the store that issued it."""

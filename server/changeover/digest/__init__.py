@@ -1,0 +1,1 @@
+"""The summary of results, clusters, videos and next matches since a given time."""

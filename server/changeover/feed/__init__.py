@@ -1,0 +1,1 @@
+"""The ranked feed and every other article route."""

@@ -1,0 +1,1 @@
+"""Messages that users send to the operator."""

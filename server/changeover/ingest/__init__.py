@@ -1,0 +1,1 @@
+"""Polls sources, stores their articles, and clusters and prunes them."""

@@ -1,0 +1,1 @@
+"""Push tokens and the delivery of match notifications."""

@@ -1,0 +1,1 @@
+"""Plain HTML pages: privacy policy, community rules, contact and account deletion."""

@@ -1,0 +1,1 @@
+"""Community posts, comments, poll votes and upvotes."""

@@ -1,0 +1,3 @@
+from changeover.core.realtime.events import EventType
+
+EVENT_TYPES: list[EventType] = []

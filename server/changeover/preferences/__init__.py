@@ -1,0 +1,1 @@
+"""A member's synchronized follows, blocks and notification toggles."""

@@ -1,0 +1,1 @@
+"""Verified ad-removal purchases."""

@@ -1,0 +1,1 @@
+"""The reputation ledger and badges."""

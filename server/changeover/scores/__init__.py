@@ -1,0 +1,1 @@
+"""Tournaments and matches, with the operator API and the CSV import."""

@@ -1,0 +1,1 @@
+"""The publishers whose feeds are polled."""

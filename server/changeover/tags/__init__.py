@@ -1,0 +1,1 @@
+"""Topics that members apply to articles."""

@@ -1,0 +1,1 @@
+"""Players, tournaments, tours and themes."""

@@ -1,0 +1,2 @@
+class FakePushSender:
+    """Records each send."""

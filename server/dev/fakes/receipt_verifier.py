@@ -1,0 +1,2 @@
+class FakeReceiptVerifier:
+    """Verifies the receipts of the fake store."""

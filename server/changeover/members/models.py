@@ -1,11 +1,18 @@
 import enum
+import unicodedata
 import uuid
 from datetime import datetime
 
 from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from changeover.core.database import Base
+from changeover.core.media_urls import build_media_url
+
+
+def build_display_name_key(display_name: str) -> str:
+    """Fold case in Python, because PostgreSQL's lower() depends on the database's locale."""
+    return unicodedata.normalize("NFKC", display_name).casefold()
 
 
 class MemberRole(enum.StrEnum):
@@ -20,7 +27,10 @@ class Member(Base):
     # Stored in lower case.
     email: Mapped[str] = mapped_column(unique=True)
     display_name: Mapped[str]
-    avatar_url: Mapped[str | None]
+    display_name_key: Mapped[str] = mapped_column(unique=True)
+    has_generated_name: Mapped[bool] = mapped_column(default=False)
+    # The id of a media row. A foreign key would form a cycle with media.uploader_id.
+    avatar_id: Mapped[uuid.UUID | None]
     reputation: Mapped[int] = mapped_column(default=0)
     role: Mapped[MemberRole] = mapped_column(default=MemberRole.MEMBER)
     created_at: Mapped[datetime]
@@ -30,6 +40,15 @@ class Member(Base):
     @property
     def is_moderator(self) -> bool:
         return self.role is MemberRole.MODERATOR
+
+    @property
+    def avatar_url(self) -> str | None:
+        return build_media_url(self.avatar_id) if self.avatar_id else None
+
+    @validates("display_name")
+    def update_display_name_key(self, _attribute: str, display_name: str) -> str:
+        self.display_name_key = build_display_name_key(display_name)
+        return display_name
 
 
 class MemberBlock(Base):

@@ -13,7 +13,9 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
-        sa.Column("avatar_url", sa.Text(), nullable=True),
+        sa.Column("display_name_key", sa.Text(), nullable=False),
+        sa.Column("has_generated_name", sa.Boolean(), nullable=False),
+        sa.Column("avatar_id", sa.Uuid(), nullable=True),
         sa.Column("reputation", sa.Integer(), nullable=False),
         sa.Column(
             "role",
@@ -24,7 +26,21 @@ def upgrade() -> None:
         sa.Column("rules_accepted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("suspended_until", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+        sa.UniqueConstraint("display_name_key", name=op.f("uq_members_display_name_key")),
         sa.UniqueConstraint("email", name=op.f("uq_members_email")),
+    )
+    op.create_table(
+        "rate_limit_events",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rate_limit_events")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_events_expires_at"), "rate_limit_events", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_rate_limit_events_key_hash"), "rate_limit_events", ["key_hash"], unique=False
     )
     op.create_table(
         "sources",
@@ -58,6 +74,32 @@ def upgrade() -> None:
         op.f("ix_auth_sessions_member_id"), "auth_sessions", ["member_id"], unique=False
     )
     op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "unattached",
+                "public",
+                "restricted",
+                name="mediastatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["members.id"], name=op.f("fk_media_uploader_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(
+        op.f("ix_media_status_created_at"), "media", ["status", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
+    op.create_table(
         "member_blocks",
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_member_id", sa.Uuid(), nullable=False),
@@ -87,7 +129,13 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_member_blocks_blocked_member_id"), table_name="member_blocks")
     op.drop_table("member_blocks")
+    op.drop_index(op.f("ix_media_uploader_id"), table_name="media")
+    op.drop_index(op.f("ix_media_status_created_at"), table_name="media")
+    op.drop_table("media")
     op.drop_index(op.f("ix_auth_sessions_member_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("sources")
+    op.drop_index(op.f("ix_rate_limit_events_key_hash"), table_name="rate_limit_events")
+    op.drop_index(op.f("ix_rate_limit_events_expires_at"), table_name="rate_limit_events")
+    op.drop_table("rate_limit_events")
     op.drop_table("members")

@@ -1,0 +1,40 @@
+"""Assigns display names, which are unique ignoring case."""
+
+import secrets
+
+from sqlalchemy import select
+
+from changeover.core.database import acquire_transaction_lock, db
+from changeover.core.errors import ConflictError
+from changeover.members.models import Member, build_display_name_key
+
+GENERATED_NAME_PREFIXES = ("Ace", "Baseliner", "Deuce", "DropShot", "Rally", "Topspin", "Volley")
+GENERATED_NAME_NUMBERS = range(100_000, 1_000_000)
+
+
+def assign_generated_name(member: Member) -> None:
+    """Name a new member, or reset a name. The app then asks the member to choose one."""
+    display_name = generate_display_name()
+    while not reserve_display_name(member, display_name):
+        display_name = generate_display_name()
+    member.display_name = display_name
+    member.has_generated_name = True
+
+
+def rename_member(member: Member, display_name: str) -> None:
+    if not reserve_display_name(member, display_name):
+        raise ConflictError("That name is taken. Try another one.", field="displayName")
+    member.display_name = display_name
+    member.has_generated_name = False
+
+
+def generate_display_name() -> str:
+    return f"{secrets.choice(GENERATED_NAME_PREFIXES)}{secrets.choice(GENERATED_NAME_NUMBERS)}"
+
+
+def reserve_display_name(member: Member, display_name: str) -> bool:
+    """Lock `display_name` for this transaction and return whether `member` may take it."""
+    key = build_display_name_key(display_name)
+    acquire_transaction_lock(f"display_name:{key}")
+    owner_id = db.session.scalar(select(Member.id).where(Member.display_name_key == key))
+    return owner_id in (None, member.id)

@@ -1,0 +1,138 @@
+import enum
+import uuid
+from datetime import datetime, timedelta
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
+
+from changeover.core.database import Base
+from changeover.members.models import Member
+
+EDIT_WINDOW = timedelta(hours=24)
+POLL_DURATION = timedelta(days=7)
+
+
+class PostType(enum.StrEnum):
+    STORY = "story"
+    POLL = "poll"
+
+
+class ContentStatus(enum.StrEnum):
+    VISIBLE = "visible"
+    HIDDEN = "hidden"
+    DELETED = "deleted"
+
+
+class Content(Base):
+    """A post or comment. Deletion erases the text and keeps the row for the daily limits."""
+
+    __abstract__ = True
+
+    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
+    author_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("members.id", ondelete="SET NULL")
+    )
+    body: Mapped[str]
+    status: Mapped[ContentStatus] = mapped_column(default=ContentStatus.VISIBLE)
+    created_at: Mapped[datetime]
+    edited_at: Mapped[datetime | None]
+    # Set exactly while `status` is HIDDEN.
+    hidden_at: Mapped[datetime | None]
+
+    @declared_attr
+    @classmethod
+    def author(cls) -> Mapped[Member | None]:
+        return relationship(Member)
+
+    @property
+    def ledger_target(self) -> str:
+        """Includes the type, because clients choose ids and can reuse one across both tables."""
+        return f"{type(self).__name__.lower()}:{self.id}"
+
+    @property
+    def edit_deadline(self) -> datetime:
+        return self.created_at + EDIT_WINDOW
+
+
+class Post(Content):
+    __tablename__ = "posts"
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index(None, "score", "created_at", "id"),
+        Index(None, "author_id", "created_at", "id", postgresql_include=["status"]),
+        Index(None, "hidden_at", "id", postgresql_where=text("hidden_at IS NOT NULL")),
+        CheckConstraint("comment_count >= 0 AND score >= 0", name="counters_not_negative"),
+    )
+
+    type: Mapped[PostType]
+    title: Mapped[str]
+    image_urls: Mapped[list[str]] = mapped_column(default=list)
+    linked_article_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("articles.id", ondelete="SET NULL"), index=True
+    )
+    # The number of visible comments.
+    comment_count: Mapped[int] = mapped_column(default=0)
+    # The number of upvotes.
+    score: Mapped[int] = mapped_column(default=0)
+
+    poll_options: Mapped[list["PollOption"]] = relationship(
+        order_by="PollOption.sort_order", cascade="all, delete-orphan", passive_deletes=True
+    )
+
+    @property
+    def poll_closes_at(self) -> datetime:
+        return self.created_at + POLL_DURATION
+
+
+class Comment(Content):
+    __tablename__ = "comments"
+    __table_args__ = (
+        Index(None, "post_id", "created_at", "id"),
+        Index(None, "author_id", "created_at", "id", postgresql_include=["status"]),
+        Index(None, "hidden_at", "id", postgresql_where=text("hidden_at IS NOT NULL")),
+    )
+
+    post_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"))
+
+    post: Mapped[Post] = relationship()
+
+
+class PollOption(Base):
+    __tablename__ = "poll_options"
+    __table_args__ = (CheckConstraint("vote_count >= 0", name="vote_count_not_negative"),)
+
+    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
+    post_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("posts.id", ondelete="CASCADE"), index=True
+    )
+    sort_order: Mapped[int]
+    text: Mapped[str]
+    vote_count: Mapped[int] = mapped_column(default=0)
+
+
+class PollVote(Base):
+    __tablename__ = "poll_votes"
+    __table_args__ = (UniqueConstraint("member_id", "post_id"),)
+
+    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
+    post_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"))
+    # Null after the voter's account is deleted, so that a closed poll keeps its totals.
+    member_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("members.id", ondelete="SET NULL")
+    )
+    option_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("poll_options.id", ondelete="CASCADE"), index=True
+    )
+    created_at: Mapped[datetime]
+
+
+class Upvote(Base):
+    __tablename__ = "upvotes"
+
+    member_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("members.id", ondelete="CASCADE"), primary_key=True
+    )
+    post_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("posts.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    created_at: Mapped[datetime]

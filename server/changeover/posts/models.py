@@ -2,7 +2,8 @@ import enum
 import uuid
 from datetime import datetime, timedelta
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
 from changeover.core.database import Base
@@ -66,7 +67,7 @@ class Post(Content):
 
     type: Mapped[PostType]
     title: Mapped[str]
-    image_urls: Mapped[list[str]] = mapped_column(default=list)
+    image_ids: Mapped[list[uuid.UUID]] = mapped_column(ARRAY(Uuid), default=list)
     linked_article_id: Mapped[uuid.UUID | None] = mapped_column(
         ForeignKey("articles.id", ondelete="SET NULL"), index=True
     )

@@ -2,9 +2,11 @@ import enum
 import uuid
 from datetime import datetime
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import BigInteger, Computed, ForeignKey, Index, Text, column, func
+from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from changeover.articles.full_text import build_search_vector
 from changeover.core.database import Base
 from changeover.sources.models import Source
 
@@ -14,7 +16,15 @@ class ArticleKind(enum.StrEnum):
     VIDEO = "video"
 
 
-class Cluster(Base):
+class ChangeTrackingMixin:
+    # The transaction that last wrote the row, by which web processes find what to reload.
+    # SQLAlchemy sets it in every INSERT and UPDATE, but not in ON CONFLICT DO UPDATE.
+    transaction_id: Mapped[int] = mapped_column(
+        BigInteger, server_default=func.txid_current(), onupdate=func.txid_current(), index=True
+    )
+
+
+class Cluster(ChangeTrackingMixin, Base):
     __tablename__ = "clusters"
 
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
@@ -27,8 +37,15 @@ class Cluster(Base):
     )
 
 
-class Article(Base):
+class Article(ChangeTrackingMixin, Base):
     __tablename__ = "articles"
+    __table_args__ = (
+        Index(None, "published_at", "id"),
+        Index(None, "source_id", "published_at"),
+        Index(None, "kind", "published_at"),
+        Index(None, "topic_ids", postgresql_using="gin"),
+        Index(None, "search_vector", postgresql_using="gin"),
+    )
 
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
     source_id: Mapped[str] = mapped_column(ForeignKey("sources.id"))
@@ -43,5 +60,13 @@ class Article(Base):
     topic_ids: Mapped[list[str]] = mapped_column(default=list)
     published_at: Mapped[datetime]
     ingested_at: Mapped[datetime]
+    search_vector: Mapped[str] = mapped_column(
+        TSVECTOR,
+        Computed(
+            build_search_vector(column("title", Text) + " " + column("excerpt", Text)),
+            persisted=True,
+        ),
+        deferred=True,
+    )
 
     source: Mapped[Source] = relationship()

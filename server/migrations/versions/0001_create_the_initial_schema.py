@@ -2,12 +2,40 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
 
 
 def upgrade() -> None:
+    op.create_table(
+        "clusters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lead_article_id", sa.Uuid(), nullable=True),
+        sa.Column("article_count", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("merged_into_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "transaction_id",
+            sa.BigInteger(),
+            server_default=sa.text("txid_current()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["merged_into_id"],
+            ["clusters.id"],
+            name=op.f("fk_clusters_merged_into_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clusters")),
+    )
+    op.create_index(
+        op.f("ix_clusters_merged_into_id"), "clusters", ["merged_into_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_clusters_transaction_id"), "clusters", ["transaction_id"], unique=False
+    )
     op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -56,6 +84,111 @@ def upgrade() -> None:
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sources")),
         sa.UniqueConstraint("feed_url", name=op.f("uq_sources_feed_url")),
+    )
+    op.create_table(
+        "topics",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "player",
+                "tournament",
+                "tour",
+                "theme",
+                name="topictype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("short_name", sa.Text(), nullable=False),
+        sa.Column("aliases", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("country", sa.Text(), nullable=True),
+        sa.Column(
+            "surface",
+            sa.Enum(
+                "hard", "clay", "grass", "indoor", name="surface", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("tour_topic_id", sa.Text(), nullable=True),
+        sa.Column("sort_order", sa.Integer(), nullable=True),
+        sa.Column("is_in_catalog", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["tour_topic_id"], ["topics.id"], name=op.f("fk_topics_tour_topic_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_topics")),
+    )
+    op.create_table(
+        "articles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("source_id", sa.Text(), nullable=False),
+        sa.Column("cluster_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("article", "video", name="articlekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("excerpt", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("image_url", sa.Text(), nullable=True),
+        sa.Column("video_url", sa.Text(), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("topic_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ingested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_tsvector('simple', regexp_replace(regexp_replace(replace(replace(replace(replace(replace(replace(lower(normalize(title || ' ' || excerpt, NFKD)), 'ł', 'l'), 'ø', 'o'), 'đ', 'dj'), 'ß', 'ss'), 'æ', 'ae'), 'ı', 'i'), '[̀-ͯ]', '', 'g'), '[^[:alnum:] ]', ' ', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "transaction_id",
+            sa.BigInteger(),
+            server_default=sa.text("txid_current()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["cluster_id"], ["clusters.id"], name=op.f("fk_articles_cluster_id")
+        ),
+        sa.ForeignKeyConstraint(["source_id"], ["sources.id"], name=op.f("fk_articles_source_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_articles")),
+    )
+    op.create_index(op.f("ix_articles_cluster_id"), "articles", ["cluster_id"], unique=False)
+    op.create_index(
+        op.f("ix_articles_kind_published_at"), "articles", ["kind", "published_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_articles_published_at_id"), "articles", ["published_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_articles_search_vector"),
+        "articles",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_articles_source_id_published_at"),
+        "articles",
+        ["source_id", "published_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_articles_topic_ids"),
+        "articles",
+        ["topic_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_articles_transaction_id"), "articles", ["transaction_id"], unique=False
     )
     op.create_table(
         "auth_sessions",
@@ -134,8 +267,20 @@ def downgrade() -> None:
     op.drop_table("media")
     op.drop_index(op.f("ix_auth_sessions_member_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_articles_transaction_id"), table_name="articles")
+    op.drop_index(op.f("ix_articles_topic_ids"), table_name="articles", postgresql_using="gin")
+    op.drop_index(op.f("ix_articles_source_id_published_at"), table_name="articles")
+    op.drop_index(op.f("ix_articles_search_vector"), table_name="articles", postgresql_using="gin")
+    op.drop_index(op.f("ix_articles_published_at_id"), table_name="articles")
+    op.drop_index(op.f("ix_articles_kind_published_at"), table_name="articles")
+    op.drop_index(op.f("ix_articles_cluster_id"), table_name="articles")
+    op.drop_table("articles")
+    op.drop_table("topics")
     op.drop_table("sources")
     op.drop_index(op.f("ix_rate_limit_events_key_hash"), table_name="rate_limit_events")
     op.drop_index(op.f("ix_rate_limit_events_expires_at"), table_name="rate_limit_events")
     op.drop_table("rate_limit_events")
     op.drop_table("members")
+    op.drop_index(op.f("ix_clusters_transaction_id"), table_name="clusters")
+    op.drop_index(op.f("ix_clusters_merged_into_id"), table_name="clusters")
+    op.drop_table("clusters")

@@ -1,0 +1,50 @@
+"""Builds the API representation of articles."""
+
+import uuid
+from collections.abc import Sequence
+
+from sqlalchemy import any_, distinct, func, select, true
+from sqlalchemy.orm import Bundle, aliased
+
+from changeover.articles.content_filter import ContentFilter
+from changeover.articles.models import Article
+from changeover.articles.schemas import ArticleSchema
+from changeover.core.database import db
+from changeover.sources.models import Source
+from changeover.topics.models import Topic
+
+SiblingArticle = aliased(Article, name="sibling_articles")
+
+SURFACE_QUERY = (
+    select(Topic.surface)
+    .where(Topic.id == any_(Article.topic_ids), Topic.surface.is_not(None))
+    .order_by(func.array_position(Article.topic_ids, Topic.id))
+    .limit(1)
+)
+ARTICLE_QUERY = select(
+    *(column for column in Article.__table__.columns if column.name in ArticleSchema.model_fields),
+    Bundle("source", Source.id, Source.name, Source.logo_url),
+    SURFACE_QUERY.label("surface"),
+).join_from(Article, Source)
+
+
+def load_article_schemas(
+    article_ids: Sequence[uuid.UUID], content_filter: ContentFilter
+) -> list[ArticleSchema]:
+    """Return the articles in the order of `article_ids`, in one query, omitting unknown ids.
+
+    `content_filter` applies to the counts only: a blocked article is still returned.
+    """
+    counts = (
+        select(
+            func.count().label("article_count"),
+            func.count(distinct(SiblingArticle.source_id)).label("source_count"),
+        )
+        .where(SiblingArticle.cluster_id == Article.cluster_id)
+        .where(content_filter.build_unblocked_condition(SiblingArticle))
+        .lateral()
+    )
+    query = ARTICLE_QUERY.add_columns(counts).join(counts, true())
+    rows = db.session.execute(query.where(Article.id.in_(article_ids)))
+    schemas = {schema.id: schema for schema in map(ArticleSchema.model_validate, rows)}
+    return [schemas[article_id] for article_id in article_ids if article_id in schemas]

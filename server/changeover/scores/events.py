@@ -1,3 +1,16 @@
-from changeover.core.realtime.events import EventType
+import uuid
 
-EVENT_TYPES: list[EventType] = []
+from changeover.core.database import db
+from changeover.core.realtime.events import EventType
+from changeover.scores.models import Match
+from changeover.scores.schemas import MatchSchema
+from changeover.scores.serializers import serialize_match
+
+
+def load_match_payload(_tournament_id: str, match_id: str) -> MatchSchema | None:
+    match = db.session.get(Match, uuid.UUID(match_id))
+    return serialize_match(match) if match else None
+
+
+MATCH_UPDATED = EventType("match.updated", "scores", load_match_payload)
+EVENT_TYPES = [MATCH_UPDATED]

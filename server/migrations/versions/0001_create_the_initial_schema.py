@@ -58,6 +58,14 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_members_email")),
     )
     op.create_table(
+        "operator_tokens",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_operator_tokens")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_operator_tokens_token_hash")),
+    )
+    op.create_table(
         "rate_limit_events",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("key_hash", sa.Text(), nullable=False),
@@ -257,9 +265,212 @@ def upgrade() -> None:
         ["blocked_member_id"],
         unique=False,
     )
+    op.create_table(
+        "tournaments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("topic_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "tour",
+            sa.Enum("men", "women", "mixed", name="tournamenttour", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "grand_slam",
+                "olympics",
+                "finals",
+                "tour_1000",
+                "team",
+                "tour_500",
+                "tour_250",
+                "tour",
+                "challenger",
+                "itf",
+                "other",
+                name="tournamentcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "surface",
+            sa.Enum(
+                "hard", "clay", "grass", "indoor", name="surface", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("country", sa.Text(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(["topic_id"], ["topics.id"], name=op.f("fk_tournaments_topic_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tournaments")),
+        sa.UniqueConstraint(
+            "topic_id", "start_date", name=op.f("uq_tournaments_topic_id_start_date")
+        ),
+    )
+    op.create_index(op.f("ix_tournaments_start_date"), "tournaments", ["start_date"], unique=False)
+    op.create_table(
+        "matches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "event_type",
+            sa.Enum(
+                "mens_singles",
+                "womens_singles",
+                "mens_doubles",
+                "womens_doubles",
+                "mixed_doubles",
+                name="matcheventtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "round",
+            sa.Enum(
+                "Q1",
+                "Q2",
+                "Q3",
+                "Q4",
+                "RR",
+                "R128",
+                "R64",
+                "R32",
+                "R16",
+                "QF",
+                "SF",
+                "BR",
+                "F",
+                name="matchround",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("draw_index", sa.Integer(), nullable=True),
+        sa.Column("best_of", sa.Integer(), nullable=False),
+        sa.Column(
+            "scoring_format",
+            sa.Enum(
+                "standard",
+                "grand_slam",
+                "advantage_final_set",
+                "match_tiebreak",
+                "no_ad_match_tiebreak",
+                "short_sets",
+                name="scoringformat",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("court", sa.Text(), nullable=True),
+        sa.Column("player_a_id", sa.Text(), nullable=False),
+        sa.Column("partner_a_id", sa.Text(), nullable=True),
+        sa.Column("seed_a", sa.Integer(), nullable=True),
+        sa.Column("player_b_id", sa.Text(), nullable=False),
+        sa.Column("partner_b_id", sa.Text(), nullable=True),
+        sa.Column("seed_b", sa.Integer(), nullable=True),
+        sa.Column("pairing_key", sa.Text(), nullable=False),
+        sa.Column("topic_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "live",
+                "suspended",
+                "finished",
+                "retired",
+                "walkover",
+                name="matchstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_note", sa.Text(), nullable=True),
+        sa.Column("sets", postgresql.JSONB(), nullable=False),
+        sa.Column("game_points", postgresql.JSONB(), nullable=True),
+        sa.Column(
+            "server",
+            sa.Enum("a", "b", "none", name="side", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "winner",
+            sa.Enum("a", "b", "none", name="side", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("start_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "start_time_type",
+            sa.Enum(
+                "exact",
+                "not_before",
+                "date_only",
+                name="starttimetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("observed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["partner_a_id"], ["topics.id"], name=op.f("fk_matches_partner_a_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["partner_b_id"], ["topics.id"], name=op.f("fk_matches_partner_b_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["player_a_id"], ["topics.id"], name=op.f("fk_matches_player_a_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["player_b_id"], ["topics.id"], name=op.f("fk_matches_player_b_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"], ["tournaments.id"], name=op.f("fk_matches_tournament_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
+        sa.UniqueConstraint(
+            "pairing_key",
+            "tournament_id",
+            "event_type",
+            "round",
+            name=op.f("uq_matches_pairing_key_tournament_id_event_type_round"),
+        ),
+    )
+    op.create_index(op.f("ix_matches_finished_at"), "matches", ["finished_at"], unique=False)
+    op.create_index(
+        op.f("ix_matches_status_start_time"), "matches", ["status", "start_time"], unique=False
+    )
+    op.create_index(
+        op.f("ix_matches_topic_ids"), "matches", ["topic_ids"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(
+        op.f("ix_matches_tournament_id_event_type"),
+        "matches",
+        ["tournament_id", "event_type"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_matches_tournament_id_event_type"), table_name="matches")
+    op.drop_index(op.f("ix_matches_topic_ids"), table_name="matches", postgresql_using="gin")
+    op.drop_index(op.f("ix_matches_status_start_time"), table_name="matches")
+    op.drop_index(op.f("ix_matches_finished_at"), table_name="matches")
+    op.drop_table("matches")
+    op.drop_index(op.f("ix_tournaments_start_date"), table_name="tournaments")
+    op.drop_table("tournaments")
     op.drop_index(op.f("ix_member_blocks_blocked_member_id"), table_name="member_blocks")
     op.drop_table("member_blocks")
     op.drop_index(op.f("ix_media_uploader_id"), table_name="media")
@@ -280,6 +491,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_rate_limit_events_key_hash"), table_name="rate_limit_events")
     op.drop_index(op.f("ix_rate_limit_events_expires_at"), table_name="rate_limit_events")
     op.drop_table("rate_limit_events")
+    op.drop_table("operator_tokens")
     op.drop_table("members")
     op.drop_index(op.f("ix_clusters_transaction_id"), table_name="clusters")
     op.drop_index(op.f("ix_clusters_merged_into_id"), table_name="clusters")

@@ -1,0 +1,1 @@
+"""The rules of tennis and of match updates, as pure functions."""

@@ -1,0 +1,1 @@
+"""The one write path that the operator API, the import and corrections share."""

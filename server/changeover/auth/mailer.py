@@ -12,7 +12,7 @@ from typing import Literal, Self
 from pydantic import EmailStr, Field, FilePath, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-from changeover.core.mail import MailDeliveryError
+from changeover.core.mail import MailDeliveryError, RecipientRefusedError
 
 SENDER_NAME = "Changeover"
 APP_REQUEST_TIMEOUT_SECONDS = 10
@@ -54,8 +54,7 @@ class SmtpMailer:
         try:
             delivery.result(timeout=self.settings.timeout_seconds)
         except OSError as error:
-            server = f"host={self.settings.host} port={self.settings.port}"
-            raise MailDeliveryError(f"SMTP {server} failed: {describe_error(error)}") from None
+            raise convert_error(error, self.settings) from None
 
     def build_message(self, recipient: str, subject: str, body: str) -> EmailMessage:
         sender = Address(SENDER_NAME, addr_spec=self.settings.sender)
@@ -88,9 +87,12 @@ class SmtpMailer:
         return smtplib.SMTP(host, port, timeout=timeout)
 
 
-def describe_error(error: OSError) -> str:
+def convert_error(error: OSError, settings: SmtpSettings) -> MailDeliveryError:
     """Omit the text of SMTP replies, which can quote the recipient's address."""
-    error_name = type(error).__name__
+    server = f"SMTP server host={settings.host} port={settings.port}"
+    if isinstance(error, smtplib.SMTPRecipientsRefused):
+        [(smtp_code, _reply)] = error.recipients.values()
+        return RecipientRefusedError(f"{server} refused the recipient with smtp_code={smtp_code}")
     if isinstance(error, smtplib.SMTPResponseException):
-        return f"{error_name} with smtp_code={error.smtp_code}"
-    return error_name if isinstance(error, smtplib.SMTPRecipientsRefused) else repr(error)
+        return MailDeliveryError(f"{server} answered with smtp_code={error.smtp_code}")
+    return MailDeliveryError(f"{server} failed with {error!r}")

@@ -17,3 +17,14 @@ class AuthSession(Base):
         ForeignKey("members.id", ondelete="CASCADE"), index=True
     )
     expires_at: Mapped[datetime]
+
+
+class SignInCode(Base):
+    """The newest code of one email address."""
+
+    __tablename__ = "sign_in_codes"
+
+    email_hash: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    remaining_attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

@@ -5,8 +5,8 @@ from datetime import timedelta
 from typing import Any
 
 from flask import Flask, Response
-from flask_jwt_extended import JWTManager, create_access_token, get_current_user
-from sqlalchemy import select
+from flask_jwt_extended import JWTManager, create_access_token, get_current_user, get_jwt_identity
+from sqlalchemy import delete, select
 
 from changeover.auth.models import AuthSession
 from changeover.core.database import db
@@ -26,6 +26,14 @@ def create_session_token(member: Member) -> str:
     return str(create_access_token(identity=str(session.id), expires_delta=SESSION_LIFETIME))
 
 
+def revoke_current_session() -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.id == get_jwt_identity()))
+
+
+def delete_expired_sessions() -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.expires_at <= get_current_time()))
+
+
 def get_current_member() -> Member:
     """Return the caller of a route whose access level is MEMBER or stricter."""
     member: Member = get_current_user()
@@ -36,6 +44,11 @@ def get_optional_member() -> Member | None:
     """Return the caller of a route whose access level is OPTIONAL_MEMBER."""
     member: Member | None = get_current_user()
     return member
+
+
+def get_optional_member_id() -> uuid.UUID | None:
+    member = get_optional_member()
+    return member.id if member else None
 
 
 def register_token_loaders(app: Flask) -> None:

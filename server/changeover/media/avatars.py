@@ -1,13 +1,10 @@
-from changeover.media.service import attach_media
+from changeover.media.models import MediaStatus
+from changeover.media.service import replace_media
 from changeover.members.models import Member
 
 
 def set_avatar(member: Member, url: str | None) -> None:
     """Replace the avatar with the member's upload at `url`, or remove it when `url` is None."""
-    media_ids = attach_media(
-        [] if url is None else [url],
-        member.id,
-        field="avatarUrl",
-        current_ids=[] if member.avatar_id is None else [member.avatar_id],
+    member.avatar_id = replace_media(
+        member.avatar_id, url, member.id, field="avatarUrl", status=MediaStatus.PUBLIC
     )
-    member.avatar_id = media_ids[0] if media_ids else None

@@ -11,11 +11,14 @@ from changeover.core.errors import InvalidInputError
 from changeover.core.media_urls import parse_media_url
 from changeover.media import storage
 from changeover.media.models import Media, MediaStatus
+from changeover.members.service import lock_member
 
 UNAVAILABLE_MESSAGE = "That photo is no longer available. Remove it and add it again."
 
 
 def store_media(jpeg_content: bytes, uploader_id: uuid.UUID | None) -> Media:
+    if uploader_id is not None:
+        lock_member(uploader_id)
     media = Media(id=uuid.uuid4(), uploader_id=uploader_id, created_at=get_current_time())
     db.session.add(media)
     db.session.flush()
@@ -43,6 +46,21 @@ def attach_media(
         raise InvalidInputError(UNAVAILABLE_MESSAGE, field=field)
     delete_media(set(current_ids).difference(media_ids))
     return media_ids
+
+
+def replace_media(
+    current_id: uuid.UUID | None,
+    url: str | None,
+    uploader_id: uuid.UUID | None,
+    *,
+    field: str,
+    status: MediaStatus,
+) -> uuid.UUID | None:
+    """Apply `attach_media` to a record that holds at most one image."""
+    urls = [] if url is None else [url]
+    current_ids = [] if current_id is None else [current_id]
+    media_ids = attach_media(urls, uploader_id, field=field, status=status, current_ids=current_ids)
+    return media_ids[0] if media_ids else None
 
 
 def claim_uploads(

@@ -1,3 +1,21 @@
+import click
 from flask.cli import AppGroup
 
+from changeover.core.database import db
+from changeover.members.models import MemberRole
+from changeover.members.service import find_member_by_email
+
 cli = AppGroup("members", help="Manage members.")
+
+
+@cli.command("set-role")
+@click.argument("email")
+@click.argument("role", type=click.Choice(MemberRole, case_sensitive=False))
+def set_role(email: str, role: MemberRole) -> None:
+    """Set the role of the member who signs in with EMAIL."""
+    member = find_member_by_email(email)
+    if member is None:
+        raise click.ClickException(f"no member has email={email!r}; the first sign-in creates one")
+    member.role = role
+    db.session.commit()
+    click.echo(f"member display_name={member.display_name!r} has role={role}")

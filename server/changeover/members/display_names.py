@@ -1,15 +1,38 @@
-"""Assigns display names, which are unique ignoring case."""
+"""Validates and assigns display names, which are unique ignoring case."""
 
 import secrets
+import unicodedata
 
 from sqlalchemy import select
 
 from changeover.core.database import acquire_transaction_lock, db
 from changeover.core.errors import ConflictError
+from changeover.core.text import normalize_text
 from changeover.members.models import Member, build_display_name_key
 
 GENERATED_NAME_PREFIXES = ("Ace", "Baseliner", "Deuce", "DropShot", "Rally", "Topspin", "Volley")
 GENERATED_NAME_NUMBERS = range(100_000, 1_000_000)
+# Unicode's letters, combining marks and numbers.
+ALLOWED_CATEGORY_PREFIXES = ("L", "M", "N")
+ALLOWED_PUNCTUATION = " _.-'’"
+RESERVED_NAMES = {"admin", "changeover", "deleteduser", "moderator", "removed", "support"}
+
+
+def validate_display_name(display_name: str) -> str:
+    """Return `display_name`, or raise a `ValueError` with a message for the user."""
+    if not all(map(is_allowed_character, display_name)) or "  " in display_name:
+        raise ValueError("Use letters, numbers, single spaces, dots, dashes or underscores.")
+    ascii_name = normalize_text(display_name).replace(" ", "")
+    if not ascii_name:
+        raise ValueError("Include at least one letter or number.")
+    if ascii_name in RESERVED_NAMES:
+        raise ValueError("That name is reserved. Try another one.")
+    return display_name
+
+
+def is_allowed_character(character: str) -> bool:
+    category = unicodedata.category(character)
+    return category.startswith(ALLOWED_CATEGORY_PREFIXES) or character in ALLOWED_PUNCTUATION
 
 
 def assign_generated_name(member: Member) -> None:

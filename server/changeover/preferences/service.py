@@ -2,8 +2,9 @@ import uuid
 from collections.abc import Collection
 from datetime import UTC, datetime
 
-from changeover.core.database import acquire_transaction_lock, db
+from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
+from changeover.members.service import lock_member
 from changeover.preferences.models import Preferences
 from changeover.preferences.schemas import PreferencesRequest
 
@@ -26,7 +27,7 @@ def load_preferences(member_id: uuid.UUID) -> Preferences:
 
 def save_preferences(member_id: uuid.UUID, request: PreferencesRequest) -> Preferences:
     """Apply `request` unless the stored preferences are newer, and return the result."""
-    acquire_transaction_lock(f"preferences:{member_id}")
+    lock_member(member_id)
     preferences = load_preferences(member_id)
     if request.updated_at < preferences.updated_at:
         return preferences

@@ -79,6 +79,14 @@ def upgrade() -> None:
         op.f("ix_rate_limit_events_key_hash"), "rate_limit_events", ["key_hash"], unique=False
     )
     op.create_table(
+        "sign_in_codes",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("remaining_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
         "sources",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -314,6 +322,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_tournaments_start_date"), "tournaments", ["start_date"], unique=False)
     op.create_table(
+        "feedback",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("screenshot_id", sa.Uuid(), nullable=True),
+        sa.Column("app_version", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_feedback_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["screenshot_id"],
+            ["media.id"],
+            name=op.f("fk_feedback_screenshot_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feedback")),
+    )
+    op.create_index(op.f("ix_feedback_created_at"), "feedback", ["created_at"], unique=False)
+    op.create_index(op.f("ix_feedback_member_id"), "feedback", ["member_id"], unique=False)
+    op.create_index(op.f("ix_feedback_screenshot_id"), "feedback", ["screenshot_id"], unique=False)
+    op.create_table(
         "matches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("tournament_id", sa.Uuid(), nullable=False),
@@ -469,6 +499,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_matches_status_start_time"), table_name="matches")
     op.drop_index(op.f("ix_matches_finished_at"), table_name="matches")
     op.drop_table("matches")
+    op.drop_index(op.f("ix_feedback_screenshot_id"), table_name="feedback")
+    op.drop_index(op.f("ix_feedback_member_id"), table_name="feedback")
+    op.drop_index(op.f("ix_feedback_created_at"), table_name="feedback")
+    op.drop_table("feedback")
     op.drop_index(op.f("ix_tournaments_start_date"), table_name="tournaments")
     op.drop_table("tournaments")
     op.drop_index(op.f("ix_member_blocks_blocked_member_id"), table_name="member_blocks")
@@ -488,6 +522,7 @@ def downgrade() -> None:
     op.drop_table("articles")
     op.drop_table("topics")
     op.drop_table("sources")
+    op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_rate_limit_events_key_hash"), table_name="rate_limit_events")
     op.drop_index(op.f("ix_rate_limit_events_expires_at"), table_name="rate_limit_events")
     op.drop_table("rate_limit_events")

@@ -6,6 +6,11 @@ from typing import Any
 
 from celery import Celery, Task
 from flask import Flask
+from kombu import Queue
+
+DEFAULT_QUEUE = "default"
+# For tasks that must not wait behind a backlog of source polls.
+PRIORITY_QUEUE = "priority"
 
 
 def create_celery(app: Flask, broker_url: str, intervals: Mapping[str, timedelta]) -> Celery:
@@ -20,6 +25,8 @@ def create_celery(app: Flask, broker_url: str, intervals: Mapping[str, timedelta
     celery: Celery = Celery(app.name, broker=broker_url, task_cls=AppContextTask)
     celery.conf.update(
         task_ignore_result=True,
+        task_default_queue=DEFAULT_QUEUE,
+        task_queues=[Queue(name, routing_key=name) for name in (DEFAULT_QUEUE, PRIORITY_QUEUE)],
         worker_prefetch_multiplier=1,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,

@@ -58,6 +58,25 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_members_email")),
     )
     op.create_table(
+        "notification_messages",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("start", "result", name="notificationkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("spoiler_free_title", sa.Text(), nullable=False),
+        sa.Column("spoiler_free_body", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification_messages")),
+        sa.UniqueConstraint(
+            "match_id", "kind", name=op.f("uq_notification_messages_match_id_kind")
+        ),
+    )
+    op.create_table(
         "operator_tokens",
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("token_hash", sa.Text(), nullable=False),
@@ -273,6 +292,95 @@ def upgrade() -> None:
         ["blocked_member_id"],
         unique=False,
     )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("message_id", sa.BigInteger(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("push_service", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("retry_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["notification_messages.id"], name=op.f("fk_notifications_message_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "device_id", "message_id", name=op.f("uq_notifications_device_id_message_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_notifications_due_at_id"),
+        "notifications",
+        ["due_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("claimed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_member_id"),
+        "notifications",
+        ["member_id"],
+        unique=False,
+        postgresql_where=sa.text("member_id IS NOT NULL"),
+    )
+    op.create_table(
+        "purchases",
+        sa.Column(
+            "store",
+            sa.Enum("app_store", "google_play", name="purchasestore", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active", "pending", "revoked", name="purchasestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_purchases_member_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("store", "transaction_id", name=op.f("pk_purchases")),
+    )
+    op.create_index(op.f("ix_purchases_member_id"), "purchases", ["member_id"], unique=False)
+    op.create_table(
+        "push_tokens",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("public_key", sa.Text(), nullable=True),
+        sa.Column("auth_secret", sa.Text(), nullable=True),
+        sa.Column("push_service", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("is_spoiler_free", sa.Boolean(), nullable=False),
+        sa.Column("followed_topic_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("notify_prominent", sa.Boolean(), nullable=False),
+        sa.Column("notify_match_start", sa.Boolean(), nullable=False),
+        sa.Column("notify_match_result", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_push_tokens_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("device_id", name=op.f("pk_push_tokens")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
+    )
+    op.create_index(
+        op.f("ix_push_tokens_followed_topic_ids"),
+        "push_tokens",
+        ["followed_topic_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(op.f("ix_push_tokens_member_id"), "push_tokens", ["member_id"], unique=False)
     op.create_table(
         "tournaments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -505,6 +613,24 @@ def downgrade() -> None:
     op.drop_table("feedback")
     op.drop_index(op.f("ix_tournaments_start_date"), table_name="tournaments")
     op.drop_table("tournaments")
+    op.drop_index(op.f("ix_push_tokens_member_id"), table_name="push_tokens")
+    op.drop_index(
+        op.f("ix_push_tokens_followed_topic_ids"), table_name="push_tokens", postgresql_using="gin"
+    )
+    op.drop_table("push_tokens")
+    op.drop_index(op.f("ix_purchases_member_id"), table_name="purchases")
+    op.drop_table("purchases")
+    op.drop_index(
+        op.f("ix_notifications_member_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("member_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_notifications_due_at_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("claimed_at IS NULL"),
+    )
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_member_blocks_blocked_member_id"), table_name="member_blocks")
     op.drop_table("member_blocks")
     op.drop_index(op.f("ix_media_uploader_id"), table_name="media")
@@ -527,6 +653,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_rate_limit_events_expires_at"), table_name="rate_limit_events")
     op.drop_table("rate_limit_events")
     op.drop_table("operator_tokens")
+    op.drop_table("notification_messages")
     op.drop_table("members")
     op.drop_index(op.f("ix_clusters_transaction_id"), table_name="clusters")
     op.drop_index(op.f("ix_clusters_merged_into_id"), table_name="clusters")

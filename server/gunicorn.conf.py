@@ -1,0 +1,34 @@
+"""gunicorn loads this file from its working directory. Command-line options override it."""
+
+import os
+
+import gevent
+from psycogreen.gevent import patch_psycopg
+
+DEFAULT_WORKER_COUNT = 4
+REQUEST_YIELD_SECONDS = 0.001
+
+workers = int(os.environ.get("WEB_CONCURRENCY") or DEFAULT_WORKER_COUNT)
+worker_class = "gevent"
+# Each WebSocket holds one connection, and the kernel does not spread them evenly over workers.
+worker_connections = 10_000
+# Every socket reconnects at once after a restart.
+backlog = 8192
+# Longer than a proxy's usual 60 s idle timeout, so that the proxy closes a connection first.
+keepalive = 75
+# WebSockets never finish by themselves, so a restart with open sockets takes this long.
+graceful_timeout = 10
+# A preference header holds 200 ids of 36 characters: 7,400 bytes, or 7,600 with spaces.
+limit_request_field_size = 16_384
+# The control socket has one default path per user, which two instances would share.
+control_socket_disable = True
+
+
+def post_fork(_server: object, _worker: object) -> None:
+    """Make psycopg2 yield to other greenlets while it waits for PostgreSQL."""
+    patch_psycopg()
+
+
+def post_request(_worker: object, _request: object, _environ: object, _response: object) -> None:
+    """Yield, because a keep-alive connection whose requests do no I/O would starve the others."""
+    gevent.sleep(REQUEST_YIELD_SECONDS)

@@ -9,7 +9,7 @@ from typing import Annotated, Any
 from apiflask import APIBlueprint
 from flask import after_this_request
 from pydantic import AfterValidator, Field
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, and_
 from werkzeug import Response
 
 from changeover.articles.models import Article
@@ -38,8 +38,10 @@ class ContentFilter:
 
     def build_unblocked_condition(self, article: type[Article] = Article) -> ColumnElement[bool]:
         """Return `is_unblocked` as SQL. `article` is the model or an alias of it."""
-        has_blocked_topic = article.topic_ids.overlap(sorted(self.blocked_topic_ids))
-        return article.source_id.not_in(sorted(self.blocked_source_ids)) & ~has_blocked_topic
+        return and_(
+            article.source_id.not_in(self.blocked_source_ids),
+            ~article.topic_ids.overlap(list(self.blocked_topic_ids)),
+        )
 
 
 def split_ids(header_value: str) -> frozenset[str]:

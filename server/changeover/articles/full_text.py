@@ -1,12 +1,11 @@
 """Full-text expressions. Documents and queries pass through the same normalization in SQL."""
 
-from typing import Any
-
-from sqlalchemy import ColumnElement, Text, cast, func, literal, literal_column
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, func, literal, literal_column
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 # No stemming and no stop words: both would break prefix matching and mangle names.
 SEARCH_CONFIGURATION = literal_column("'simple'", Text)
+TITLE_WEIGHT = "A"
 COMBINING_MARK_PATTERN = "[\u0300-\u036f]"
 PUNCTUATION_PATTERN = "[^[:alnum:] ]"
 # Letters that Unicode does not decompose into a base letter and a combining mark.
@@ -22,8 +21,16 @@ def normalize_search_text(text: ColumnElement[str]) -> ColumnElement[str]:
     return func.regexp_replace(text, PUNCTUATION_PATTERN, " ", "g")
 
 
-def build_search_vector(text: ColumnElement[str]) -> ColumnElement[Any]:
-    return func.to_tsvector(SEARCH_CONFIGURATION, normalize_search_text(text))
+def build_search_vector(
+    title: ColumnElement[str], excerpt: ColumnElement[str]
+) -> ColumnElement[str]:
+    title_vector = func.to_tsvector(SEARCH_CONFIGURATION, normalize_search_text(title))
+    excerpt_vector = func.to_tsvector(SEARCH_CONFIGURATION, normalize_search_text(excerpt))
+    return func.setweight(title_vector, TITLE_WEIGHT).concat(excerpt_vector)
+
+
+def extract_title_vector(search_vector: SQLColumnExpression[str]) -> ColumnElement[str]:
+    return func.ts_filter(search_vector, f"{{{TITLE_WEIGHT}}}")
 
 
 def build_prefix_query(text: str) -> ColumnElement[str]:

@@ -63,7 +63,7 @@ class Article(ChangeTrackingMixin, Base):
     search_vector: Mapped[str] = mapped_column(
         TSVECTOR,
         Computed(
-            build_search_vector(column("title", Text) + " " + column("excerpt", Text)),
+            build_search_vector(column("title", Text), column("excerpt", Text)),
             persisted=True,
         ),
         deferred=True,

@@ -178,7 +178,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "to_tsvector('simple', regexp_replace(regexp_replace(replace(replace(replace(replace(replace(replace(lower(normalize(title || ' ' || excerpt, NFKD)), 'ł', 'l'), 'ø', 'o'), 'đ', 'dj'), 'ß', 'ss'), 'æ', 'ae'), 'ı', 'i'), '[̀-ͯ]', '', 'g'), '[^[:alnum:] ]', ' ', 'g'))",
+                "setweight(to_tsvector('simple', regexp_replace(regexp_replace(replace(replace(replace(replace(replace(replace(lower(normalize(title, NFKD)), 'ł', 'l'), 'ø', 'o'), 'đ', 'dj'), 'ß', 'ss'), 'æ', 'ae'), 'ı', 'i'), '[̀-ͯ]', '', 'g'), '[^[:alnum:] ]', ' ', 'g')), 'A') || to_tsvector('simple', regexp_replace(regexp_replace(replace(replace(replace(replace(replace(replace(lower(normalize(excerpt, NFKD)), 'ł', 'l'), 'ø', 'o'), 'đ', 'dj'), 'ß', 'ss'), 'æ', 'ae'), 'ı', 'i'), '[̀-ͯ]', '', 'g'), '[^[:alnum:] ]', ' ', 'g'))",
                 persisted=True,
             ),
             nullable=False,

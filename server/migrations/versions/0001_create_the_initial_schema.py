@@ -325,6 +325,23 @@ def upgrade() -> None:
         postgresql_where=sa.text("member_id IS NOT NULL"),
     )
     op.create_table(
+        "poll_states",
+        sa.Column("source_id", sa.Text(), nullable=False),
+        sa.Column("etag", sa.Text(), nullable=True),
+        sa.Column("last_modified", sa.Text(), nullable=True),
+        sa.Column("body_hash", sa.Text(), nullable=True),
+        sa.Column("not_modified_count", sa.Integer(), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_success_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_error_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.Column("error_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["source_id"], ["sources.id"], name=op.f("fk_poll_states_source_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("source_id", name=op.f("pk_poll_states")),
+    )
+    op.create_table(
         "purchases",
         sa.Column(
             "store",
@@ -620,6 +637,7 @@ def downgrade() -> None:
     op.drop_table("push_tokens")
     op.drop_index(op.f("ix_purchases_member_id"), table_name="purchases")
     op.drop_table("purchases")
+    op.drop_table("poll_states")
     op.drop_index(
         op.f("ix_notifications_member_id"),
         table_name="notifications",

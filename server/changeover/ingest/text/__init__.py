@@ -1,0 +1,1 @@
+"""Turns a publisher's title and summary into plain text. Every function is pure."""

@@ -1,13 +1,17 @@
 """gunicorn loads this file from its working directory. Command-line options override it."""
 
 import os
+import subprocess
+import sys
 
 import gevent
+from gunicorn.arbiter import Arbiter
 from psycogreen.gevent import patch_psycopg
 
 DEFAULT_WORKER_COUNT = 4
 REQUEST_YIELD_SECONDS = 0.001
 
+wsgi_app = "wsgi:app"
 workers = int(os.environ.get("WEB_CONCURRENCY") or DEFAULT_WORKER_COUNT)
 worker_class = "gevent"
 # Each WebSocket holds one connection, and the kernel does not spread them evenly over workers.
@@ -22,6 +26,18 @@ graceful_timeout = 10
 limit_request_field_size = 16_384
 # The control socket has one default path per user, which two instances would share.
 control_socket_disable = True
+
+
+def on_starting(server: Arbiter) -> None:
+    """Report invalid production settings once, instead of in every respawned worker.
+
+    The check runs in a subprocess, because workers must import the application after gevent has
+    patched the standard library.
+    """
+    if server.app.app_uri == wsgi_app:
+        exit_code = subprocess.call([sys.executable, "-m", "wsgi"])
+        if exit_code != 0:
+            sys.exit(exit_code)
 
 
 def post_fork(_server: object, _worker: object) -> None:

@@ -10,6 +10,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from changeover.core.config import Settings
 from changeover.core.database import build_driver_url, db
 from changeover.core.error_handlers import register_error_handlers
+from changeover.core.logs import register_request_logging
 from changeover.core.openapi import configure_openapi
 from changeover.core.response_headers import add_default_headers
 from changeover.core.routing import SlugConverter
@@ -41,6 +42,7 @@ def configure_http(app: APIFlask, settings: Settings) -> None:
     proxy_count = settings.trusted_proxy_count
     # Flask documents this assignment as the way to add WSGI middleware.
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    register_request_logging(app)
     Compress(app)
     app.after_request(add_default_headers)
     register_error_handlers(app)

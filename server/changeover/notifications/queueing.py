@@ -67,5 +67,5 @@ def build_subscription_filter(
 ) -> ColumnElement[bool]:
     is_start = event.kind is NotificationKind.START
     toggle = model.notify_match_start if is_start else model.notify_match_result
-    is_follower = toggle & model.followed_topic_ids.overlap(event.player_ids)
+    is_follower: ColumnElement[bool] = toggle & model.followed_topic_ids.overlap(event.player_ids)
     return is_follower | model.notify_prominent if event.is_prominent else is_follower

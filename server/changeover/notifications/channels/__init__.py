@@ -1,0 +1,1 @@
+"""The production `PushSender`, with one channel per platform."""

@@ -1,0 +1,1 @@
+"""Builds the application from environment variables, with the real outside services."""

@@ -1,0 +1,1 @@
+"""The production `ReceiptVerifier`, with one client per store."""

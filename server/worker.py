@@ -1,0 +1,12 @@
+"""The production entry point of `celery -A worker worker` and `celery -A worker beat`."""
+
+from celery.signals import setup_logging
+
+from changeover.production.app import initialize_process
+
+celery = initialize_process().extensions["celery"]
+
+
+@setup_logging.connect
+def skip_celery_logging_setup(**_arguments: object) -> None:
+    """Celery replaces the root logger's handlers unless this signal has a receiver."""

@@ -37,9 +37,13 @@ class IssuedCode:
 
 def lock_email(email: str) -> str:
     """Serialize the sign-in transactions of `email` and return its hash."""
-    email_hash = compute_keyed_hash("sign_in_email", email)
+    email_hash = hash_email(email)
     acquire_transaction_lock(email_hash)
     return email_hash
+
+
+def hash_email(email: str) -> str:
+    return compute_keyed_hash("sign_in_email", email)
 
 
 def hash_code(email: str, code: str) -> str:

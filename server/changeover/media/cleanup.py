@@ -1,6 +1,5 @@
 """Deletes the uploads and files that no record uses."""
 
-import uuid
 from datetime import timedelta
 from pathlib import Path
 
@@ -22,10 +21,6 @@ SHARD_DIRECTORY_PATTERN = "[0-9a-f][0-9a-f]/"
 def delete_expired_uploads() -> None:
     cutoff_time = get_current_time() - UNATTACHED_LIFETIME
     delete_matching_media(Media.status == MediaStatus.UNATTACHED, Media.created_at <= cutoff_time)
-
-
-def delete_unattached_uploads(uploader_id: uuid.UUID) -> None:
-    delete_matching_media(Media.status == MediaStatus.UNATTACHED, Media.uploader_id == uploader_id)
 
 
 def delete_orphaned_files() -> None:

@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from changeover.core.database import Base
+from changeover.core.media_urls import build_media_url
 
 
 class MediaStatus(enum.StrEnum):
@@ -27,3 +28,7 @@ class Media(Base):
     )
     status: Mapped[MediaStatus] = mapped_column(default=MediaStatus.UNATTACHED)
     created_at: Mapped[datetime]
+
+    @property
+    def url(self) -> str:
+        return build_media_url(self.id)

@@ -6,7 +6,6 @@ from flask import Response
 from changeover.auth.sessions import get_optional_member, get_optional_member_id
 from changeover.core.access import AccessLevel, require_access
 from changeover.core.database import db
-from changeover.core.media_urls import build_media_url
 from changeover.media.downloads import build_download_response
 from changeover.media.schemas import MediaUploadRequest, UploadedMediaSchema
 from changeover.media.service import store_media
@@ -24,7 +23,7 @@ def upload_media(body: MediaUploadRequest) -> UploadedMediaSchema:
     """Store an image of up to 10 MB and 50 megapixels, for a post, an avatar or feedback."""
     media = store_media(convert_upload(body.file.stream), get_optional_member_id())
     db.session.commit()
-    return UploadedMediaSchema(url=build_media_url(media.id))
+    return UploadedMediaSchema(url=media.url)
 
 
 @blueprint.get("/media/<uuid:media_id>.jpg")

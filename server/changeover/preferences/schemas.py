@@ -31,7 +31,7 @@ class NotificationTogglesSchema(ResponseSchema):
     match_result: bool
 
 
-class PreferencesSchema(ResponseSchema):
+class UserPrefsSchema(ResponseSchema):
     user_id: uuid.UUID
     followed_topic_ids: list[str]
     blocked_topic_ids: list[str]

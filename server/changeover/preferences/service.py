@@ -6,7 +6,12 @@ from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
 from changeover.members.service import lock_member
 from changeover.preferences.models import Preferences
-from changeover.preferences.schemas import PreferencesRequest
+from changeover.preferences.schemas import (
+    NotificationTogglesSchema,
+    PreferencesRequest,
+    UserPrefsSchema,
+)
+from changeover.purchases.service import is_ad_free
 
 UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
 
@@ -40,11 +45,35 @@ def save_preferences(member_id: uuid.UUID, request: PreferencesRequest) -> Prefe
     preferences.notify_prominent = request.notify.prominent
     preferences.notify_match_start = request.notify.match_start
     preferences.notify_match_result = request.notify.match_result
-    # A future timestamp would win over every edit until that time.
-    preferences.updated_at = min(request.updated_at, get_current_time()).astimezone(UTC)
+    preferences.updated_at = cap_timestamp(request.updated_at, get_current_time())
     db.session.add(preferences)
     return preferences
 
 
+def cap_timestamp(timestamp: datetime, now: datetime) -> datetime:
+    """Cap `timestamp` at `now`, because a future one would win over every edit until then.
+
+    The result has JavaScript's precision, so that it does not look older after a round trip.
+    """
+    capped = min(timestamp, now).astimezone(UTC)
+    return capped.replace(microsecond=capped.microsecond // 1000 * 1000)
+
+
 def list_unique_ids(ids: list[str], excluded_ids: Collection[str] = ()) -> list[str]:
     return [item_id for item_id in dict.fromkeys(ids) if item_id not in excluded_ids]
+
+
+def build_preferences_response(preferences: Preferences) -> UserPrefsSchema:
+    return UserPrefsSchema(
+        user_id=preferences.member_id,
+        followed_topic_ids=preferences.followed_topic_ids,
+        blocked_topic_ids=preferences.blocked_topic_ids,
+        blocked_source_ids=preferences.blocked_source_ids,
+        notify=NotificationTogglesSchema(
+            prominent=preferences.notify_prominent,
+            match_start=preferences.notify_match_start,
+            match_result=preferences.notify_match_result,
+        ),
+        ad_free=is_ad_free(preferences.member_id),
+        updated_at=preferences.updated_at,
+    )

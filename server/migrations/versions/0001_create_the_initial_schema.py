@@ -342,6 +342,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("source_id", name=op.f("pk_poll_states")),
     )
     op.create_table(
+        "preferences",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("followed_topic_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("blocked_topic_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("blocked_source_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("notify_prominent", sa.Boolean(), nullable=False),
+        sa.Column("notify_match_start", sa.Boolean(), nullable=False),
+        sa.Column("notify_match_result", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_preferences_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("member_id", name=op.f("pk_preferences")),
+    )
+    op.create_index(
+        op.f("ix_preferences_followed_topic_ids"),
+        "preferences",
+        ["followed_topic_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
         "purchases",
         sa.Column(
             "store",
@@ -637,6 +659,10 @@ def downgrade() -> None:
     op.drop_table("push_tokens")
     op.drop_index(op.f("ix_purchases_member_id"), table_name="purchases")
     op.drop_table("purchases")
+    op.drop_index(
+        op.f("ix_preferences_followed_topic_ids"), table_name="preferences", postgresql_using="gin"
+    )
+    op.drop_table("preferences")
     op.drop_table("poll_states")
     op.drop_index(
         op.f("ix_notifications_member_id"),

@@ -3,7 +3,6 @@ import io
 from PIL import Image
 
 from changeover.core.database import db
-from changeover.core.media_urls import build_media_url
 from changeover.media.models import MediaStatus
 from changeover.media.service import store_media
 
@@ -23,4 +22,4 @@ def create_media(uploader, status=MediaStatus.UNATTACHED):
 
 
 def create_media_url(uploader, status=MediaStatus.UNATTACHED):
-    return build_media_url(create_media(uploader, status).id)
+    return create_media(uploader, status).url

@@ -1,0 +1,1 @@
+<a href="mailto:{{ contact_email }}">{{ contact_email }}</a>

@@ -1,0 +1,1 @@
+"""Groups the articles that cover the same news into clusters."""

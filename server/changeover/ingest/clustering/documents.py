@@ -1,0 +1,99 @@
+"""Stores documents, and keeps the recent ones indexed in each process."""
+
+import uuid
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from datetime import datetime, timedelta
+
+from flask import current_app
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, delete, func, insert, select
+
+from changeover.core.database import db
+from changeover.core.dependencies import get_current_time
+from changeover.ingest.clustering.features import Features
+from changeover.ingest.clustering.index import Document, DocumentIndex
+from changeover.ingest.clustering.models import ArticleFeatures
+
+EXTENSION_NAME = "document_cache"
+# The cache only grows, so it is discarded at this interval.
+CACHE_LIFETIME = timedelta(hours=1)
+FEATURES_ADAPTER = TypeAdapter(Features)
+DOCUMENT_COLUMNS = (
+    ArticleFeatures.article_id,
+    ArticleFeatures.published_at,
+    ArticleFeatures.features_json,
+)
+
+
+@dataclass
+class DocumentCache:
+    """Indexes the documents published since `start_time`, up to row `sequence_number`."""
+
+    start_time: datetime
+    expires_at: datetime
+    sequence_number: int = 0
+    index: DocumentIndex = field(default_factory=DocumentIndex)
+
+    def load_new_documents(self) -> list[Document]:
+        """Index and return the documents stored since the previous call."""
+        last_number = db.session.scalar(select(func.max(ArticleFeatures.sequence_number))) or 0
+        if last_number <= self.sequence_number:
+            return []
+        documents = self.index_documents(
+            ArticleFeatures.sequence_number.between(self.sequence_number + 1, last_number),
+            ArticleFeatures.published_at >= self.start_time,
+        )
+        self.sequence_number = last_number
+        return documents
+
+    def extend_window(self, start_time: datetime) -> None:
+        if start_time < self.start_time:
+            self.index_documents(
+                ArticleFeatures.sequence_number <= self.sequence_number,
+                ArticleFeatures.published_at >= start_time,
+                ArticleFeatures.published_at < self.start_time,
+            )
+            self.start_time = start_time
+
+    def index_documents(self, *conditions: ColumnElement[bool]) -> list[Document]:
+        rows = db.session.execute(select(*DOCUMENT_COLUMNS).where(*conditions)).all()
+        documents = [parse_document(*row) for row in rows]
+        for document in documents:
+            self.index.add_document(document)
+        return documents
+
+
+def get_document_cache(start_time: datetime) -> DocumentCache:
+    """Return this process's cache, updated to hold every document published since `start_time`."""
+    now = get_current_time()
+    cache: DocumentCache | None = current_app.extensions.get(EXTENSION_NAME)
+    if cache is None or cache.expires_at <= now:
+        cache = DocumentCache(start_time, expires_at=now + CACHE_LIFETIME)
+        current_app.extensions[EXTENSION_NAME] = cache
+    cache.extend_window(start_time)
+    cache.load_new_documents()
+    return cache
+
+
+def parse_document(article_id: uuid.UUID, published_at: datetime, features_json: str) -> Document:
+    return Document(article_id, published_at, FEATURES_ADAPTER.validate_json(features_json))
+
+
+def insert_documents(documents: Sequence[Document]) -> None:
+    rows = [
+        {
+            "article_id": document.article_id,
+            "published_at": document.published_at,
+            "features_json": FEATURES_ADAPTER.dump_json(document.features).decode(),
+        }
+        for document in documents
+    ]
+    db.session.execute(insert(ArticleFeatures), rows)
+
+
+def replace_documents(documents: Sequence[Document]) -> None:
+    """Insert new rows, because caches detect a change by its sequence number."""
+    article_ids = [document.article_id for document in documents]
+    db.session.execute(delete(ArticleFeatures).where(ArticleFeatures.article_id.in_(article_ids)))
+    insert_documents(documents)

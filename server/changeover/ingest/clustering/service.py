@@ -1,0 +1,102 @@
+"""Assigns topics and clusters to articles. The caller commits, which releases the lock."""
+
+import uuid
+from collections.abc import Collection, Sequence
+
+from sqlalchemy import select
+
+from changeover.articles.models import Article
+from changeover.core.database import acquire_transaction_lock, db
+from changeover.ingest.clustering import clusters, documents
+from changeover.ingest.clustering.assignment import ClusterAssignment, ClusterMember
+from changeover.ingest.clustering.features import extract_features
+from changeover.ingest.clustering.index import Document, DocumentIndex
+from changeover.ingest.clustering.rules import CLUSTER_WINDOW
+from changeover.tags.models import ArticleTag
+from changeover.topics.matching.cache import get_phrase_index
+from changeover.topics.matching.matcher import annotate_article
+from changeover.topics.matching.phrases import PhraseIndex
+
+
+def acquire_clustering_lock() -> None:
+    # A flush would lock article rows that the lock's holder may need for a merge: a deadlock.
+    with db.session.no_autoflush:
+        acquire_transaction_lock("clustering")
+
+
+def store_articles(articles: Sequence[Article]) -> None:
+    """Insert the transient `articles` with their topics and clusters."""
+    if not articles:
+        return
+    phrase_index = get_phrase_index()
+    articles = sorted(articles, key=lambda article: article.published_at)
+    new_documents = [analyze_article(article, phrase_index) for article in articles]
+    links = lock_and_find_links(new_documents)
+
+    assignment = ClusterAssignment(clusters.load_clusters_of_articles(set().union(*links)))
+    for article, document, linked_ids in zip(articles, new_documents, links, strict=True):
+        assignment.add_member(ClusterMember(document, article.image_url is not None), linked_ids)
+    for article in articles:
+        article.cluster_id = assignment.get_cluster(article.id).id
+
+    clusters.save_clusters({assignment.get_cluster(article.id) for article in articles})
+    db.session.add_all(articles)
+    db.session.flush()
+    documents.insert_documents(new_documents)
+
+
+def analyze_article(article: Article, phrase_index: PhraseIndex) -> Document:
+    """Set `article.topic_ids` from its text and return its document."""
+    annotated_article = annotate_article(article.title, article.excerpt, phrase_index)
+    article.id = article.id or uuid.uuid4()
+    article.topic_ids = annotated_article.list_topic_ids()
+    return Document(article.id, article.published_at, extract_features(annotated_article))
+
+
+def lock_and_find_links(new_documents: Sequence[Document]) -> list[set[uuid.UUID]]:
+    """Return the ids linked to each document, among stored articles and earlier documents.
+
+    Most comparisons precede the lock. Only articles that other polls committed in the meantime
+    are compared while it is held.
+    """
+    start_time = min(document.published_at for document in new_documents) - CLUSTER_WINDOW
+    cache = documents.get_document_cache(start_time)
+    batch_index = DocumentIndex()
+    links = []
+    for document in new_documents:
+        links.append(cache.index.find_linked_ids(document) | batch_index.find_linked_ids(document))
+        batch_index.add_document(document)
+
+    acquire_clustering_lock()
+    concurrent_index = DocumentIndex(cache.load_new_documents())
+    return [
+        linked_ids | concurrent_index.find_linked_ids(document)
+        for document, linked_ids in zip(new_documents, links, strict=True)
+    ]
+
+
+def reassign_topics(articles: Sequence[Article]) -> None:
+    """Analyze stored `articles` after their text changed. They keep clusters and accepted tags."""
+    if not articles:
+        return
+    acquire_clustering_lock()
+    phrase_index = get_phrase_index()
+    documents.replace_documents([analyze_article(article, phrase_index) for article in articles])
+    restore_accepted_tags(articles)
+    refresh_clusters({article.cluster_id for article in articles})
+
+
+def restore_accepted_tags(articles: Sequence[Article]) -> None:
+    articles_by_id = {article.id: article for article in articles}
+    statement = select(ArticleTag.article_id, ArticleTag.topic_id).where(
+        ArticleTag.article_id.in_(articles_by_id), ArticleTag.accepted_at.is_not(None)
+    )
+    for article_id, topic_id in db.session.execute(statement):
+        article = articles_by_id[article_id]
+        if topic_id not in article.topic_ids:
+            article.topic_ids = [*article.topic_ids, topic_id]
+
+
+def refresh_clusters(cluster_ids: Collection[uuid.UUID]) -> None:
+    """Recompute the lead and count of each cluster that has articles. Requires the lock."""
+    clusters.save_clusters(clusters.load_clusters(cluster_ids))

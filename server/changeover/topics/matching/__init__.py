@@ -1,0 +1,1 @@
+"""Finds the topics that an article's title and excerpt mention."""

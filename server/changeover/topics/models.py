@@ -11,6 +11,7 @@ from changeover.topics.names import build_name_key, list_player_keys, split_name
 
 MENS_TOUR_TOPIC_ID = "mens-tour"
 WOMENS_TOUR_TOPIC_ID = "womens-tour"
+BETTING_TOPIC_ID = "betting"
 LAST_SORT_ORDER = 1_000_000
 
 

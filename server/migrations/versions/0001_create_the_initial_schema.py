@@ -148,12 +148,42 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("tour_topic_id", sa.Text(), nullable=True),
-        sa.Column("sort_order", sa.Integer(), nullable=True),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
         sa.Column("is_in_catalog", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("name_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed("to_tsvector('simple', search_text)", persisted=True),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["tour_topic_id"], ["topics.id"], name=op.f("fk_topics_tour_topic_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_topics")),
+    )
+    op.create_index(
+        op.f("ix_topics_name_keys"),
+        "topics",
+        ["name_keys"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(op.f("ix_topics_revision"), "topics", ["revision"], unique=False)
+    op.create_index(
+        op.f("ix_topics_search_vector"),
+        "topics",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(op.f("ix_topics_sort_order_id"), "topics", ["sort_order", "id"], unique=False)
+    op.create_index(
+        op.f("ix_topics_type_sort_order_id"), "topics", ["type", "sort_order", "id"], unique=False
     )
     op.create_table(
         "articles",
@@ -690,6 +720,21 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_articles_kind_published_at"), table_name="articles")
     op.drop_index(op.f("ix_articles_cluster_id"), table_name="articles")
     op.drop_table("articles")
+    op.drop_index(op.f("ix_topics_type_sort_order_id"), table_name="topics")
+    op.drop_index(op.f("ix_topics_sort_order_id"), table_name="topics")
+    op.drop_index(
+        op.f("ix_topics_search_vector"),
+        table_name="topics",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_index(op.f("ix_topics_revision"), table_name="topics")
+    op.drop_index(
+        op.f("ix_topics_name_keys"),
+        table_name="topics",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
     op.drop_table("topics")
     op.drop_table("sources")
     op.drop_table("sign_in_codes")

@@ -14,6 +14,8 @@ from changeover.ingest.clustering.documents import DOCUMENT_COLUMNS, parse_docum
 from changeover.ingest.clustering.lead import select_lead
 from changeover.ingest.clustering.models import ArticleFeatures
 
+UPDATED_COLUMNS = ("lead_article_id", "article_count", "updated_at", "transaction_id")
+
 
 def load_clusters(cluster_ids: Collection[uuid.UUID]) -> list[ClusterState]:
     return load_matching_clusters(Article.cluster_id.in_(cluster_ids))
@@ -55,7 +57,7 @@ def save_clusters(clusters: Collection[ClusterState]) -> None:
         for cluster in clusters
     ]
     statement = insert(Cluster)
-    new_values = {name: statement.excluded[name] for name in rows[0] if name != "id"}
+    new_values = {name: statement.excluded[name] for name in UPDATED_COLUMNS}
     upsert = statement.on_conflict_do_update(index_elements=[Cluster.id], set_=new_values)
     db.session.execute(upsert, rows)
     for cluster in clusters:

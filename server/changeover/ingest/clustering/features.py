@@ -52,4 +52,8 @@ def extract_significant_words(text: AnnotatedText) -> set[str]:
     for mention in text.mentions:
         if mention.topic.type in (TopicType.PLAYER, TopicType.TOURNAMENT):
             words[mention.start : mention.end] = [""] * (mention.end - mention.start)
-    return {word for word in set(words) - INSIGNIFICANT_WORDS if word and not YEAR_PATTERN.fullmatch(word)}
+    return {
+        word
+        for word in set(words) - INSIGNIFICANT_WORDS
+        if word and not YEAR_PATTERN.fullmatch(word)
+    }

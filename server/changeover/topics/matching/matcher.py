@@ -44,7 +44,9 @@ class ArticleEvidence:
 
 
 def annotate_article(title: str, excerpt: str, index: PhraseIndex) -> AnnotatedArticle:
-    texts = [(tokens, find_matches(tokens, index)) for tokens in map(tokenize_text, (title, excerpt))]
+    texts = [
+        (tokens, find_matches(tokens, index)) for tokens in map(tokenize_text, (title, excerpt))
+    ]
     evidence = collect_evidence(texts)
     accepted_matches = [
         [(match, topic) for match in matches for topic in select_topics(tokens, match, evidence)]

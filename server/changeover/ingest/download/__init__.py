@@ -1,0 +1,1 @@
+"""Downloads a feed document within limits on time, size and redirects."""

@@ -1,0 +1,1 @@
+"""Turns a feed document into typed entries. Every function is pure."""

@@ -1,0 +1,69 @@
+"""Parses the dates in feeds and HTTP headers.
+
+feedparser reads most zone abbreviations as UTC and rejects a date without a zone, so its
+parsed values are not used.
+"""
+
+import re
+from datetime import UTC, datetime
+
+from dateutil import parser
+
+SECONDS_PER_HOUR = 3600
+# An ambiguous abbreviation has its usual meaning in English-language news: BST is British, CST is
+# American and IST is Indian.
+ZONE_NAMES_BY_OFFSET_HOURS = {
+    -10: ["HST"],
+    -8: ["PST"],
+    -7: ["MST", "PDT"],
+    -6: ["CST", "MDT"],
+    -5: ["CDT", "EST"],
+    -4: ["EDT"],
+    -3: ["ART", "BRT"],
+    1: ["BST", "CET", "MEZ", "WAT", "WEST"],
+    2: ["CEST", "EET", "MESZ", "SAST"],
+    3: ["EAT", "EEST", "MSK"],
+    4: ["GST"],
+    5: ["PKT"],
+    5.5: ["IST"],
+    8: ["AWST", "HKT", "PHT", "SGT"],
+    9: ["JST", "KST"],
+    9.5: ["ACST"],
+    10: ["AEST"],
+    10.5: ["ACDT"],
+    11: ["AEDT"],
+    12: ["NZST"],
+    13: ["NZDT"],
+}
+ZONE_OFFSET_SECONDS = {
+    name: int(hours * SECONDS_PER_HOUR)
+    for hours, names in ZONE_NAMES_BY_OFFSET_HOURS.items()
+    for name in names
+}
+MAX_DATE_LENGTH = 100
+# Fills the fields that a date omits. Without a year, the result precedes MIN_YEAR.
+DEFAULT_DATE = datetime(1970, 1, 1, tzinfo=UTC)
+# An earlier year is a placeholder, such as the Unix epoch.
+MIN_YEAR = 1990
+
+WEEKDAY_PATTERN = re.compile(r"^[^\W\d]+\.?,")
+# dateutil reads "GMT+2" as POSIX does, with the sign inverted.
+OFFSET_PREFIX_PATTERN = re.compile(r"(?:GMT|UTC) ?(?=[+-]\d)")
+
+
+def parse_date(text: str) -> datetime | None:
+    """Return the instant in UTC, or None if `text` is not a date. The default zone is UTC."""
+    if not text or len(text) > MAX_DATE_LENGTH:
+        return None
+    text = OFFSET_PREFIX_PATTERN.sub("", WEEKDAY_PATTERN.sub("", text))
+    try:
+        date = parser.parse(text, default=DEFAULT_DATE, tzinfos=get_zone_offset).astimezone(UTC)
+    except (ValueError, ArithmeticError):
+        return None
+    return date if date.year >= MIN_YEAR else None
+
+
+def get_zone_offset(zone_name: str | None, offset_seconds: int | None) -> int:
+    if offset_seconds is not None:
+        return offset_seconds
+    return ZONE_OFFSET_SECONDS.get(zone_name or "", 0)

@@ -6,11 +6,7 @@ from datetime import datetime, timedelta
 
 from changeover.articles.models import Article, ArticleKind
 from changeover.ingest import deduplication
-from changeover.ingest.clustering.service import (
-    acquire_clustering_lock,
-    reassign_topics,
-    store_articles,
-)
+from changeover.ingest.clustering.service import reassign_topics, store_articles
 from changeover.ingest.corrections import find_corrected_article, load_withdrawn_articles
 from changeover.ingest.deduplication import KeyedEntry
 from changeover.ingest.parsing.entries import FeedEntry
@@ -72,8 +68,6 @@ def is_revised(article: Article, entry: FeedEntry) -> bool:
 
 def update_articles(revisions: list[Revision]) -> None:
     """Keep each article's id, cluster and publication time, so that an edit cannot promote it."""
-    # A cluster merge updates articles under this lock, so it is taken before their row locks.
-    acquire_clustering_lock()
     for article, entry in revisions:
         copy_entry_content(entry, article)
     reassign_topics([article for article, _ in revisions])

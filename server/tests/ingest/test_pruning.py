@@ -9,7 +9,7 @@ from changeover.core.config import get_settings
 from changeover.core.database import db
 from changeover.ingest.pruning import prune_articles
 from changeover.tags.models import ArticleTag
-from tests.factories.topics import create_player
+from tests.factories.topics import create_topic
 from tests.support.feed_documents import build_item
 from tests.support.polls import load_articles, load_titles
 
@@ -59,7 +59,7 @@ def test_linked_article_is_kept_and_leads_its_cluster(expired_cluster):
 
 def test_tagged_article_is_kept(expired_cluster, clock):
     article = load_articles()[0]
-    topic = create_player("Mia Roth")
+    topic = create_topic("Mia Roth")
     db.session.add(
         ArticleTag(article_id=article.id, topic_id=topic.id, created_at=clock.get_time())
     )

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from changeover.articles.models import ArticleKind
-from tests.factories.topics import create_player
+from tests.factories.topics import create_topic
 from tests.support.feed_documents import build_description, build_item
 from tests.support.polls import load_articles, load_titles
 
@@ -72,7 +72,7 @@ def test_reworded_headline_updates_the_article(ingest_items):
 
 
 def test_reworded_headline_updates_the_topics(ingest_items):
-    player = create_player("Mia Roth")
+    player = create_topic("Mia Roth")
     ingest_items(build_item("Qualifier wins", URL))
 
     ingest_items(build_item("Mia Roth wins", URL))
@@ -96,7 +96,7 @@ def test_image_that_is_added_later_updates_the_article(ingest_items):
     ],
 )
 def test_boilerplate_assigns_no_topic(ingest_items, summary):
-    create_player("Mia Roth")
+    create_topic("Mia Roth")
 
     ingest_items(build_item(extra=build_description(summary)))
 

@@ -37,6 +37,12 @@ def upgrade() -> None:
         op.f("ix_clusters_transaction_id"), "clusters", ["transaction_id"], unique=False
     )
     op.create_table(
+        "deduplication_keys",
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("article_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_deduplication_keys")),
+    )
+    op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -499,6 +505,61 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_tournaments_start_date"), "tournaments", ["start_date"], unique=False)
     op.create_table(
+        "article_features",
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("article_id", sa.Uuid(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("features_json", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["article_id"],
+            ["articles.id"],
+            name=op.f("fk_article_features_article_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("sequence_number", name=op.f("pk_article_features")),
+        sa.UniqueConstraint("article_id", name=op.f("uq_article_features_article_id")),
+    )
+    op.create_index(
+        op.f("ix_article_features_published_at"), "article_features", ["published_at"], unique=False
+    )
+    op.create_table(
+        "article_tags",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("article_id", sa.Uuid(), nullable=False),
+        sa.Column("topic_id", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["article_id"],
+            ["articles.id"],
+            name=op.f("fk_article_tags_article_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_article_tags_member_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["topic_id"], ["topics.id"], name=op.f("fk_article_tags_topic_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_article_tags")),
+        sa.UniqueConstraint(
+            "article_id",
+            "topic_id",
+            "member_id",
+            name=op.f("uq_article_tags_article_id_topic_id_member_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_article_tags_member_id_created_at"),
+        "article_tags",
+        ["member_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "feedback",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=True),
@@ -668,9 +729,194 @@ def upgrade() -> None:
         ["tournament_id", "event_type"],
         unique=False,
     )
+    op.create_table(
+        "posts",
+        sa.Column(
+            "type",
+            sa.Enum("story", "poll", name="posttype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("image_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("linked_article_id", sa.Uuid(), nullable=True),
+        sa.Column("comment_count", sa.Integer(), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "visible", "hidden", "deleted", name="contentstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "comment_count >= 0 AND score >= 0", name=op.f("ck_posts_counters_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["members.id"], name=op.f("fk_posts_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["linked_article_id"],
+            ["articles.id"],
+            name=op.f("fk_posts_linked_article_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+    )
+    op.create_index(
+        op.f("ix_posts_author_id_created_at_id"),
+        "posts",
+        ["author_id", "created_at", "id"],
+        unique=False,
+        postgresql_include=["status"],
+    )
+    op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_posts_hidden_at_id"),
+        "posts",
+        ["hidden_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("hidden_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_posts_linked_article_id"), "posts", ["linked_article_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_posts_score_created_at_id"), "posts", ["score", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "comments",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "visible", "hidden", "deleted", name="contentstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["members.id"], name=op.f("fk_comments_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_comments_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(
+        op.f("ix_comments_author_id_created_at_id"),
+        "comments",
+        ["author_id", "created_at", "id"],
+        unique=False,
+        postgresql_include=["status"],
+    )
+    op.create_index(
+        op.f("ix_comments_hidden_at_id"),
+        "comments",
+        ["hidden_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("hidden_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_comments_post_id_created_at_id"),
+        "comments",
+        ["post_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "poll_options",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("vote_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint("vote_count >= 0", name=op.f("ck_poll_options_vote_count_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_poll_options_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_poll_options")),
+    )
+    op.create_index(op.f("ix_poll_options_post_id"), "poll_options", ["post_id"], unique=False)
+    op.create_table(
+        "upvotes",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_upvotes_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_upvotes_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("member_id", "post_id", name=op.f("pk_upvotes")),
+    )
+    op.create_index(op.f("ix_upvotes_post_id"), "upvotes", ["post_id"], unique=False)
+    op.create_table(
+        "poll_votes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("option_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_poll_votes_member_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["option_id"],
+            ["poll_options.id"],
+            name=op.f("fk_poll_votes_option_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_poll_votes_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_poll_votes")),
+        sa.UniqueConstraint("member_id", "post_id", name=op.f("uq_poll_votes_member_id_post_id")),
+    )
+    op.create_index(op.f("ix_poll_votes_option_id"), "poll_votes", ["option_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_poll_votes_option_id"), table_name="poll_votes")
+    op.drop_table("poll_votes")
+    op.drop_index(op.f("ix_upvotes_post_id"), table_name="upvotes")
+    op.drop_table("upvotes")
+    op.drop_index(op.f("ix_poll_options_post_id"), table_name="poll_options")
+    op.drop_table("poll_options")
+    op.drop_index(op.f("ix_comments_post_id_created_at_id"), table_name="comments")
+    op.drop_index(
+        op.f("ix_comments_hidden_at_id"),
+        table_name="comments",
+        postgresql_where=sa.text("hidden_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_comments_author_id_created_at_id"),
+        table_name="comments",
+        postgresql_include=["status"],
+    )
+    op.drop_table("comments")
+    op.drop_index(op.f("ix_posts_score_created_at_id"), table_name="posts")
+    op.drop_index(op.f("ix_posts_linked_article_id"), table_name="posts")
+    op.drop_index(
+        op.f("ix_posts_hidden_at_id"),
+        table_name="posts",
+        postgresql_where=sa.text("hidden_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_posts_created_at_id"), table_name="posts")
+    op.drop_index(
+        op.f("ix_posts_author_id_created_at_id"), table_name="posts", postgresql_include=["status"]
+    )
+    op.drop_table("posts")
     op.drop_index(op.f("ix_matches_tournament_id_event_type"), table_name="matches")
     op.drop_index(op.f("ix_matches_topic_ids"), table_name="matches", postgresql_using="gin")
     op.drop_index(op.f("ix_matches_status_start_time"), table_name="matches")
@@ -680,6 +926,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_feedback_member_id"), table_name="feedback")
     op.drop_index(op.f("ix_feedback_created_at"), table_name="feedback")
     op.drop_table("feedback")
+    op.drop_index(op.f("ix_article_tags_member_id_created_at"), table_name="article_tags")
+    op.drop_table("article_tags")
+    op.drop_index(op.f("ix_article_features_published_at"), table_name="article_features")
+    op.drop_table("article_features")
     op.drop_index(op.f("ix_tournaments_start_date"), table_name="tournaments")
     op.drop_table("tournaments")
     op.drop_index(op.f("ix_push_tokens_member_id"), table_name="push_tokens")
@@ -744,6 +994,7 @@ def downgrade() -> None:
     op.drop_table("operator_tokens")
     op.drop_table("notification_messages")
     op.drop_table("members")
+    op.drop_table("deduplication_keys")
     op.drop_index(op.f("ix_clusters_transaction_id"), table_name="clusters")
     op.drop_index(op.f("ix_clusters_merged_into_id"), table_name="clusters")
     op.drop_table("clusters")

@@ -2,12 +2,12 @@ from datetime import timedelta
 
 import pytest
 from sqlalchemy import select
-from tests.factories.posts import create_post
 
 from changeover.articles.models import Cluster
 from changeover.core.config import get_settings
 from changeover.core.database import db
 from changeover.ingest.pruning import prune_articles
+from changeover.posts.models import Post, PostType
 from changeover.tags.models import ArticleTag
 from tests.factories.topics import create_topic
 from tests.support.feed_documents import build_item
@@ -44,10 +44,12 @@ def test_retention_period_starts_at_ingestion(ingest_items, clock):
     assert prune_articles() == 0
 
 
-def test_linked_article_is_kept_and_leads_its_cluster(expired_cluster):
+def test_linked_article_is_kept_and_leads_its_cluster(expired_cluster, clock):
     lead_id = expired_cluster.lead_article_id
     linked_article = next(article for article in load_articles() if article.id != lead_id)
-    create_post(linked_article_id=linked_article.id)
+    post = Post(type=PostType.STORY, title=TITLE, body="", created_at=clock.get_time())
+    post.linked_article_id = linked_article.id
+    db.session.add(post)
 
     prune_articles()
 

@@ -3,13 +3,13 @@
 from collections.abc import Collection
 from datetime import datetime, timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from changeover.articles.content_filter import ContentFilter
 from changeover.articles.models import Article
+from changeover.articles.relevance import list_most_relevant_ids
 from changeover.articles.schemas import ArticleSchema
 from changeover.articles.serialization import load_article_schemas
-from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
 
 RELATED_ARTICLE_COUNT = 10
@@ -24,24 +24,15 @@ def list_related_articles(
 ) -> list[ArticleSchema]:
     """Return one unblocked article per cluster: those about both sides first, then the newest."""
     reference_time = min(match_time, get_current_time())
-    has_side_a = Article.topic_ids.overlap(list(side_a_topic_ids))
-    has_side_b = Article.topic_ids.overlap(list(side_b_topic_ids))
-    order = [(has_side_a & has_side_b).desc(), Article.published_at.desc(), Article.id.desc()]
     candidates = (
-        select(
-            Article.id,
-            func.rank().over(order_by=order).label("overall_rank"),
-            func.rank().over(order_by=order, partition_by=Article.cluster_id).label("cluster_rank"),
-        )
-        .where(has_side_a | has_side_b, content_filter.build_unblocked_condition())
+        select(Article.id, Article.cluster_id, Article.published_at, Article.topic_ids)
+        .where(Article.topic_ids.overlap([*side_a_topic_ids, *side_b_topic_ids]))
         .where(Article.published_at >= reference_time - MAX_TIME_FROM_MATCH)
         .where(Article.published_at <= reference_time + MAX_TIME_FROM_MATCH)
+        .where(content_filter.build_unblocked_condition())
         .subquery()
     )
-    article_ids = db.session.scalars(
-        select(candidates.c.id)
-        .where(candidates.c.cluster_rank == 1)
-        .order_by(candidates.c.overall_rank)
-        .limit(RELATED_ARTICLE_COUNT)
-    ).all()
+    has_side_a = candidates.c.topic_ids.overlap(list(side_a_topic_ids))
+    has_side_b = candidates.c.topic_ids.overlap(list(side_b_topic_ids))
+    article_ids = list_most_relevant_ids(candidates, has_side_a & has_side_b, RELATED_ARTICLE_COUNT)
     return load_article_schemas(article_ids, content_filter)

@@ -1,21 +1,14 @@
 """Orders the recent clusters by score."""
 
 import heapq
-import uuid
 from collections.abc import Iterable, Iterator
 from datetime import datetime
 from typing import NamedTuple
 
 from changeover.feed.candidates import Candidate
 from changeover.feed.cards import Card, FeedCriteria, build_card
+from changeover.feed.cursor import RankKey
 from changeover.feed.scoring import calculate_card_score
-
-
-class RankKey(NamedTuple):
-    """Sorts in feed order. `article_id` is the card's newest article, and breaks ties."""
-
-    negated_score: float
-    article_id: uuid.UUID
 
 
 class RankedCard(NamedTuple):

@@ -1,0 +1,60 @@
+"""Selects the digest's results and upcoming matches."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy import ColumnElement, and_, func, or_, select
+
+from changeover.articles.content_filter import ContentFilter
+from changeover.core.database import db
+from changeover.scores.enums import MatchEventType, MatchRound, TournamentCategory
+from changeover.scores.models import Match, Tournament
+from changeover.scores.relevance import (
+    PROMINENCE_ORDER,
+    build_followed_player_condition,
+    build_followed_topic_condition,
+    build_unblocked_condition,
+    build_upcoming_condition,
+)
+
+MAX_RESULTS = 12
+MAX_UPCOMING_MATCHES = 5
+UPCOMING_PERIOD = timedelta(days=3)
+
+LATE_ROUNDS = [MatchRound.QUARTERFINAL, MatchRound.SEMIFINAL, MatchRound.FINAL]
+MINOR_CATEGORIES = [TournamentCategory.CHALLENGER, TournamentCategory.ITF, TournamentCategory.OTHER]
+SINGLES_EVENT_TYPES = [event_type for event_type in MatchEventType if event_type.is_singles]
+BEST_SEED = func.least(Match.seed_a, Match.seed_b)
+
+
+def list_results(since: datetime, content_filter: ContentFilter) -> list[Match]:
+    condition = Match.finished_at >= since
+    return list_relevant_matches(condition, Match.finished_at.desc(), MAX_RESULTS, content_filter)
+
+
+def list_upcoming_matches(now: datetime, content_filter: ContentFilter) -> list[Match]:
+    condition = and_(build_upcoming_condition(now), Match.start_time <= now + UPCOMING_PERIOD)
+    order = Match.start_time.asc()
+    return list_relevant_matches(condition, order, MAX_UPCOMING_MATCHES, content_filter)
+
+
+def list_relevant_matches(
+    condition: ColumnElement[bool],
+    time_order: ColumnElement[datetime] | ColumnElement[datetime | None],
+    limit: int,
+    content_filter: ContentFilter,
+) -> list[Match]:
+    """Return the `limit` most relevant matches that meet `condition`, in `time_order`."""
+    has_followed_player = build_followed_player_condition(content_filter)
+    is_followed_seed = and_(build_followed_topic_condition(content_filter), BEST_SEED.is_not(None))
+    is_late_round = and_(Match.round.in_(LATE_ROUNDS), Tournament.category.not_in(MINOR_CATEGORIES))
+    match_ids = (
+        select(Match.id)
+        .join(Tournament)
+        .where(condition, build_unblocked_condition(content_filter))
+        .where(or_(has_followed_player, is_followed_seed, is_late_round))
+        .order_by(has_followed_player.desc(), Match.event_type.in_(SINGLES_EVENT_TYPES).desc())
+        .order_by(*PROMINENCE_ORDER, BEST_SEED.nulls_last(), time_order, Match.id)
+        .limit(limit)
+    )
+    query = select(Match).where(Match.id.in_(match_ids)).order_by(time_order, Match.id)
+    return list(db.session.scalars(query))

@@ -24,10 +24,14 @@ def calculate_score(age: timedelta, followed_topic_count: int, article_count: in
     )
 
 
-def calculate_card_score(card: Card, criteria: FeedCriteria) -> float:
+def count_followed_topics(card: Card, criteria: FeedCriteria) -> int:
     topic_ids = {topic_id for entry in card.scoped_entries for topic_id in entry.topic_ids}
+    return len(topic_ids & criteria.content_filter.followed_topic_ids)
+
+
+def calculate_card_score(card: Card, criteria: FeedCriteria) -> float:
     return calculate_score(
         age=criteria.ranked_at - card.newest_entry.published_at,
-        followed_topic_count=len(topic_ids & criteria.content_filter.followed_topic_ids),
+        followed_topic_count=count_followed_topics(card, criteria),
         article_count=card.article_count,
     )

@@ -12,7 +12,7 @@ from changeover.core.pagination import build_page, decode_cursor
 from changeover.feed.cards import FeedCriteria
 from changeover.feed.chronological import DatedCard, list_cards_by_date
 from changeover.feed.cursor import DateKey, FeedCursor, RankKey
-from changeover.feed.ranking import RankedCard, rank_cards
+from changeover.feed.ranking import RankedCard, diversify_cards, rank_cards
 from changeover.feed.schemas import FeedPageSchema, FeedQuery, FeedSort
 from changeover.feed.scoring import RANKING_PERIOD
 from changeover.feed.serialization import serialize_cards
@@ -49,6 +49,8 @@ def list_top_rows(criteria: FeedCriteria, last_key: RankKey | None, limit: int) 
     # A cursor can outlive the window. The clusters that have left it then follow by date.
     start_time = max(criteria.ranked_at - RANKING_PERIOD, window.start_time)
     cards = rank_cards(window.index.iterate_candidates(criteria), criteria, start_time)
+    if criteria.source_id is None:
+        cards = diversify_cards(cards, criteria)
     if last_key is not None:
         cards = itertools.dropwhile(lambda card: card.key <= last_key, cards)
     rows: list[FeedRow] = list(itertools.islice(cards, limit))

@@ -10,8 +10,7 @@ from changeover.feed.scoring import (
     calculate_recency_score,
     count_followed_topics,
 )
-
-BETTING_TOPIC_ID = "betting"
+from changeover.topics.models import BETTING_TOPIC_ID
 
 DEFAULT_CARD_COST = 1
 LOW_RELEVANCE_CARD_COST = 3

@@ -3,8 +3,7 @@
 import enum
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case
-from sqlalchemy.dialects.postgresql import array
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, or_
 
 from changeover.articles.content_filter import ContentFilter
 from changeover.scores.enums import MatchRound, MatchStatus, TournamentCategory
@@ -37,8 +36,9 @@ def build_followed_topic_condition(content_filter: ContentFilter) -> ColumnEleme
 
 
 def build_followed_player_condition(content_filter: ContentFilter) -> ColumnElement[bool]:
-    player_ids = [Match.player_a_id, Match.partner_a_id, Match.player_b_id, Match.partner_b_id]
-    return array(player_ids).overlap(list(content_filter.followed_topic_ids))
+    """The result is never NULL, even in singles, so that it can also serve as a sort key."""
+    columns = [Match.player_a_id, Match.partner_a_id, Match.player_b_id, Match.partner_b_id]
+    return or_(*(column.in_(content_filter.followed_topic_ids) for column in columns)).is_(True)
 
 
 def build_upcoming_condition(now: datetime) -> ColumnElement[bool]:

@@ -1,10 +1,10 @@
 """Declares and publishes events."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Text, cast, func, select
 
 from changeover.core.database import db
 
@@ -34,5 +34,16 @@ class EventMessage(BaseModel):
 
 def publish_event(event_type: EventType, room_id: object, record_id: object) -> None:
     """Queue an event in the current transaction. PostgreSQL delivers it only on commit."""
-    message = EventMessage(name=event_type.name, room_id=str(room_id), record_id=str(record_id))
-    db.session.execute(select(func.pg_notify(NOTIFY_CHANNEL, message.model_dump_json())))
+    publish_events(event_type, [(room_id, record_id)])
+
+
+def publish_events(event_type: EventType, id_pairs: Iterable[tuple[object, object]]) -> None:
+    """Queue one event per `(room_id, record_id)` pair, in a single statement."""
+    messages = [
+        EventMessage(name=event_type.name, room_id=str(room_id), record_id=str(record_id))
+        for room_id, record_id in id_pairs
+    ]
+    payloads = cast([message.model_dump_json() for message in messages], ARRAY(Text))
+    db.session.execute(
+        select(func.pg_notify(NOTIFY_CHANNEL, func.unnest(payloads).column_valued()))
+    )

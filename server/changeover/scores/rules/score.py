@@ -8,6 +8,7 @@ from changeover.scores.enums import MatchStatus, Side
 ADVANTAGE = "AD"
 # The index of a value is the number of points that the side has won.
 GAME_POINT_VALUES = ("0", "15", "30", "40", ADVANTAGE)
+GAME_POINT_PATTERN = rf"{ADVANTAGE}|[1-9]?[0-9]"
 
 
 class SetScore(NamedTuple):
@@ -22,6 +23,10 @@ class SetScore(NamedTuple):
         if self.a == self.b:
             return Side.NONE
         return Side.A if self.a > self.b else Side.B
+
+    @property
+    def margin(self) -> int:
+        return abs(self.a - self.b)
 
 
 class GamePoints(NamedTuple):
@@ -38,6 +43,10 @@ class Score:
     game_points: GamePoints | None = None
     server: Side = Side.NONE
     winner: Side = Side.NONE
+
+    @property
+    def game_count(self) -> int:
+        return sum(set_score.a + set_score.b for set_score in self.sets)
 
     def swap_sides(self) -> "Score":
         points = self.game_points

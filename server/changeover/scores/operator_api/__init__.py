@@ -1,0 +1,1 @@
+"""The HTTP API with which an operator keeps tournaments and matches current."""

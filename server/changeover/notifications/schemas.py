@@ -1,24 +1,20 @@
 import base64
-import functools
 import re
 import uuid
-import zoneinfo
 
 from cryptography.hazmat.primitives.asymmetric import ec
 from pydantic import Field, ValidationInfo, field_validator
 
 from changeover.core.push import PushPlatform
 from changeover.core.schemas import RequestSchema, ResponseSchema
+from changeover.core.time_zones import TimeZoneName
 from changeover.preferences.schemas import NotificationTogglesRequest, SlugList
 
 MAX_TOKEN_LENGTH = 2048
-MAX_TIME_ZONE_LENGTH = 64
 TOKEN_PATTERNS = {
     PushPlatform.IOS: re.compile(r"[0-9a-fA-F]{64,200}"),
     PushPlatform.ANDROID: re.compile(r"https://[a-z0-9.-]+(:[0-9]{1,5})?/[!-~]+"),
 }
-
-list_time_zones = functools.cache(zoneinfo.available_timezones)
 
 
 class WebPushKeysRequest(RequestSchema):
@@ -51,7 +47,7 @@ class RegisterPushTokenRequest(RequestSchema):
         max_length=MAX_TOKEN_LENGTH, description="An APNs token in hex, or a Web Push endpoint."
     )
     web_push_keys: WebPushKeysRequest | None = None
-    time_zone: str = Field(max_length=MAX_TIME_ZONE_LENGTH)
+    time_zone: TimeZoneName
     is_spoiler_free: bool
     followed_player_ids: SlugList
     notify: NotificationTogglesRequest
@@ -64,13 +60,6 @@ class RegisterPushTokenRequest(RequestSchema):
             pattern = TOKEN_PATTERNS[platform].pattern
             raise ValueError(f"token must match {pattern} for platform={platform}")
         return token.lower() if platform is PushPlatform.IOS else token
-
-    @field_validator("time_zone")
-    @classmethod
-    def check_time_zone(cls, time_zone: str) -> str:
-        if time_zone not in list_time_zones():
-            raise ValueError("timeZone must be an IANA name, such as Europe/London")
-        return time_zone
 
 
 class VapidKeySchema(ResponseSchema):

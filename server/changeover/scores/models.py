@@ -76,7 +76,7 @@ class Match(Base):
     server: Mapped[Side]
     winner: Mapped[Side]
 
-    start_time: Mapped[datetime]
+    start_time: Mapped[datetime] = mapped_column(index=True)
     start_time_type: Mapped[StartTimeType]
     # Set exactly when `status` is one of FINAL_STATUSES.
     finished_at: Mapped[datetime | None] = mapped_column(index=True)

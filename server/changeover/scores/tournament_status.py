@@ -15,6 +15,7 @@ from changeover.scores.serializers import serialize_row
 
 # A match that is still scheduled this long after its start time is no longer expected to start.
 MAX_START_DELAY = timedelta(hours=24)
+DUE_SOON_PERIOD = timedelta(hours=48)
 
 
 def build_pending_condition(now: datetime) -> ColumnElement[bool]:
@@ -24,6 +25,12 @@ def build_pending_condition(now: datetime) -> ColumnElement[bool]:
 
 def build_unfinished_condition(now: datetime) -> ColumnElement[bool]:
     return Match.status.in_(IN_PLAY_STATUSES) | build_pending_condition(now)
+
+
+def build_active_condition(now: datetime) -> ColumnElement[bool]:
+    """Match the rows that are in play or due soon."""
+    is_due_soon = build_pending_condition(now) & (Match.start_time < now + DUE_SOON_PERIOD)
+    return Match.status.in_(IN_PLAY_STATUSES) | is_due_soon
 
 
 def get_tournament_status(

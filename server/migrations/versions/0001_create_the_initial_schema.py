@@ -717,6 +717,7 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_matches_finished_at"), "matches", ["finished_at"], unique=False)
+    op.create_index(op.f("ix_matches_start_time"), "matches", ["start_time"], unique=False)
     op.create_index(
         op.f("ix_matches_status_start_time"), "matches", ["status", "start_time"], unique=False
     )
@@ -920,6 +921,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_matches_tournament_id_event_type"), table_name="matches")
     op.drop_index(op.f("ix_matches_topic_ids"), table_name="matches", postgresql_using="gin")
     op.drop_index(op.f("ix_matches_status_start_time"), table_name="matches")
+    op.drop_index(op.f("ix_matches_start_time"), table_name="matches")
     op.drop_index(op.f("ix_matches_finished_at"), table_name="matches")
     op.drop_table("matches")
     op.drop_index(op.f("ix_feedback_screenshot_id"), table_name="feedback")

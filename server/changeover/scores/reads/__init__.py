@@ -1,0 +1,1 @@
+"""The queries behind the scoreboard, match details and topic pages."""

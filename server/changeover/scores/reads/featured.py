@@ -1,0 +1,30 @@
+"""The strip of live and next matches at the top of Home."""
+
+from collections.abc import Sequence
+
+from changeover.articles.content_filter import ContentFilter
+from changeover.core.database import db
+from changeover.core.dependencies import get_current_time
+from changeover.scores.models import Match
+from changeover.scores.reads.queries import (
+    CATEGORY_RANK,
+    MATCH_ORDER,
+    STATUS_RANK,
+    build_player_condition,
+    select_matches,
+)
+from changeover.scores.tournament_status import build_active_condition
+
+FEATURED_MATCH_COUNT = 10
+
+
+def list_featured_matches(content_filter: ContentFilter) -> Sequence[Match]:
+    has_followed_player = build_player_condition(content_filter.followed_topic_ids)
+    has_followed_topic = Match.topic_ids.overlap(list(content_filter.followed_topic_ids))
+    has_blocked_topic = Match.topic_ids.overlap(list(content_filter.blocked_topic_ids))
+    return db.session.scalars(
+        select_matches(build_active_condition(get_current_time()), ~has_blocked_topic)
+        .order_by(has_followed_player.desc(), STATUS_RANK, has_followed_topic.desc())
+        .order_by(CATEGORY_RANK, *MATCH_ORDER)
+        .limit(FEATURED_MATCH_COUNT)
+    ).all()

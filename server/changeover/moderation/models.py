@@ -3,6 +3,7 @@ import uuid
 from datetime import datetime
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from changeover.core.database import Base
@@ -18,6 +19,9 @@ class ReportStatus(enum.StrEnum):
     OPEN = "open"
     ACTIONED = "actioned"
     DISMISSED = "dismissed"
+
+
+TargetKey = tuple[ReportTargetType, uuid.UUID]
 
 
 class Report(Base):
@@ -37,8 +41,10 @@ class Report(Base):
     )
     reason: Mapped[str]
     status: Mapped[ReportStatus] = mapped_column(default=ReportStatus.OPEN)
-    # The target's text at `created_at`. A profile's title is its display name.
-    reported_title: Mapped[str]
-    reported_body: Mapped[str]
-    reported_poll_options: Mapped[list[str]]
+    # The target's TextSnapshotSchema at `created_at`.
+    text_snapshot: Mapped[dict[str, object]] = mapped_column(JSONB)
     created_at: Mapped[datetime]
+
+    @property
+    def target_key(self) -> TargetKey:
+        return self.target_type, self.target_id

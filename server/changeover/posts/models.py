@@ -1,12 +1,14 @@
 import enum
 import uuid
 from datetime import datetime, timedelta
+from typing import TypeVar
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
 from changeover.core.database import Base
+from changeover.core.media_urls import build_media_url
 from changeover.members.models import Member
 
 EDIT_WINDOW = timedelta(hours=24)
@@ -25,7 +27,7 @@ class ContentStatus(enum.StrEnum):
 
 
 class Content(Base):
-    """A post or comment. Deletion erases the text and keeps the row for the daily limits."""
+    """A post or comment. Deletion keeps the row, so that a late retry cannot create it again."""
 
     __abstract__ = True
 
@@ -54,6 +56,12 @@ class Content(Base):
     def edit_deadline(self) -> datetime:
         return self.created_at + EDIT_WINDOW
 
+    def is_authored_by(self, member: Member | None) -> bool:
+        return member is not None and self.author_id == member.id
+
+
+ContentModel = TypeVar("ContentModel", bound=Content)
+
 
 class Post(Content):
     __tablename__ = "posts"
@@ -81,8 +89,23 @@ class Post(Content):
     )
 
     @property
+    def image_urls(self) -> list[str]:
+        return [build_media_url(media_id) for media_id in self.image_ids]
+
+    @property
+    def poll_option_texts(self) -> list[str]:
+        return [option.text for option in self.poll_options]
+
+    @property
+    def poll_vote_count(self) -> int:
+        return sum(option.vote_count for option in self.poll_options)
+
+    @property
     def poll_closes_at(self) -> datetime:
         return self.created_at + POLL_DURATION
+
+    def is_poll_closed(self, now: datetime) -> bool:
+        return now >= self.poll_closes_at
 
 
 class Comment(Content):

@@ -8,9 +8,8 @@ from sqlalchemy import func, select
 from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
 from changeover.members.models import Member
-from changeover.reputation.badges import grant_badges, list_badges
+from changeover.reputation.badges import grant_badges
 from changeover.reputation.models import ReputationEvent, ReputationReason
-from changeover.reputation.schemas import ReputationExportSchema
 
 POINTS_BY_REASON = {
     ReputationReason.POST: 5,
@@ -35,7 +34,7 @@ def apply_reputation_changes(*changes: ReputationChange) -> None:
     """Pass all changes of a transaction in one call, so that members are locked in id order."""
     members = lock_members({change.member_id for change in changes if change.member_id})
     for change in changes:
-        if change.member_id is not None:
+        if change.member_id is not None and change.quantity != 0:
             append_event(members[change.member_id], change)
 
 
@@ -82,11 +81,3 @@ def sum_applied_points(change: ReputationChange) -> int:
         ReputationEvent.target == change.target,
     )
     return db.session.scalar(query) or 0
-
-
-def export_reputation(member: Member) -> ReputationExportSchema:
-    events = db.session.scalars(
-        select(ReputationEvent).filter_by(member_id=member.id).order_by(ReputationEvent.created_at)
-    )
-    earned_badges = [badge for badge in list_badges(member) if badge.earned_at]
-    return ReputationExportSchema(events=events.all(), badges=earned_badges)

@@ -1,0 +1,1 @@
+"""The fixture community: members, posts, comments, votes, tags and reports."""

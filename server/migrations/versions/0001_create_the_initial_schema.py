@@ -304,6 +304,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
     op.create_table(
+        "member_badges",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("badge_id", sa.Text(), nullable=False),
+        sa.Column("earned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_member_badges_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", "badge_id", name=op.f("pk_member_badges")),
+    )
+    op.create_table(
         "member_blocks",
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_member_id", sa.Uuid(), nullable=False),
@@ -456,6 +469,91 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_index(op.f("ix_push_tokens_member_id"), "push_tokens", ["member_id"], unique=False)
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "post", "comment", "profile", name="reporttargettype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "actioned", "dismissed", name="reportstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("text_snapshot", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"],
+            ["members.id"],
+            name=op.f("fk_reports_reporter_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "target_id",
+            "target_type",
+            "reporter_id",
+            name=op.f("uq_reports_target_id_target_type_reporter_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_reports_created_at_id"),
+        "reports",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_reports_reporter_id_created_at"),
+        "reports",
+        ["reporter_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "reputation_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "post",
+                "comment",
+                "tag_accepted",
+                "upvote_received",
+                "hidden_penalty",
+                name="reputationreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target", sa.Text(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_reputation_events_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reputation_events")),
+    )
+    op.create_index(
+        op.f("ix_reputation_events_member_id_reason"),
+        "reputation_events",
+        ["member_id", "reason"],
+        unique=False,
+    )
     op.create_table(
         "tournaments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -934,6 +1032,15 @@ def downgrade() -> None:
     op.drop_table("article_features")
     op.drop_index(op.f("ix_tournaments_start_date"), table_name="tournaments")
     op.drop_table("tournaments")
+    op.drop_index(op.f("ix_reputation_events_member_id_reason"), table_name="reputation_events")
+    op.drop_table("reputation_events")
+    op.drop_index(op.f("ix_reports_reporter_id_created_at"), table_name="reports")
+    op.drop_index(
+        op.f("ix_reports_created_at_id"),
+        table_name="reports",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_table("reports")
     op.drop_index(op.f("ix_push_tokens_member_id"), table_name="push_tokens")
     op.drop_index(
         op.f("ix_push_tokens_followed_topic_ids"), table_name="push_tokens", postgresql_using="gin"
@@ -959,6 +1066,7 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_member_blocks_blocked_member_id"), table_name="member_blocks")
     op.drop_table("member_blocks")
+    op.drop_table("member_badges")
     op.drop_index(op.f("ix_media_uploader_id"), table_name="media")
     op.drop_index(op.f("ix_media_status_created_at"), table_name="media")
     op.drop_table("media")

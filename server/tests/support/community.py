@@ -1,5 +1,7 @@
 """Requests and queries that the tests of posts, moderation, tags and reputation share."""
 
+import uuid
+
 from sqlalchemy import func, select
 
 from changeover.core.database import db
@@ -63,3 +65,21 @@ def send_decision(client, action, target):
 
 def count_rows(model, **filters):
     return db.session.scalar(select(func.count()).select_from(model).filter_by(**filters))
+
+
+def send_vote(client, poll, option_index, voter=None):
+    body = build_vote_body(poll, option_index)
+    return send_request(client, voter or create_member(), "POST", "/votes", body)
+
+
+def send_upvote(client, post, voter=None):
+    return send_request(client, voter or create_member(), "PUT", f"/posts/{post.id}/upvote")
+
+
+def send_deletion(client, content):
+    """Delete a post or a comment as its author."""
+    return send_request(client, content.author, "DELETE", f"/{content.__tablename__}/{content.id}")
+
+
+def list_ids(client, path, viewer=None):
+    return [uuid.UUID(item["id"]) for item in list_items(client, path, viewer)]

@@ -2,7 +2,6 @@
 
 import contextlib
 import io
-import math
 
 from PIL import Image, ImageCms, ImageOps
 
@@ -48,21 +47,24 @@ def open_image(content: bytes) -> Image.Image:
 
 def decode_image(source: Image.Image) -> Image.Image:
     """Return upright RGBA pixels at the output size. Only `source` is ever held at full size."""
-    scale = MAX_OUTPUT_EDGE_PIXELS / max(source.size)
-    source.draft(None, (math.ceil(source.width * scale), math.ceil(source.height * scale)))
-    shrink_image(source, 2 * MAX_OUTPUT_EDGE_PIXELS, Image.Resampling.NEAREST)
-    if source.mode == "I;16":
+    output_size = compute_bounded_size(source.size, MAX_OUTPUT_EDGE_PIXELS)
+    source.draft(None, output_size)
+    intermediate_size = compute_bounded_size(source.size, 2 * MAX_OUTPUT_EDGE_PIXELS)
+    image = source.resize(intermediate_size, Image.Resampling.NEAREST)
+    if image.mode == "I;16":
         # convert() clips 16-bit samples instead of scaling them.
-        source = source.point(lambda sample: sample / 256)
-    image = source.convert("RGBA")
-    shrink_image(image, MAX_OUTPUT_EDGE_PIXELS, Image.Resampling.BICUBIC)
+        image = image.point(lambda sample: sample / 256)
+    image = image.convert("RGBA").resize(output_size, Image.Resampling.BICUBIC)
     ImageOps.exif_transpose(image, in_place=True)
     apply_color_profile(image)
     return image
 
 
-def shrink_image(image: Image.Image, max_edge_pixels: int, resample: Image.Resampling) -> None:
-    image.thumbnail((max_edge_pixels, max_edge_pixels), resample, reducing_gap=None)
+def compute_bounded_size(size: tuple[int, int], max_edge_pixels: int) -> tuple[int, int]:
+    """Keep both edges above 0, which `Image.thumbnail` does not for a very narrow image."""
+    width, height = size
+    scale = min(1, max_edge_pixels / max(size))
+    return max(1, round(width * scale)), max(1, round(height * scale))
 
 
 def apply_color_profile(image: Image.Image) -> None:

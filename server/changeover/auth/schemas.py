@@ -1,3 +1,4 @@
+import re
 from datetime import datetime
 from typing import Annotated
 
@@ -25,6 +26,14 @@ def normalize_email(email: str) -> str:
     return f"{result.local_part}@{result.ascii_domain}".lower()
 
 
+def normalize_code(text: str) -> str:
+    """Drop the separators of a pasted code, such as "123 456"."""
+    code = re.sub(r"[\s-]", "", text)
+    if not re.fullmatch(f"[0-9]{{{CODE_LENGTH}}}", code):
+        raise ValueError(f"Enter the {CODE_LENGTH}-digit code from your email.")
+    return code
+
+
 Email = Annotated[
     str,
     Field(max_length=MAX_EMAIL_LENGTH, json_schema_extra={"format": "email"}),
@@ -38,7 +47,7 @@ class SignInCodeRequest(RequestSchema):
 
 class CodeVerificationRequest(RequestSchema):
     email: Email
-    code: str = Field(min_length=CODE_LENGTH, max_length=CODE_LENGTH, pattern=r"^[0-9]+$")
+    code: Annotated[str, AfterValidator(normalize_code)]
 
 
 class SignInChallengeSchema(ResponseSchema):

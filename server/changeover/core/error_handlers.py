@@ -1,6 +1,7 @@
 """Converts every exception to a `{field, message}` response."""
 
 import logging
+import re
 from http import HTTPStatus
 
 from apiflask import APIFlask, HTTPError
@@ -52,9 +53,14 @@ def get_first_validation_error(error: HTTPError) -> InvalidInputError:
     messages_by_field = next(iter(error.detail.values()))
     field, messages = next(iter(messages_by_field.items()))
     return InvalidInputError(
-        messages[0].removeprefix("Value error, "),
+        format_validation_message(messages[0]),
         field=None if field == MODEL_ERROR_FIELD else field,
     )
+
+
+def format_validation_message(message: str) -> str:
+    """Reword the Pydantic messages that the app shows beside a text field."""
+    return re.sub(r"^String should have (.+)", r"Use \1.", message.removeprefix("Value error, "))
 
 
 def handle_database_outage(error: Exception) -> Response:

@@ -47,6 +47,12 @@ def test_invalid_input_names_camel_case_field(client, display_name):
     assert (response.status_code, response.json["field"]) == (422, "displayName")
 
 
+def test_length_error_has_user_facing_message(client):
+    response = client.post("/example", json={"displayName": "a"})
+
+    assert response.json["message"] == "Use at least 3 characters."
+
+
 def test_malformed_json_returns_400_error_body(client):
     response = client.post("/example", data="{", content_type="application/json")
 

@@ -11,6 +11,8 @@ from kombu import Queue
 DEFAULT_QUEUE = "default"
 # For tasks that must not wait behind a backlog of source polls.
 PRIORITY_QUEUE = "priority"
+# The Redis transport ignores `broker_connection_timeout`, and the SQL one rejects these options.
+REDIS_TRANSPORT_OPTIONS = {"socket_connect_timeout": 5, "socket_timeout": 5}
 
 
 def create_celery(app: Flask, broker_url: str, intervals: Mapping[str, timedelta]) -> Celery:
@@ -30,6 +32,7 @@ def create_celery(app: Flask, broker_url: str, intervals: Mapping[str, timedelta
         worker_prefetch_multiplier=1,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
+        broker_transport_options=REDIS_TRANSPORT_OPTIONS if broker_url.startswith("redis") else {},
         beat_schedule={
             name: {"task": name, "schedule": interval} for name, interval in intervals.items()
         },

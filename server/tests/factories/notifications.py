@@ -4,9 +4,11 @@ import uuid
 from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
 from changeover.core.push import PushPlatform
-from changeover.notifications.messages import MatchEvent
+from changeover.notifications.messages import MatchEvent, MatchOutcome, ResultType
 from changeover.notifications.models import PushToken
 from changeover.notifications.tokens import APNS_SERVICE
+from tests.factories.members import create_member
+from tests.factories.preferences import create_preferences
 
 
 def create_push_token(**overrides):
@@ -30,6 +32,13 @@ def create_push_token(**overrides):
     return push_token
 
 
+def create_subscribed_member():
+    """A member who is notified of the start of side A's player."""
+    member = create_member()
+    create_preferences(member, followed_topic_ids=["jannik-sinner"], notify_match_start=True)
+    return member
+
+
 def build_match_event(**overrides):
     defaults = {
         "match_id": uuid.uuid4(),
@@ -42,6 +51,11 @@ def build_match_event(**overrides):
         "round_name": "Semifinal",
     }
     return MatchEvent(**defaults | overrides)
+
+
+def build_outcome(**overrides):
+    defaults = {"type": ResultType.FINISHED, "is_side_a_winner": True, "score": "6–4 7–6(5)"}
+    return MatchOutcome(**defaults | overrides)
 
 
 def build_registration(**overrides):

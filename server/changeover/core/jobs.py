@@ -11,6 +11,7 @@ from kombu import Queue
 DEFAULT_QUEUE = "default"
 # For tasks that must not wait behind a backlog of source polls.
 PRIORITY_QUEUE = "priority"
+TASK_ROUTES = {"notifications.deliver_notifications": {"queue": PRIORITY_QUEUE}}
 # The Redis transport ignores `broker_connection_timeout`, and the SQL one rejects these options.
 REDIS_TRANSPORT_OPTIONS = {"socket_connect_timeout": 5, "socket_timeout": 5}
 
@@ -29,6 +30,7 @@ def create_celery(app: Flask, broker_url: str, intervals: Mapping[str, timedelta
         task_ignore_result=True,
         task_default_queue=DEFAULT_QUEUE,
         task_queues=[Queue(name, routing_key=name) for name in (DEFAULT_QUEUE, PRIORITY_QUEUE)],
+        task_routes=TASK_ROUTES,
         worker_prefetch_multiplier=1,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,

@@ -34,4 +34,4 @@ def sign_jwt(
     claims: Mapping[str, object], key: ec.EllipticCurvePrivateKey, key_id: str | None = None
 ) -> str:
     headers = {"kid": key_id} if key_id else None
-    return jwt.encode(dict(claims), key, algorithm="ES256", headers=headers)
+    return jwt.encode(dict(claims), jwt.Key.load(key, "ES256"), algorithm="ES256", headers=headers)

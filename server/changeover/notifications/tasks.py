@@ -4,7 +4,6 @@ from datetime import timedelta
 from celery import shared_task
 
 from changeover.core.database import db
-from changeover.core.jobs import PRIORITY_QUEUE
 from changeover.notifications.claims import claim_batch, delete_old_notifications, lock_next_batch
 from changeover.notifications.delivery import record_failures, send_batch
 from changeover.notifications.tokens import delete_stale_tokens
@@ -15,7 +14,7 @@ PRUNE_TASK_NAME = "notifications.prune_notifications"
 TASK_INTERVALS = {DELIVER_TASK_NAME: timedelta(seconds=1), PRUNE_TASK_NAME: timedelta(hours=1)}
 
 
-@shared_task(name=DELIVER_TASK_NAME, queue=PRIORITY_QUEUE)
+@shared_task(name=DELIVER_TASK_NAME)
 def deliver_notifications() -> None:
     """Send until nothing is due. Each further run joins in, so a backlog spreads over workers."""
     with ThreadPoolExecutor(SEND_THREAD_COUNT) as executor:

@@ -25,6 +25,7 @@ from changeover.purchases.stores.app_store import AppStoreClient, AppStoreSettin
 from changeover.purchases.stores.google_play import GooglePlayClient, GooglePlaySettings
 from changeover.purchases.stores.verifier import StoreClient, StoreReceiptVerifier
 
+REQUIRED_SETTINGS: list[type[BaseSettings]] = [ProductionSettings, SmtpSettings]
 # Setting one variable of a group makes the whole group required.
 OPTIONAL_SETTINGS: list[type[BaseSettings]] = [
     ApnsSettings,
@@ -35,7 +36,7 @@ OPTIONAL_SETTINGS: list[type[BaseSettings]] = [
 
 
 def create_production_app() -> APIFlask:
-    check_settings([ProductionSettings, SmtpSettings, *filter(is_configured, OPTIONAL_SETTINGS)])
+    check_settings([*REQUIRED_SETTINGS, *filter(is_configured, OPTIONAL_SETTINGS)])
     settings = ProductionSettings()
     clock = SystemClock()
     dependencies = Dependencies(

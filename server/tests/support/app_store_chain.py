@@ -21,7 +21,8 @@ class CertificateChain:
 
     def sign_transaction(self, claims, key=None):
         chain = [base64.b64encode(der).decode() for der in self.certificates.values()]
-        return jwt.encode(claims, key or self.keys["leaf"], "ES256", headers={"x5c": chain})
+        signing_key = jwt.Key.load(key or self.keys["leaf"], "ES256")
+        return jwt.encode(claims, signing_key, "ES256", headers={"x5c": chain})
 
     def issue_certificate(self, name):
         public_key, issuer_key = self.keys[name].public_key(), self.keys[ISSUERS[name]]

@@ -1,5 +1,6 @@
 import base64
 
+import jwt
 from cryptography.hazmat.primitives.asymmetric import ec
 from cryptography.hazmat.primitives.serialization import (
     Encoding,
@@ -24,6 +25,10 @@ def encode_public_key(key):
 
 def encode_base64url(data):
     return base64.urlsafe_b64encode(data).decode().rstrip("=")
+
+
+def decode_jwt(token, key, audience=None):
+    return jwt.decode(token, jwt.Key.load(key.public_key(), "ES256"), ["ES256"], audience=audience)
 
 
 def write_key_file(key, directory):

@@ -13,7 +13,7 @@ from changeover.core.push import (
 )
 from changeover.notifications.channels.apns import ApnsChannel, ApnsSettings
 from tests.support.push_server import PushResponse
-from tests.support.signing_keys import write_key_file
+from tests.support.signing_keys import decode_jwt, write_key_file
 
 TOKEN = DeviceToken(PushPlatform.IOS, "ab" * 32)
 
@@ -58,7 +58,7 @@ def test_jwt_is_signed_with_team_key(channel, push_server, payload, signing_key)
     channel.send(TOKEN, payload)
 
     token = push_server.requests[0].headers["authorization"].removeprefix("bearer ")
-    assert jwt.decode(token, signing_key.public_key(), ["ES256"])["iss"] == "TEAM1"
+    assert decode_jwt(token, signing_key)["iss"] == "TEAM1"
     assert jwt.get_unverified_header(token)["kid"] == "KEY1"
 
 

@@ -4,7 +4,6 @@ import string
 from datetime import timedelta
 
 import http_ece
-import jwt
 import pytest
 
 from changeover.core.push import (
@@ -17,6 +16,7 @@ from changeover.core.push import (
 from changeover.notifications.channels.web_push import WebPushChannel, WebPushSettings
 from tests.support.push_server import PushResponse
 from tests.support.signing_keys import (
+    decode_jwt,
     encode_base64url,
     encode_public_key,
     generate_signing_key,
@@ -70,7 +70,7 @@ def test_vapid_jwt_is_signed_for_endpoint_origin(channel, push_server, token, pa
     authorization = push_server.requests[0].headers["authorization"]
     signed_claims, public_key = authorization.removeprefix("vapid t=").split(",k=")
     origin = f"https://{push_server.host}"
-    claims = jwt.decode(signed_claims, signing_key.public_key(), ["ES256"], audience=origin)
+    claims = decode_jwt(signed_claims, signing_key, audience=origin)
     assert claims["sub"] == "mailto:support@example.com"
     assert public_key == encode_public_key(signing_key)
 

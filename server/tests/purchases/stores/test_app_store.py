@@ -12,7 +12,7 @@ from changeover.core.receipts import (
 )
 from changeover.purchases.stores.app_store import API_URLS, AppStoreClient, AppStoreSettings
 from tests.support.app_store_chain import CertificateChain
-from tests.support.signing_keys import generate_signing_key, write_key_file
+from tests.support.signing_keys import decode_jwt, generate_signing_key, write_key_file
 
 BUNDLE_ID = "com.example.changeover"
 CHAIN = CertificateChain()
@@ -74,7 +74,7 @@ def test_api_request_is_signed_with_api_key(store, store_server):
     store.verify_receipt(publish_transaction(store_server))
 
     token = store_server.authorizations[TRANSACTION_ROUTE].removeprefix("Bearer ")
-    claims = jwt.decode(token, API_KEY.public_key(), ["ES256"], audience="appstoreconnect-v1")
+    claims = decode_jwt(token, API_KEY, audience="appstoreconnect-v1")
     assert (claims["iss"], claims["bid"]) == ("issuer", BUNDLE_ID)
 
 

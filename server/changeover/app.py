@@ -2,6 +2,7 @@
 
 from apiflask import APIFlask
 
+from changeover.accounts import commands as accounts_commands
 from changeover.accounts import routes as accounts_routes
 from changeover.auth import routes as auth_routes
 from changeover.auth import tasks as auth_tasks
@@ -65,6 +66,7 @@ BLUEPRINTS = [
     widget_routes.blueprint,
 ]
 COMMAND_GROUPS = [
+    accounts_commands.cli,
     catalog_commands.cli,
     feedback_commands.cli,
     ingest_commands.cli,

@@ -1,11 +1,11 @@
 :root {
   color-scheme: dark;
+  background: radial-gradient(20rem at 100% 0, rgb(201 29 36 / 40%), transparent) no-repeat #000000;
 }
 body {
   max-width: 40rem;
   margin: 0 auto;
   padding: 1.5rem 1rem 2.5rem;
-  background: #000000;
   color: #d6d6d6;
   font-family: Nunito, ui-rounded, system-ui, sans-serif;
   line-height: 1.6;

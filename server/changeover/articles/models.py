@@ -49,7 +49,10 @@ class Article(ChangeTrackingMixin, Base):
 
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
     source_id: Mapped[str] = mapped_column(ForeignKey("sources.id"))
-    cluster_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("clusters.id"), index=True)
+    # Deferred, because ingest inserts an article before it takes the lock to save its cluster.
+    cluster_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("clusters.id", deferrable=True, initially="DEFERRED"), index=True
+    )
     kind: Mapped[ArticleKind]
     title: Mapped[str]
     excerpt: Mapped[str]

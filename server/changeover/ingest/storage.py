@@ -30,10 +30,9 @@ def store_entries(source_id: str, entries: Sequence[FeedEntry], now: datetime) -
         for article, entry in deduplication.load_known_articles(source_id, known_entries)
         if is_revised(article, entry)
     ]
-    if revisions:
-        update_articles(revisions)
-    if new_entries:
-        store_articles(build_articles(source_id, new_entries, now))
+    # Inserts come first, because most of their work precedes the lock that an update takes.
+    store_articles(build_articles(source_id, new_entries, now))
+    update_articles(revisions)
     return StorageResult(new_count=len(new_entries), updated_count=len(revisions))
 
 

@@ -45,7 +45,8 @@ class ClusterAssignment:
 
     def add_member(self, member: ClusterMember, linked_ids: Iterable[uuid.UUID]) -> None:
         """Put `member` in one cluster with every linked cluster that causes no conflict."""
-        cluster = ClusterState(uuid.uuid4(), is_stored=False, members=[member])
+        # The id is not random, so that repeating an assignment changes no article.
+        cluster = ClusterState(member.document.article_id, is_stored=False, members=[member])
         self.clusters_by_article_id[member.document.article_id] = cluster
         for linked_cluster in self.rank_linked_clusters(linked_ids):
             if can_merge_clusters(linked_cluster, cluster):

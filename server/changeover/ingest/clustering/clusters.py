@@ -59,7 +59,8 @@ def save_clusters(clusters: Collection[ClusterState]) -> None:
     statement = insert(Cluster)
     new_values = {name: statement.excluded[name] for name in UPDATED_COLUMNS}
     upsert = statement.on_conflict_do_update(index_elements=[Cluster.id], set_=new_values)
-    db.session.execute(upsert, rows)
+    # Without RETURNING, SQLAlchemy sends one upsert per row.
+    db.session.execute(upsert.returning(Cluster.id), rows)
     for cluster in clusters:
         if cluster.merged_ids:
             save_merge(cluster)

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from changeover.articles.models import Article
 from changeover.core.database import acquire_transaction_lock, db
 from changeover.ingest.clustering import clusters, documents
-from changeover.ingest.clustering.assignment import ClusterAssignment, ClusterMember
+from changeover.ingest.clustering.assignment import ClusterAssignment, ClusterMember, ClusterState
 from changeover.ingest.clustering.features import extract_features
 from changeover.ingest.clustering.index import Document, DocumentIndex
 from changeover.ingest.clustering.rules import CLUSTER_WINDOW
@@ -16,6 +16,8 @@ from changeover.tags.models import ArticleTag
 from changeover.topics.matching.cache import get_phrase_index
 from changeover.topics.matching.matcher import annotate_article
 from changeover.topics.matching.phrases import PhraseIndex
+
+Links = dict[Document, set[uuid.UUID]]
 
 
 def acquire_clustering_lock() -> None:
@@ -25,23 +27,27 @@ def acquire_clustering_lock() -> None:
 
 
 def store_articles(articles: Sequence[Article]) -> None:
-    """Insert the transient `articles` with their topics and clusters."""
+    """Insert the transient `articles` with their topics and clusters.
+
+    The lock serializes all polls, so the articles are compared and inserted before it is taken.
+    While it is held, their clusters are corrected for what other polls committed in the meantime.
+    """
     if not articles:
         return
     phrase_index = get_phrase_index()
     articles = sorted(articles, key=lambda article: article.published_at)
     new_documents = [analyze_article(article, phrase_index) for article in articles]
-    links = lock_and_find_links(new_documents)
-
-    assignment = ClusterAssignment(clusters.load_clusters_of_articles(set().union(*links)))
-    for article, document, linked_ids in zip(articles, new_documents, links, strict=True):
-        assignment.add_member(ClusterMember(document, article.image_url is not None), linked_ids)
-    for article in articles:
-        article.cluster_id = assignment.get_cluster(article.id).id
-
-    clusters.save_clusters({assignment.get_cluster(article.id) for article in articles})
+    cache = documents.get_document_cache(articles[0].published_at - CLUSTER_WINDOW)
+    links = find_links(new_documents, cache.index)
+    assign_clusters(articles, links)
     db.session.add_all(articles)
     db.session.flush()
+
+    acquire_clustering_lock()
+    concurrent_index = DocumentIndex(cache.load_new_documents())
+    for document, linked_ids in links.items():
+        linked_ids.update(concurrent_index.find_linked_ids(document))
+    clusters.save_clusters(assign_clusters(articles, links))
     documents.insert_documents(new_documents)
 
 
@@ -53,26 +59,26 @@ def analyze_article(article: Article, phrase_index: PhraseIndex) -> Document:
     return Document(article.id, article.published_at, extract_features(annotated_article))
 
 
-def lock_and_find_links(new_documents: Sequence[Document]) -> list[set[uuid.UUID]]:
-    """Return the ids linked to each document, among stored articles and earlier documents.
-
-    Most comparisons precede the lock. Only articles that other polls committed in the meantime
-    are compared while it is held.
-    """
-    start_time = min(document.published_at for document in new_documents) - CLUSTER_WINDOW
-    cache = documents.get_document_cache(start_time)
+def find_links(new_documents: Sequence[Document], stored_index: DocumentIndex) -> Links:
+    """Return the ids linked to each document, among stored articles and earlier documents."""
     batch_index = DocumentIndex()
-    links = []
+    links = {}
     for document in new_documents:
-        links.append(cache.index.find_linked_ids(document) | batch_index.find_linked_ids(document))
+        stored_ids = stored_index.find_linked_ids(document)
+        links[document] = stored_ids | batch_index.find_linked_ids(document)
         batch_index.add_document(document)
+    return links
 
-    acquire_clustering_lock()
-    concurrent_index = DocumentIndex(cache.load_new_documents())
-    return [
-        linked_ids | concurrent_index.find_linked_ids(document)
-        for document, linked_ids in zip(new_documents, links, strict=True)
-    ]
+
+def assign_clusters(articles: Sequence[Article], links: Links) -> set[ClusterState]:
+    """Set each article's `cluster_id`, and return those clusters without saving them."""
+    linked_clusters = clusters.load_clusters_of_articles(set().union(*links.values()))
+    assignment = ClusterAssignment(linked_clusters)
+    for article, (document, linked_ids) in zip(articles, links.items(), strict=True):
+        assignment.add_member(ClusterMember(document, article.image_url is not None), linked_ids)
+    for article in articles:
+        article.cluster_id = assignment.get_cluster(article.id).id
+    return {assignment.get_cluster(article.id) for article in articles}
 
 
 def reassign_topics(articles: Sequence[Article]) -> None:

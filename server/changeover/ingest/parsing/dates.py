@@ -6,6 +6,7 @@ parsed values are not used.
 
 import re
 from datetime import UTC, datetime
+from email.utils import parsedate_to_datetime
 
 from dateutil import parser
 
@@ -46,6 +47,7 @@ DEFAULT_DATE = datetime(1970, 1, 1, tzinfo=UTC)
 # An earlier year is a placeholder, such as the Unix epoch.
 MIN_YEAR = 1990
 
+RFC_822_PATTERN = re.compile(r" \d\d [A-Z][a-z]{2} 2\d{3} \d\d:\d\d:\d\d (?:GMT|\+\d{4})")
 WEEKDAY_PATTERN = re.compile(r"^[^\W\d]+\.?,")
 # dateutil reads "GMT+2" as POSIX does, with the sign inverted.
 OFFSET_PREFIX_PATTERN = re.compile(r"(?:GMT|UTC) ?(?=[+-]\d)")
@@ -57,10 +59,17 @@ def parse_date(text: str) -> datetime | None:
         return None
     text = OFFSET_PREFIX_PATTERN.sub("", WEEKDAY_PATTERN.sub("", text))
     try:
-        date = parser.parse(text, default=DEFAULT_DATE, tzinfos=get_zone_offset).astimezone(UTC)
+        date = parse_aware_datetime(text).astimezone(UTC)
     except (ValueError, ArithmeticError):
         return None
     return date if date.year >= MIN_YEAR else None
+
+
+def parse_aware_datetime(text: str) -> datetime:
+    # The standard library reads the most common form much faster than dateutil.
+    if RFC_822_PATTERN.fullmatch(text):
+        return parsedate_to_datetime(text)
+    return parser.parse(text, default=DEFAULT_DATE, tzinfos=get_zone_offset)
 
 
 def get_zone_offset(zone_name: str | None, offset_seconds: int | None) -> int:

@@ -9,7 +9,7 @@ from typing import Annotated, Any
 from apiflask import APIBlueprint
 from flask import after_this_request
 from pydantic import AfterValidator, Field
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import ColumnElement, and_, bindparam
 from werkzeug import Response
 
 from changeover.articles.models import Article
@@ -38,10 +38,16 @@ class ContentFilter:
 
     def build_unblocked_condition(self, article: type[Article] = Article) -> ColumnElement[bool]:
         """Return `is_unblocked` as SQL. `article` is the model or an alias of it."""
-        return and_(
-            article.source_id.not_in(self.blocked_source_ids),
-            ~article.topic_ids.overlap(list(self.blocked_topic_ids)),
-        )
+        source_ids = bindparam("blocked_source_ids", list(self.blocked_source_ids))
+        topic_ids = bindparam("blocked_topic_ids", list(self.blocked_topic_ids))
+        return and_(article.source_id.not_in(source_ids), ~article.topic_ids.overlap(topic_ids))
+
+    def build_parameters(self) -> dict[str, object]:
+        """Return the values that apply this filter to a statement built with another filter."""
+        return {
+            "blocked_source_ids": list(self.blocked_source_ids),
+            "blocked_topic_ids": list(self.blocked_topic_ids),
+        }
 
 
 def split_ids(header_value: str) -> frozenset[str]:

@@ -1,6 +1,6 @@
 """Full-text expressions. Documents and queries pass through the same normalization in SQL."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, func, literal, literal_column
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, func, literal_column
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 # No stemming and no stop words: both would break prefix matching and mangle names.
@@ -33,7 +33,7 @@ def extract_title_vector(search_vector: SQLColumnExpression[str]) -> ColumnEleme
     return func.ts_filter(search_vector, f"{{{TITLE_WEIGHT}}}")
 
 
-def build_prefix_query(text: str) -> ColumnElement[str]:
+def build_prefix_query(text: ColumnElement[str]) -> ColumnElement[str]:
     """Require every word of `text`, the last as a prefix. With no word, the query is NULL."""
-    words = func.plainto_tsquery(SEARCH_CONFIGURATION, normalize_search_text(literal(text)))
+    words = func.plainto_tsquery(SEARCH_CONFIGURATION, normalize_search_text(text))
     return cast(func.nullif(cast(words, Text), "").concat(":*"), TSQUERY)

@@ -7,9 +7,10 @@ from sqlalchemy import select
 
 from changeover.articles.content_filter import ContentFilter
 from changeover.articles.models import Article
-from changeover.articles.relevance import list_most_relevant_ids
+from changeover.articles.relevance import select_ids_by_relevance
 from changeover.articles.schemas import ArticleSchema
 from changeover.articles.serialization import load_article_schemas
+from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
 
 RELATED_ARTICLE_COUNT = 10
@@ -34,5 +35,6 @@ def list_related_articles(
     )
     has_side_a = candidates.c.topic_ids.overlap(list(side_a_topic_ids))
     has_side_b = candidates.c.topic_ids.overlap(list(side_b_topic_ids))
-    article_ids = list_most_relevant_ids(candidates, has_side_a & has_side_b, RELATED_ARTICLE_COUNT)
+    query = select_ids_by_relevance(candidates, has_side_a & has_side_b)
+    article_ids = db.session.scalars(query.limit(RELATED_ARTICLE_COUNT)).all()
     return load_article_schemas(article_ids, content_filter)

@@ -3,7 +3,7 @@
 import uuid
 from collections.abc import Sequence
 
-from sqlalchemy import any_, distinct, func, select, true
+from sqlalchemy import any_, bindparam, distinct, func, select, true
 from sqlalchemy.orm import Bundle, aliased
 
 from changeover.articles.content_filter import ContentFilter
@@ -15,17 +15,39 @@ from changeover.topics.models import Topic
 
 SiblingArticle = aliased(Article, name="sibling_articles")
 
+# Materialized, so that the topics table is scanned once and not once per article.
+TOPIC_SURFACES = (
+    select(Topic.id, Topic.surface)
+    .where(Topic.surface.is_not(None))
+    .cte()
+    .prefix_with("MATERIALIZED")
+)
 SURFACE_QUERY = (
-    select(Topic.surface)
-    .where(Topic.id == any_(Article.topic_ids), Topic.surface.is_not(None))
-    .order_by(func.array_position(Article.topic_ids, Topic.id))
+    select(TOPIC_SURFACES.c.surface)
+    .where(TOPIC_SURFACES.c.id == any_(Article.topic_ids))
+    .order_by(func.array_position(Article.topic_ids, TOPIC_SURFACES.c.id))
     .limit(1)
 )
-ARTICLE_QUERY = select(
-    *(column for column in Article.__table__.columns if column.name in ArticleSchema.model_fields),
-    Bundle("source", Source.id, Source.name, Source.logo_url),
-    SURFACE_QUERY.label("surface"),
-).join_from(Article, Source)
+CLUSTER_COUNTS = (
+    select(
+        func.count().label("article_count"),
+        func.count(distinct(SiblingArticle.source_id)).label("source_count"),
+    )
+    .where(SiblingArticle.cluster_id == Article.cluster_id)
+    .where(ContentFilter().build_unblocked_condition(SiblingArticle))
+    .lateral()
+)
+ARTICLE_QUERY = (
+    select(
+        *(column for column in Article.__table__.c if column.name in ArticleSchema.model_fields),
+        Bundle("source", Source.id, Source.name, Source.logo_url),
+        SURFACE_QUERY.label("surface"),
+        CLUSTER_COUNTS,
+    )
+    .join_from(Article, Source)
+    .join(CLUSTER_COUNTS, true())
+    .where(Article.id.in_(bindparam("article_ids")))
+)
 
 
 def load_article_schemas(
@@ -35,16 +57,9 @@ def load_article_schemas(
 
     `content_filter` applies to the counts only: a blocked article is still returned.
     """
-    counts = (
-        select(
-            func.count().label("article_count"),
-            func.count(distinct(SiblingArticle.source_id)).label("source_count"),
-        )
-        .where(SiblingArticle.cluster_id == Article.cluster_id)
-        .where(content_filter.build_unblocked_condition(SiblingArticle))
-        .lateral()
-    )
-    query = ARTICLE_QUERY.add_columns(counts).join(counts, true())
-    rows = db.session.execute(query.where(Article.id.in_(article_ids)))
-    schemas = {schema.id: schema for schema in map(ArticleSchema.model_validate, rows)}
+    parameters = content_filter.build_parameters() | {"article_ids": list(article_ids)}
+    schemas = {
+        row.id: ArticleSchema.model_validate(row, by_alias=False, by_name=True)
+        for row in db.session.execute(ARTICLE_QUERY, parameters)
+    }
     return [schemas[article_id] for article_id in article_ids if article_id in schemas]

@@ -96,6 +96,8 @@ class WindowCache:
     def get_window(self, now: datetime) -> Window:
         if self.window is not None and not is_window_stale(self.window, now):
             return self.window
+        # Connect first: requests that wait for the lock can hold every connection of the pool.
+        db.session.connection()
         with self.lock:
             if self.window is None:
                 self.window = load_window(now)

@@ -27,12 +27,17 @@ PROMINENCE_ORDER = (
 )
 
 
+def build_topic_condition(topic_ids: frozenset[str]) -> ColumnElement[bool]:
+    has_any_topic: ColumnElement[bool] = Match.topic_ids.overlap(list(topic_ids))
+    return has_any_topic
+
+
 def build_unblocked_condition(content_filter: ContentFilter) -> ColumnElement[bool]:
-    return ~Match.topic_ids.overlap(list(content_filter.blocked_topic_ids))
+    return ~build_topic_condition(content_filter.blocked_topic_ids)
 
 
 def build_followed_topic_condition(content_filter: ContentFilter) -> ColumnElement[bool]:
-    return Match.topic_ids.overlap(list(content_filter.followed_topic_ids))
+    return build_topic_condition(content_filter.followed_topic_ids)
 
 
 def build_followed_player_condition(content_filter: ContentFilter) -> ColumnElement[bool]:

@@ -5,9 +5,9 @@ from collections import Counter
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 
-from changeover.ingest.clustering.features import Subject
 from changeover.ingest.clustering.index import Document
-from changeover.ingest.clustering.rules import has_conflict
+from changeover.ingest.clustering.rules import MAX_CLUSTER_DURATION, has_conflict
+from changeover.ingest.clustering.subjects import Subject
 
 
 @dataclass(frozen=True, slots=True)
@@ -76,6 +76,9 @@ class ClusterAssignment:
 
 def can_merge_clusters(first: ClusterState, second: ClusterState) -> bool:
     """Compare all members, so that a vague title cannot bridge two different events."""
+    times = [member.document.published_at for member in first.members + second.members]
+    if max(times) - min(times) > MAX_CLUSTER_DURATION:
+        return False
     second_subjects = second.collect_subjects()
     return not any(
         has_conflict(first_subject, second_subject)

@@ -2,58 +2,57 @@
 
 import re
 from dataclasses import dataclass
-from typing import NamedTuple
 
-from changeover.ingest.clustering import matchups
-from changeover.ingest.clustering.genres import Genre, classify_genre
-from changeover.ingest.clustering.word_lists import STOP_WORDS, TEMPLATE_WORDS
+from changeover.ingest.clustering import word_lists
+from changeover.ingest.clustering.events import list_event_keys
+from changeover.ingest.clustering.subjects import Subject, extract_subject
 from changeover.topics.matching.matcher import AnnotatedArticle, AnnotatedText
-from changeover.topics.models import TopicType
+from changeover.topics.matching.word_lists import GIVEN_NAMES
 
-INSIGNIFICANT_WORDS = STOP_WORDS | TEMPLATE_WORDS
+INSIGNIFICANT_WORDS = word_lists.STOP_WORDS | word_lists.TEMPLATE_WORDS | word_lists.DATE_WORDS
 YEAR_PATTERN = re.compile(r"20\d\d")
-
-
-class Subject(NamedTuple):
-    """The values that can keep two similar articles apart."""
-
-    genre: Genre
-    title_player_ids: frozenset[str]
-    matchup: matchups.Matchup
+MIN_RARE_WORD_LENGTH = 3
 
 
 @dataclass(frozen=True, slots=True)
 class Features:
     subject: Subject
+    # The significant words, with each player as one word: the topic id.
     title_words: frozenset[str]
-    # Articles that have a key in common cover the same event.
+    # From both the title and the excerpt.
+    rare_words: frozenset[str]
     event_keys: frozenset[str]
 
 
 def extract_features(article: AnnotatedArticle) -> Features:
-    genre = classify_genre(article)
-    matchup = matchups.NO_MATCHUP
-    if genre is Genre.PREVIEW:
-        matchup = matchups.find_previewed_matchup(article)
-    elif genre is Genre.REPORT:
-        matchup = matchups.find_reported_matchup(article)
-    player_ids = matchups.collect_player_ids(article.title)
-    keys = [":".join([genre, *sorted(matchup)])] if matchup else []
+    title = article.title
+    subject = extract_subject(article)
+    words = extract_significant_words(title)
+    excerpt_words = extract_significant_words(article.excerpt)
     return Features(
-        Subject(genre, player_ids, matchup),
-        player_ids | extract_significant_words(article.title),
-        frozenset(keys),
+        subject,
+        words | {player.topic.id for player in title.players},
+        select_rare_words(words | excerpt_words) if article.is_about_tennis else frozenset(),
+        frozenset(list_event_keys(title, subject)),
     )
 
 
-def extract_significant_words(text: AnnotatedText) -> set[str]:
-    """Return the words that are not names of players or tournaments, stop words or template words."""
+def select_rare_words(words: frozenset[str]) -> frozenset[str]:
+    """Omit given names too, so that a person outside the catalog counts as one word."""
+    return frozenset(
+        word
+        for word in words - word_lists.COMMON_WORDS - GIVEN_NAMES
+        if len(word) >= MIN_RARE_WORD_LENGTH and not word.isdigit()
+    )
+
+
+def extract_significant_words(text: AnnotatedText) -> frozenset[str]:
+    """Omit player and tournament names, years, stop words and template words."""
     words = list(text.tokens.words)
-    for mention in text.mentions:
-        if mention.topic.type in (TopicType.PLAYER, TopicType.TOURNAMENT):
-            words[mention.start : mention.end] = [""] * (mention.end - mention.start)
-    return {
+    for mention in text.players + text.tournaments:
+        words[mention.start : mention.end] = [""] * (mention.end - mention.start)
+    return frozenset(
         word
         for word in set(words) - INSIGNIFICANT_WORDS
         if word and not YEAR_PATTERN.fullmatch(word)
-    }
+    )

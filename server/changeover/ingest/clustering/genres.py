@@ -1,29 +1,82 @@
-"""Classifies an article by the wording of its title."""
+"""Classifies an article by its relation to a match."""
 
 import enum
+import re
 
 from changeover.ingest.clustering import word_lists
-from changeover.ingest.clustering.matchups import find_stated_result
-from changeover.topics.matching.matcher import AnnotatedArticle
+from changeover.ingest.clustering.matchups import find_first_opponents, find_stated_result
+from changeover.topics.matching.matcher import AnnotatedArticle, AnnotatedText
+
+# In normalized text, where "6-4" is "6 4".
+SET_SCORE_PATTERN = re.compile(r"\b(6 [0-4]|7 [56])\b")
+LIVE_BLOG_SUFFIX = ["live"]
+MAX_SPEECH_VERB_DISTANCE = 2
 
 
 class Genre(enum.StrEnum):
     PREVIEW = "preview"
     REPORT = "report"
+    # What somebody said or did after a match.
     REACTION = "reaction"
     OTHER = "other"
 
 
 def classify_genre(article: AnnotatedArticle) -> Genre:
-    words = article.title.tokens.words
+    title = article.title
+    words = title.tokens.words
     if word_lists.PREVIEW_PHRASES.occurs_in(words):
         return Genre.PREVIEW
-    if word_lists.SPEECH_PHRASES.occurs_in(words):
-        return Genre.REACTION
-    if word_lists.COMMENTARY_PHRASES.occurs_in(words):
-        return Genre.OTHER
-    if word_lists.RESULT_VERBS.occurs_in(words) or word_lists.RESULT_PHRASES.occurs_in(words):
-        return Genre.REPORT
-    if word_lists.FIXTURE_PHRASES.occurs_in(words) and not find_stated_result(article):
-        return Genre.PREVIEW
+    result_index = word_lists.RESULT_PHRASES.find_index(words)
+    if result_index is not None:
+        return classify_result(title, result_index)
+    if words[-1:] == LIVE_BLOG_SUFFIX or has_result_in_excerpt(article):
+        return Genre.REACTION if is_commentary(title, len(words)) else Genre.REPORT
+    if find_first_opponents(title.players):
+        if word_lists.SEQUENCE_WORDS.occurs_in(words):
+            return Genre.REACTION
+        if word_lists.FIXTURE_PHRASES.occurs_in(words) and not is_commentary(title, len(words)):
+            return Genre.PREVIEW
     return Genre.OTHER
+
+
+def classify_result(title: AnnotatedText, result_index: int) -> Genre:
+    """Classify a title by what precedes its first result phrase."""
+    words = title.tokens.words
+    # "A explains her defeat", "A hires a coach after defeat"
+    if is_commentary(title, result_index) or word_lists.SEQUENCE_WORDS.occurs_in(
+        words[:result_index]
+    ):
+        return Genre.REACTION
+    # "A and B set up a final"
+    leading_players = [player for player in title.players if player.end <= result_index]
+    is_fixture = word_lists.NEXT_OPPONENT_PHRASES.find_index(words) == result_index
+    return Genre.PREVIEW if is_fixture and find_first_opponents(leading_players) else Genre.REPORT
+
+
+def is_commentary(title: AnnotatedText, end: int) -> bool:
+    """Return True if the words before index `end` introduce a quotation or an opinion."""
+    return is_quotation(title) or word_lists.COMMENTARY_PHRASES.occurs_in(title.tokens.words[:end])
+
+
+def is_quotation(title: AnnotatedText) -> bool:
+    """Return True if the first player is the speaker: "A says", or a leading "A:" or "A on"."""
+    if not title.players:
+        return False
+    _, start, end = title.players[0]
+    if word_lists.SPEECH_PHRASES.occurs_in(
+        title.tokens.words[end : end + MAX_SPEECH_VERB_DISTANCE]
+    ):
+        return True
+    has_colon = title.tokens.separators[end].startswith(":")
+    return start == 0 and (has_colon or title.tokens.get_word_after(end - 1) == "on")
+
+
+def has_result_in_excerpt(article: AnnotatedArticle) -> bool:
+    """Require the score, or both players in the title: features also mention past results."""
+    matchup = find_stated_result(article)
+    if not matchup:
+        return False
+    if title_matchup := find_first_opponents(article.title.players):
+        is_fixture = word_lists.FIXTURE_PHRASES.occurs_in(article.title.tokens.words)
+        return matchup == title_matchup and not is_fixture
+    return SET_SCORE_PATTERN.search(" ".join(article.excerpt.tokens.words)) is not None

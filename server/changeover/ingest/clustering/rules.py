@@ -2,15 +2,24 @@
 
 from datetime import timedelta
 
-from changeover.ingest.clustering.features import Features, Subject
+from changeover.ingest.clustering.features import Features
 from changeover.ingest.clustering.genres import Genre
+from changeover.ingest.clustering.subjects import Subject
 
 CLUSTER_WINDOW = timedelta(hours=36)
+# Without a bound, a title that its publisher repeats daily would extend one cluster forever.
+MAX_CLUSTER_DURATION = 2 * CLUSTER_WINDOW
 MIN_TITLE_SIMILARITY = 0.6
+MIN_RARE_WORD_COUNT = 3
+MIN_RARE_WORD_COUNT_WITH_PLAYER = 2
 
 
 def is_same_news(first: Features, second: Features) -> bool:
-    is_similar = has_similar_title(first, second) or has_common_event(first, second)
+    is_similar = (
+        has_common_event(first, second)
+        or has_similar_title(first, second)
+        or has_common_rare_words(first, second)
+    )
     return is_similar and not has_conflict(first.subject, second.subject)
 
 
@@ -22,17 +31,33 @@ def has_common_event(first: Features, second: Features) -> bool:
     return not first.event_keys.isdisjoint(second.event_keys)
 
 
+def has_common_rare_words(first: Features, second: Features) -> bool:
+    """Count the rare words that occur in both articles and in at least one title."""
+    words = first.rare_words & second.rare_words & (first.title_words | second.title_words)
+    if first.subject.title_player_ids & second.subject.title_player_ids:
+        return len(words) >= MIN_RARE_WORD_COUNT_WITH_PLAYER
+    return len(words) >= MIN_RARE_WORD_COUNT
+
+
 def has_conflict(first: Subject, second: Subject) -> bool:
-    is_preview_and_report = {first.genre, second.genre} == {Genre.PREVIEW, Genre.REPORT}
-    return is_preview_and_report or has_different_players(first, second)
+    if is_preview_and_result(first, second) or is_preview_and_result(second, first):
+        return True
+    if first.matchup and second.matchup:
+        return first.matchup != second.matchup
+    if first.title_player_ids or second.title_player_ids:
+        return has_different_members(first.title_player_ids, second.title_player_ids)
+    return has_different_members(
+        first.title_tournament_ids, second.title_tournament_ids
+    ) or has_different_members(first.title_dates, second.title_dates)
 
 
-def has_different_players(first: Subject, second: Subject) -> bool:
-    """Return True if each title names a player that the other omits, outside a common match."""
-    if first.matchup and first.matchup == second.matchup:
-        return False
-    first_ids, second_ids = first.title_player_ids, second.title_player_ids
-    return not (first_ids <= second_ids or second_ids <= first_ids)
+def is_preview_and_result(first: Subject, second: Subject) -> bool:
+    return first.genre is Genre.PREVIEW and second.genre in (Genre.REPORT, Genre.REACTION)
+
+
+def has_different_members(first: frozenset[str], second: frozenset[str]) -> bool:
+    """Return True if each set has a member that the other omits."""
+    return not (first <= second or second <= first)
 
 
 def compute_dice_coefficient(first: frozenset[str], second: frozenset[str]) -> float:

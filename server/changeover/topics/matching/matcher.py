@@ -21,12 +21,16 @@ class Mention(NamedTuple):
 class AnnotatedText:
     tokens: Tokens
     mentions: list[Mention]
+    # The subsets of `mentions` by topic type.
+    players: list[Mention]
+    tournaments: list[Mention]
 
 
 @dataclass(frozen=True, slots=True)
 class AnnotatedArticle:
     title: AnnotatedText
     excerpt: AnnotatedText
+    is_about_tennis: bool
 
     def list_topic_ids(self) -> list[str]:
         """Return the mentioned topics in order of appearance, followed by their tours."""
@@ -56,10 +60,10 @@ def annotate_article(title: str, excerpt: str, index: PhraseIndex) -> AnnotatedA
         is_tennis_evidence(match, topic) for matches in accepted_matches for match, topic in matches
     )
     annotated_title, annotated_excerpt = (
-        AnnotatedText(tokens, build_mentions(matches, include_locations=is_about_tennis))
+        build_annotated_text(tokens, matches, include_locations=is_about_tennis)
         for (tokens, _), matches in zip(texts, accepted_matches, strict=True)
     )
-    return AnnotatedArticle(annotated_title, annotated_excerpt)
+    return AnnotatedArticle(annotated_title, annotated_excerpt, is_about_tennis)
 
 
 def find_matches(tokens: Tokens, index: PhraseIndex) -> list[PhraseMatch]:
@@ -101,11 +105,14 @@ def is_tennis_evidence(match: PhraseMatch, topic: TopicSummary) -> bool:
     return match.phrase.type is not PhraseType.LOCATION and topic.type is not TopicType.THEME
 
 
-def build_mentions(
-    matches: list[tuple[PhraseMatch, TopicSummary]], *, include_locations: bool
-) -> list[Mention]:
-    return [
+def build_annotated_text(
+    tokens: Tokens, matches: list[tuple[PhraseMatch, TopicSummary]], *, include_locations: bool
+) -> AnnotatedText:
+    mentions = [
         Mention(topic, match.start, match.end)
         for match, topic in matches
         if include_locations or match.phrase.type is not PhraseType.LOCATION
     ]
+    players = [mention for mention in mentions if mention.topic.type is TopicType.PLAYER]
+    tournaments = [mention for mention in mentions if mention.topic.type is TopicType.TOURNAMENT]
+    return AnnotatedText(tokens, mentions, players, tournaments)

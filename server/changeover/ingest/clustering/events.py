@@ -1,4 +1,4 @@
-"""Builds the keys of the events that an article covers. Articles with a key in common are linked."""
+"""Builds the keys of the events that an article covers. A common key links two articles."""
 
 from changeover.ingest.clustering import word_lists
 from changeover.ingest.clustering.genres import Genre, is_quotation

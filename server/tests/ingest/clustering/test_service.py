@@ -83,9 +83,15 @@ def test_articles_outside_window_stay_apart():
     assert store_article().cluster_id != first.cluster_id
 
 
+def test_daily_title_starts_new_cluster_after_max_duration():
+    articles = [store_article(age_hours=age_hours) for age_hours in (96, 72, 48, 24, 0)]
+
+    assert [get_cluster(article.cluster_id).article_count for article in articles] == [4] * 4 + [1]
+
+
 def test_late_article_joins_cluster_older_than_cache(clock):
     first = store_article()
-    clock.advance(timedelta(hours=200))
+    clock.advance_time(timedelta(hours=200))
     store_article("Ticket prices rise")
 
     assert store_article(age_hours=199).cluster_id == first.cluster_id
@@ -102,10 +108,10 @@ def test_bridging_article_merges_clusters(client):
 
 
 def test_cluster_merged_twice_points_to_final_survivor():
-    ages_in_hours = (120, 60, 90, 0, 0, 0, 0)
-    cluster_ids = {store_article(age_hours=age_hours).cluster_id for age_hours in ages_in_hours}
+    titles = ["Council vote", "Stadium roof", "Council vote on stadium roof", *["Budget deal"] * 4]
+    cluster_ids = {store_article(title).cluster_id for title in titles}
 
-    survivor_id = store_article(age_hours=30).cluster_id
+    survivor_id = store_article("Budget deal for stadium roof").cluster_id
 
     merged_clusters = map(get_cluster, cluster_ids - {survivor_id})
     assert [cluster.merged_into_id for cluster in merged_clusters] == [survivor_id] * 2

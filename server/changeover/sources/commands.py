@@ -3,8 +3,8 @@ from datetime import datetime
 import click
 from flask.cli import AppGroup
 
+from changeover.core.commands import report_api_errors
 from changeover.core.database import db
-from changeover.core.errors import ApiError
 from changeover.sources import service
 from changeover.sources.models import PollState, Source, SourceKind
 
@@ -17,10 +17,8 @@ cli = AppGroup("sources", help="Manage news and video sources.")
 @click.option("--feed-url", required=True, help="URL of an RSS or Atom feed.")
 def add_source(name: str, kind: SourceKind, feed_url: str) -> None:
     """Add an active source."""
-    try:
+    with report_api_errors():
         source = service.add_source(name, kind, feed_url)
-    except ApiError as error:
-        raise click.ClickException(error.message) from error
     db.session.commit()
     click.echo(f"Added source {source.id}")
 
@@ -50,10 +48,8 @@ def disable_source(source_id: str) -> None:
 
 
 def set_source_active(source_id: str, *, is_active: bool) -> None:
-    try:
+    with report_api_errors():
         service.set_source_active(source_id, is_active=is_active)
-    except ApiError as error:
-        raise click.ClickException(error.message) from error
     db.session.commit()
 
 

@@ -18,6 +18,7 @@ from changeover.scores.enums import (
 from changeover.scores.models import Match, Tournament
 from changeover.scores.operator_tokens import create_operator_token
 from changeover.scores.rules.match_state import MatchState
+from changeover.scores.rules.notation import parse_game_points, parse_score
 from changeover.scores.rules.score import Score, SetScore
 from changeover.scores.writes.columns import build_column_values
 from changeover.topics.models import Surface, Topic, TopicType
@@ -82,6 +83,14 @@ def create_match(
     )
     defaults = {"observed_at": now, "updated_at": now, "version": 1}
     return insert_row(Match(**build_column_values(state, tournament) | defaults | overrides))
+
+
+def build_score(status, sets, points=None, *, server="none", winner="none"):
+    """`sets` and `points` are notation, such as "6-4 2-1" and "30-15"."""
+    game_points = parse_game_points(points) if points else None
+    return Score(
+        MatchStatus(status), parse_score(sets).sets, game_points, Side(server), Side(winner)
+    )
 
 
 def insert_row(row):

@@ -20,3 +20,13 @@ def operator(client, tour_topics):
 @pytest.fixture
 def tournament(app):
     return create_tournament()
+
+
+@pytest.fixture
+def import_csv(run_command, tour_topics, tmp_path):
+    def run_import(text, *options, encoding="utf-8"):
+        path = tmp_path / "matches.csv"
+        path.write_bytes(text.encode(encoding))
+        return run_command("scores", "import", path, *options)
+
+    return run_import

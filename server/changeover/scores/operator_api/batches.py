@@ -11,7 +11,7 @@ from changeover.scores.operator_api.conversion import build_upsert_row
 from changeover.scores.operator_api.schemas import BatchRowSchema, MatchBatchRequest, MatchRequest
 from changeover.scores.serializers import serialize_match, serialize_row
 from changeover.scores.writes.store import load_matches
-from changeover.scores.writes.upsert import UpsertPlan, UpsertResult, UpsertRow
+from changeover.scores.writes.upsert import UpsertPlan, UpsertResult, UpsertRow, save_accepted_rows
 
 
 def create_match(body: MatchRequest) -> Match:
@@ -48,7 +48,8 @@ def save_batch(body: MatchBatchRequest) -> list[UpsertResult]:
             row_error = convert_validation_error(error)
             results_by_index[index] = UpsertResult(UpsertOutcome.REJECTED, error=row_error)
     # Capped at now, so that a client whose clock is ahead cannot block later writes.
-    plan = UpsertPlan(list(rows_by_index.values()), min(body.observed_at, get_current_time()))
-    plan.save_matches()
-    results_by_index.update(zip(rows_by_index, plan.results, strict=True))
+    observed_at = min(body.observed_at, get_current_time())
+    results_by_index |= save_accepted_rows(
+        rows_by_index, lambda rows: UpsertPlan(rows, observed_at)
+    )
     return [results_by_index[index] for index in range(len(body.matches))]

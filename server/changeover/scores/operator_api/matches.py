@@ -1,13 +1,12 @@
 """Changes one match that is identified by its id."""
 
 import uuid
-from dataclasses import replace
 
 from sqlalchemy import select
 
 from changeover.core.database import db
 from changeover.core.errors import ConflictError
-from changeover.scores.enums import MatchStatus, Side, StartTimeType
+from changeover.scores.enums import MatchStatus, StartTimeType
 from changeover.scores.models import Match
 from changeover.scores.operator_api.conversion import build_changes, build_side_reference
 from changeover.scores.operator_api.schemas import (
@@ -47,18 +46,6 @@ def record_result(match_id: uuid.UUID, body: MatchResultRequest) -> Match:
     check_version(match, body.expected_version)
     values = body.model_dump(exclude={"expected_version"}, exclude_unset=True)
     return save_match(match, build_changed_state(match, MatchChangesRequest(**values), match.score))
-
-
-def correct_match(match: Match, body: MatchChangesRequest) -> Match:
-    """Apply `body` whatever the status of the locked `match`, and send no notification."""
-    status = body.status or match.status
-    if status is MatchStatus.SCHEDULED:
-        base_score = Score()
-    elif status in (MatchStatus.RETIRED, MatchStatus.WALKOVER):
-        base_score = replace(match.score, sets=match.sets if status is MatchStatus.RETIRED else ())
-    else:
-        base_score = replace(match.score, winner=Side.NONE)
-    return save_match(match, build_changed_state(match, body, base_score), should_notify=False)
 
 
 def delete_match(match_id: uuid.UUID) -> None:

@@ -1,9 +1,10 @@
 """Creates or updates matches that are identified by tournament, event type, round and players."""
 
 import uuid
-from collections.abc import Sequence
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import TypeVar
 
 from sqlalchemy import select
 from sqlalchemy.orm import lazyload
@@ -23,6 +24,7 @@ from changeover.scores.writes.store import MatchWrite, save_matches
 # The tournament's id and the match.
 UpsertRow = tuple[uuid.UUID, MatchInput]
 MatchKey = tuple[str, uuid.UUID, MatchEventType, MatchRound]
+Row = TypeVar("Row")
 
 
 @dataclass(frozen=True)
@@ -100,6 +102,27 @@ class UpsertPlan:
                 f"which was observed at {match.observed_at.isoformat()}",
                 field="observedAt",
             )
+
+
+def save_accepted_rows(
+    rows: Mapping[int, Row], build_plan: Callable[[Sequence[Row]], UpsertPlan]
+) -> dict[int, UpsertResult]:
+    """Return the result of each row under its key in `rows`.
+
+    Planning creates topics and editions. A plan with a rejected row is therefore rolled back and
+    built again without that row, so that the row creates nothing.
+    """
+    results: dict[int, UpsertResult] = {}
+    while rows:
+        with db.session.begin_nested() as savepoint:
+            plan = build_plan(list(rows.values()))
+            results.update(zip(rows, plan.results, strict=True))
+            if not any(result.error for result in plan.results):
+                plan.save_matches()
+                break
+            savepoint.rollback()
+        rows = {index: row for index, row in rows.items() if not results[index].error}
+    return results
 
 
 def check_score_not_behind(state: MatchState, new_state: MatchState) -> None:

@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+from changeover.core.database import db
+from changeover.topics.models import Topic
 from tests.factories.scores import create_match
 from tests.support.concurrency import run_concurrently
 from tests.support.operator import build_match_body, build_sets, build_side
@@ -106,3 +108,11 @@ def test_concurrent_batches_create_a_match_once(app, operator, tournament):
         return operator.upsert_matches(row)[0]["outcome"]
 
     assert sorted(run_concurrently(app, [send_batch, send_batch])) == ["created", "unchanged"]
+
+
+def test_rejected_row_creates_no_player(operator, tournament):
+    operator.upsert_matches(
+        build_match_body(tournament, "Tom Berg", drawIndex=99), build_match_body(tournament)
+    )
+
+    assert db.session.get(Topic, "tom-berg") is None

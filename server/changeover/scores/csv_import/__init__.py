@@ -1,0 +1,1 @@
+"""Imports schedules, live scores and results from CSV files."""

@@ -6,15 +6,15 @@ from sqlalchemy import ColumnElement, and_, func, or_, select
 
 from changeover.articles.content_filter import ContentFilter
 from changeover.core.database import db
-from changeover.scores.enums import MatchEventType, MatchRound, TournamentCategory
+from changeover.scores.enums import MatchRound, TournamentCategory
 from changeover.scores.models import Match, Tournament
-from changeover.scores.relevance import (
-    PROMINENCE_ORDER,
-    build_followed_player_condition,
-    build_followed_topic_condition,
-    build_unblocked_condition,
-    build_upcoming_condition,
+from changeover.scores.reads.queries import (
+    CATEGORY_RANK,
+    ROUND_RANK,
+    build_player_condition,
+    build_topic_condition,
 )
+from changeover.scores.tournament_status import build_pending_condition
 
 MAX_RESULTS = 12
 MAX_UPCOMING_MATCHES = 5
@@ -22,7 +22,6 @@ UPCOMING_PERIOD = timedelta(days=3)
 
 LATE_ROUNDS = [MatchRound.QUARTERFINAL, MatchRound.SEMIFINAL, MatchRound.FINAL]
 MINOR_CATEGORIES = [TournamentCategory.CHALLENGER, TournamentCategory.ITF, TournamentCategory.OTHER]
-SINGLES_EVENT_TYPES = [event_type for event_type in MatchEventType if event_type.is_singles]
 BEST_SEED = func.least(Match.seed_a, Match.seed_b)
 
 
@@ -32,7 +31,7 @@ def list_results(since: datetime, content_filter: ContentFilter) -> list[Match]:
 
 
 def list_upcoming_matches(now: datetime, content_filter: ContentFilter) -> list[Match]:
-    condition = and_(build_upcoming_condition(now), Match.start_time <= now + UPCOMING_PERIOD)
+    condition = and_(build_pending_condition(now), Match.start_time <= now + UPCOMING_PERIOD)
     order = Match.start_time.asc()
     return list_relevant_matches(condition, order, MAX_UPCOMING_MATCHES, content_filter)
 
@@ -44,16 +43,16 @@ def list_relevant_matches(
     content_filter: ContentFilter,
 ) -> list[Match]:
     """Return the `limit` most relevant matches that meet `condition`, in `time_order`."""
-    has_followed_player = build_followed_player_condition(content_filter)
-    is_followed_seed = and_(build_followed_topic_condition(content_filter), BEST_SEED.is_not(None))
+    has_followed_player = build_player_condition(content_filter.followed_topic_ids)
+    has_followed_topic = build_topic_condition(content_filter.followed_topic_ids)
     is_late_round = and_(Match.round.in_(LATE_ROUNDS), Tournament.category.not_in(MINOR_CATEGORIES))
     match_ids = (
         select(Match.id)
         .join(Tournament)
-        .where(condition, build_unblocked_condition(content_filter))
-        .where(or_(has_followed_player, is_followed_seed, is_late_round))
-        .order_by(has_followed_player.desc(), Match.event_type.in_(SINGLES_EVENT_TYPES).desc())
-        .order_by(*PROMINENCE_ORDER, BEST_SEED.nulls_last(), time_order, Match.id)
+        .where(condition, ~build_topic_condition(content_filter.blocked_topic_ids))
+        .where(or_(has_followed_player, has_followed_topic & BEST_SEED.is_not(None), is_late_round))
+        .order_by(has_followed_player.desc(), Match.partner_a_id.is_not(None), CATEGORY_RANK)
+        .order_by(ROUND_RANK.desc(), BEST_SEED.nulls_last(), time_order, Match.id)
         .limit(limit)
     )
     query = select(Match).where(Match.id.in_(match_ids)).order_by(time_order, Match.id)

@@ -1,23 +1,25 @@
 from datetime import datetime
 
-from sqlalchemy import case, or_, select
+from sqlalchemy import case
 
 from changeover.articles.content_filter import ContentFilter
 from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
 from changeover.feed.schemas import FeedQuery
 from changeover.feed.service import list_feed
-from changeover.scores.enums import IN_PLAY_STATUSES, MatchStatus
-from changeover.scores.models import Match, Tournament
-from changeover.scores.relevance import (
-    PROMINENCE_ORDER,
-    build_followed_player_condition,
-    build_followed_topic_condition,
-    build_unblocked_condition,
-    build_upcoming_condition,
+from changeover.scores.enums import IN_PLAY_STATUSES
+from changeover.scores.models import Match
+from changeover.scores.reads.queries import (
+    CATEGORY_RANK,
+    MATCH_ORDER,
+    STATUS_RANK,
+    build_player_condition,
+    build_topic_condition,
+    select_matches,
 )
 from changeover.scores.schemas import MatchSchema
 from changeover.scores.serializers import serialize_match
+from changeover.scores.tournament_status import build_unfinished_condition
 from changeover.widget.formatting import format_headline, format_match, remove_score
 from changeover.widget.schemas import WidgetSchema
 
@@ -39,17 +41,15 @@ def build_widget(content_filter: ContentFilter, *, is_spoiler_free: bool) -> Wid
 
 def find_followed_match(content_filter: ContentFilter, now: datetime) -> MatchSchema | None:
     """Prefer live to suspended to scheduled, then a followed player to another followed topic."""
-    is_scheduled = Match.status == MatchStatus.SCHEDULED
-    match_id = (
-        select(Match.id)
-        .join(Tournament)
-        .where(or_(Match.status.in_(IN_PLAY_STATUSES), build_upcoming_condition(now)))
-        .where(build_followed_topic_condition(content_filter))
-        .where(build_unblocked_condition(content_filter))
-        .order_by(is_scheduled, Match.status != MatchStatus.LIVE)
-        .order_by(build_followed_player_condition(content_filter).desc())
-        .order_by(case((is_scheduled, Match.start_time)), *PROMINENCE_ORDER, Match.id)
+    has_followed_player = build_player_condition(content_filter.followed_topic_ids)
+    in_play_category_rank = case((Match.status.in_(IN_PLAY_STATUSES), CATEGORY_RANK))
+    match = db.session.scalar(
+        select_matches(
+            build_unfinished_condition(now),
+            build_topic_condition(content_filter.followed_topic_ids),
+            ~build_topic_condition(content_filter.blocked_topic_ids),
+        )
+        .order_by(STATUS_RANK, has_followed_player.desc(), in_play_category_rank, *MATCH_ORDER)
         .limit(1)
     )
-    match = db.session.scalar(select(Match).where(Match.id == match_id.scalar_subquery()))
     return serialize_match(match) if match is not None else None

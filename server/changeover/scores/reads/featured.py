@@ -11,6 +11,7 @@ from changeover.scores.reads.queries import (
     MATCH_ORDER,
     STATUS_RANK,
     build_player_condition,
+    build_topic_condition,
     select_matches,
 )
 from changeover.scores.tournament_status import build_active_condition
@@ -20,8 +21,8 @@ FEATURED_MATCH_COUNT = 10
 
 def list_featured_matches(content_filter: ContentFilter) -> Sequence[Match]:
     has_followed_player = build_player_condition(content_filter.followed_topic_ids)
-    has_followed_topic = Match.topic_ids.overlap(list(content_filter.followed_topic_ids))
-    has_blocked_topic = Match.topic_ids.overlap(list(content_filter.blocked_topic_ids))
+    has_followed_topic = build_topic_condition(content_filter.followed_topic_ids)
+    has_blocked_topic = build_topic_condition(content_filter.blocked_topic_ids)
     return db.session.scalars(
         select_matches(build_active_condition(get_current_time()), ~has_blocked_topic)
         .order_by(has_followed_player.desc(), STATUS_RANK, has_followed_topic.desc())

@@ -49,3 +49,9 @@ def build_player_condition(topic_ids: Collection[str]) -> ColumnElement[bool]:
     players = [Match.player_a_id, Match.partner_a_id, Match.player_b_id, Match.partner_b_id]
     # IS TRUE, because a null partner would otherwise make the result NULL instead of false.
     return or_(*(player.in_(topic_ids) for player in players)).is_(True)
+
+
+def build_topic_condition(topic_ids: Collection[str]) -> ColumnElement[bool]:
+    """Match the rows that have one of `topic_ids` as a player, tournament or tour."""
+    has_topic: ColumnElement[bool] = Match.topic_ids.overlap(list(topic_ids))
+    return has_topic

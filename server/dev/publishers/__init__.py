@@ -1,0 +1,1 @@
+"""Fictional publishers, served as RSS and Atom for the real worker to ingest."""

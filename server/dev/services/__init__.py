@@ -1,0 +1,1 @@
+"""The HTTP server of the fixture publishers and the /dev/ endpoints."""

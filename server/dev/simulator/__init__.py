@@ -1,0 +1,1 @@
+"""Plays the fixture matches through the operator API."""

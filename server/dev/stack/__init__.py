@@ -1,0 +1,1 @@
+"""`python -m dev.stack` runs everything that development needs."""

@@ -3,14 +3,14 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from changeover.ingest.clustering.models import ArticleFeatures
-from changeover.ingest.clustering.service import acquire_clustering_lock, refresh_clusters
-from changeover.ingest.models import DeduplicationKey
-from changeover.ingest.pruning import delete_empty_clusters
 from sqlalchemy import delete, select, update
 
 from changeover.articles.models import Article
 from changeover.core.database import db
+from changeover.ingest.clustering.models import ArticleFeatures
+from changeover.ingest.clustering.service import acquire_clustering_lock, refresh_clusters
+from changeover.ingest.models import DeduplicationKey
+from changeover.ingest.pruning import delete_empty_clusters
 from changeover.sources.models import PollState, Source
 from dev.publishers.records import read_publishers
 

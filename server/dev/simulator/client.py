@@ -6,12 +6,12 @@ from contextlib import suppress
 from http import HTTPStatus
 
 import httpx
-from changeover.scores.operator_api.schemas import MatchBatchSchema
 
 from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
 from changeover.core.errors import ApiError, InvalidInputError, NotFoundError
 from changeover.scores.models import Match
+from changeover.scores.operator_api.schemas import MatchBatchSchema
 from changeover.scores.operator_tokens import create_operator_token, revoke_operator_token
 from changeover.scores.schemas import MatchSchema
 from dev.tournaments.conversion import JsonBody

@@ -2,8 +2,8 @@ import uuid
 from datetime import timedelta
 
 from apiflask import APIBlueprint
-from changeover.scores.operator_api.schemas import MatchChangesRequest
 
+from changeover.scores.operator_api.schemas import MatchChangesRequest
 from changeover.scores.schemas import MatchSchema
 from dev.services.state import get_services_state
 from dev.simulator.schemas import (

@@ -1,10 +1,10 @@
 from typing import Literal
 
-from changeover.scores.operator_api.schemas import OperatorRequest
 from pydantic import Field
 
 from changeover.core.schemas import ResponseSchema
 from changeover.scores.enums import MatchEventType, MatchRound, MatchStatus, Side
+from changeover.scores.operator_api.schemas import OperatorRequest
 from dev.tournaments.records import EXHIBITION
 
 MAX_AGE_SECONDS = 7 * 24 * 3600

@@ -1,5 +1,6 @@
 """Prepares the stack's database, and explains each way in which that can fail."""
 
+import io
 import shutil
 from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager, suppress
@@ -81,6 +82,8 @@ def convert_privilege_error(role: str) -> Iterator[None]:
 
 def migrate_database() -> None:
     config = current_app.extensions["migrate"].migrate.get_config()
+    # Discards Alembic's report that nothing differs.
+    config.stdout = io.StringIO()
     try:
         command.upgrade(config, "head")
         command.check(config)

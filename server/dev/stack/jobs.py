@@ -6,25 +6,15 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from datetime import timedelta
 
-from celery import Celery
-from celery.beat import EmbeddedService
+from celery.beat import Scheduler, Service
 from flask import Flask
 from sqlalchemy import text
 
 from changeover.core.database import db
-from changeover.core.jobs import DEFAULT_QUEUE, PRIORITY_QUEUE
 
 BROKER_CLEANUP_INTERVAL = timedelta(minutes=1)
 
 logger = logging.getLogger(__name__)
-
-
-def purge_queues(celery: Celery) -> None:
-    """This also creates the broker's tables, which the worker and Beat would race to create."""
-    with celery.connection_for_write() as connection:
-        for queue_name in (DEFAULT_QUEUE, PRIORITY_QUEUE):
-            with connection.SimpleQueue(celery.amqp.queues[queue_name]) as queue:
-                queue.clear()
 
 
 def delete_consumed_messages() -> None:
@@ -35,10 +25,9 @@ def delete_consumed_messages() -> None:
 
 @contextmanager
 def run_beat(app: Flask) -> Iterator[None]:
-    celery = app.extensions["celery"]
-    # This scheduler writes no file.
-    beat = EmbeddedService(celery, thread=True, scheduler_cls="celery.beat:Scheduler")
-    beat.start()
+    # Unlike the default scheduler, this one writes no file.
+    beat = Service(app.extensions["celery"], scheduler_cls=Scheduler)
+    threading.Thread(target=beat.start, name="beat", daemon=True).start()
     try:
         with run_periodically(app, delete_consumed_messages, BROKER_CLEANUP_INTERVAL):
             yield

@@ -22,7 +22,7 @@ from dev.simulator.engine import STEP_INTERVAL, Simulator
 from dev.smtp import run_smtp_server
 from dev.stack import commands
 from dev.stack.database import acquire_database, migrate_database
-from dev.stack.jobs import purge_queues, run_beat, run_periodically
+from dev.stack.jobs import run_beat, run_periodically
 from dev.stack.options import StackOptions
 from dev.stack.ports import check_ports, is_port_open
 from dev.stack.processes import Supervisor
@@ -38,7 +38,8 @@ def start_stack(options: StackOptions, exit_stack: ExitStack) -> Supervisor:
     app = create_app(settings)
     supervisor = Supervisor()
     exit_stack.callback(supervisor.stop_processes)
-    purge_queues(app.extensions["celery"])
+    # This also creates the broker's tables, which the worker and Beat would race to create.
+    app.extensions["celery"].control.purge()
     for command in commands.list_commands(options):
         supervisor.start_process(command)
 

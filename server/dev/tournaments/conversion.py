@@ -3,9 +3,6 @@
 import uuid
 from datetime import datetime, timedelta
 
-from changeover.scores.operator_api.schemas import TournamentRequest
-from changeover.scores.rules.notation import parse_game_points, parse_score
-
 from changeover.scores.enums import (
     FINAL_STATUSES,
     IN_PLAY_STATUSES,
@@ -13,6 +10,8 @@ from changeover.scores.enums import (
     Side,
     StartTimeType,
 )
+from changeover.scores.operator_api.schemas import TournamentRequest
+from changeover.scores.rules.notation import parse_game_points, parse_score
 from changeover.scores.rules.score import Score
 from dev.tournaments.records import FixtureMatch, FixtureTournament, read_players
 

@@ -4,8 +4,6 @@ import uuid
 from collections.abc import Sequence
 from datetime import timedelta
 
-from changeover.scores.operator_api.tournaments import create_tournament, update_tournament
-from changeover.scores.writes.locks import lock_match
 from sqlalchemy import ColumnElement, delete, select
 
 from changeover.core.database import db
@@ -14,6 +12,8 @@ from changeover.core.errors import NotFoundError
 from changeover.core.realtime.events import publish_events
 from changeover.scores.events import MATCH_UPDATED
 from changeover.scores.models import Match, Tournament
+from changeover.scores.operator_api.tournaments import create_tournament, update_tournament
+from changeover.scores.writes.locks import lock_match
 from dev.tournaments.conversion import build_tournament_request
 from dev.tournaments.records import FixtureTournament, build_tournament_id
 

@@ -1,5 +1,7 @@
 """The /dev/ endpoints for readiness, sign-in, pushes and posts."""
 
+import uuid
+
 from apiflask import APIBlueprint
 from flask import request
 
@@ -8,9 +10,11 @@ from changeover.auth.sessions import create_session_token
 from changeover.core.database import db
 from changeover.core.errors import ServiceUnavailableError
 from changeover.members.service import find_member_by_email, register_member
+from dev.community import aging
 from dev.services.schemas import (
     DevSessionRequest,
     LoginListSchema,
+    PostAgeRequest,
     RecordedPushListSchema,
     RecordedPushSchema,
     SignInCodeListSchema,
@@ -71,3 +75,12 @@ def list_pushes() -> RecordedPushListSchema:
         if token in (None, push.token.value)
     ]
     return RecordedPushListSchema(items=items)
+
+
+@blueprint.post("/posts/<uuid:post_id>/age")
+@blueprint.input(PostAgeRequest, arg_name="body")
+@blueprint.output({}, status_code=204)
+def age_post(post_id: uuid.UUID, body: PostAgeRequest) -> str:
+    aging.age_post(post_id, body.days)
+    db.session.commit()
+    return ""

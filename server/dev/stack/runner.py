@@ -12,6 +12,7 @@ from changeover.catalog import service as catalog
 from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
 from dev.app import create_app
+from dev.community.seed import seed_community
 from dev.publishers.storage import list_pending_source_ids, save_publishers
 from dev.services.app import create_services_app, run_http_server
 from dev.services.state import ServicesState
@@ -101,6 +102,8 @@ def start_services(
 def load_fixtures(simulator: Simulator, supervisor: Supervisor) -> None:
     simulator.load_fixtures()
     supervisor.wait_until(lambda: not list_pending_source_ids(), "the fixture articles")
+    seed_community()
+    db.session.commit()
 
 
 def has_articles() -> bool:

@@ -5,7 +5,7 @@ from contextlib import ExitStack
 
 import httpx
 from flask import Flask
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
 from changeover.articles.models import Article
 from changeover.catalog import service as catalog
@@ -49,26 +49,19 @@ def start_stack(options: StackOptions, exit_stack: ExitStack) -> Supervisor:
         catalog.load_topics()
         simulator = create_simulator(settings, exit_stack)
         state = start_services(app, settings, simulator, exit_stack)
-        if options.has_fixtures:
-            save_publishers(state.base_url, state.start_time)
-        else:
-            catalog.load_sources()
         db.session.commit()
-
-        # Beat polls every source when it starts.
-        exit_stack.enter_context(run_beat(app))
-        supervisor.wait_until(
-            lambda: is_port_open(str(settings.host), settings.api_port), "the API"
-        )
+        wait_for_port(supervisor, "the API", str(settings.host), settings.api_port)
         if options.has_fixtures:
-            load_fixtures(simulator, supervisor)
+            # Before the first poll, so that articles get the topics that the matches create.
+            simulator.load_fixtures()
+            ingest_fixture_sources(app, state, supervisor, exit_stack)
+            seed_community()
+            db.session.commit()
             exit_stack.enter_context(run_periodically(app, simulator.run_step, STEP_INTERVAL))
         else:
-            supervisor.wait_until(has_articles, "the first article from a real source")
+            ingest_real_sources(app, supervisor, exit_stack)
     if options.has_preview:
-        supervisor.wait_until(
-            lambda: is_port_open(LOOPBACK_HOST, settings.preview_port), "the preview"
-        )
+        wait_for_port(supervisor, "the preview", LOOPBACK_HOST, settings.preview_port)
     state.is_ready = True
     return supervisor
 
@@ -99,12 +92,23 @@ def start_services(
     return state
 
 
-def load_fixtures(simulator: Simulator, supervisor: Supervisor) -> None:
-    simulator.load_fixtures()
-    supervisor.wait_until(lambda: not list_pending_source_ids(), "the fixture articles")
-    seed_community()
+def ingest_fixture_sources(
+    app: Flask, state: ServicesState, supervisor: Supervisor, exit_stack: ExitStack
+) -> None:
+    save_publishers(state.base_url, state.start_time)
     db.session.commit()
+    # Beat polls every source when it starts.
+    exit_stack.enter_context(run_beat(app))
+    supervisor.wait_until(lambda: not list_pending_source_ids(), "the fixture articles")
 
 
-def has_articles() -> bool:
-    return bool(db.session.scalar(select(exists(Article))))
+def ingest_real_sources(app: Flask, supervisor: Supervisor, exit_stack: ExitStack) -> None:
+    catalog.load_sources()
+    db.session.commit()
+    exit_stack.enter_context(run_beat(app))
+    query = select(Article.id).limit(1)
+    supervisor.wait_until(lambda: db.session.scalar(query) is not None, "the first article")
+
+
+def wait_for_port(supervisor: Supervisor, service_name: str, host: str, port: int) -> None:
+    supervisor.wait_until(lambda: is_port_open(host, port), service_name)

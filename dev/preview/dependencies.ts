@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import type {AppDependencies} from 'services/dependencies';
+import {browserDeviceInfo} from './fakes/deviceInfo';
+import {IframeWebView} from './fakes/IframeWebView';
+import {createBrowserNetworkMonitor} from './fakes/networkMonitor';
+import {browserSharing} from './fakes/sharing';
+import {browserTokenStorage} from './fakes/tokenStorage';
+
+export function createPreviewDependencies() {
+  return {
+    // Vite forwards this path to the API.
+    apiBaseUrl: `${window.location.origin}/api`,
+    deviceInfo: browserDeviceInfo,
+    httpClient: axios.create(),
+    networkMonitor: createBrowserNetworkMonitor(),
+    sharing: browserSharing,
+    stateStorage: AsyncStorage,
+    tokenStorage: browserTokenStorage,
+    WebView: IframeWebView,
+  } satisfies AppDependencies;
+}

@@ -1,0 +1,16 @@
+/** The browser preview's entry point. */
+import {createRoot} from 'react-dom/client';
+import {App} from 'App';
+import {createPreviewDependencies} from './dependencies';
+
+function getElement(id: string): HTMLElement {
+  const element = document.getElementById(id);
+  if (!element) {
+    throw new Error(`index.html has no element with id=${id}`);
+  }
+  return element;
+}
+
+const dependencies = createPreviewDependencies();
+
+createRoot(getElement('phone')).render(<App dependencies={dependencies} />);

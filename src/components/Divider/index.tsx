@@ -1,0 +1,6 @@
+import {View} from 'react-native';
+import {styles} from './styles';
+
+export function Divider() {
+  return <View style={styles.divider} />;
+}

@@ -1,0 +1,49 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Icon, type IconName} from 'components/Icon';
+import {Text} from 'components/Text';
+import {Touchable, type TouchableProps} from 'components/Touchable';
+import {styles} from './styles';
+
+export interface MenuRowProps extends Omit<
+  TouchableProps,
+  'children' | 'style'
+> {
+  icon: IconName;
+  label: string;
+  description?: string;
+  isDestructive?: boolean;
+  trailing?: ReactNode;
+}
+
+/** One action in a sheet or a settings card. */
+export function MenuRow({
+  icon,
+  label,
+  description,
+  isDestructive,
+  trailing,
+  ...props
+}: MenuRowProps) {
+  const color = isDestructive ? 'primaryText' : 'text';
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityHint={description}
+      style={styles.row}
+      {...props}>
+      <Icon name={icon} color={color} />
+      <View style={styles.texts}>
+        <Text variant="subheading" color={color}>
+          {label}
+        </Text>
+        {description ? (
+          <Text variant="caption" color="mutedText">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </Touchable>
+  );
+}

@@ -1,0 +1,21 @@
+import type {Reducer} from '@reduxjs/toolkit';
+import {persistReducer, type Storage} from 'redux-persist';
+
+/** The format of the stored state. A change to a persisted shape needs a higher version and a migration. */
+export const STATE_VERSION = 1;
+
+/** Stores `slice` under its own key, so that a small change never rewrites a large cache. */
+export function persistSlice<State>(
+  slice: {name: string; reducer: Reducer<State>},
+  storage: Storage,
+): Reducer<State> {
+  const config = {
+    key: slice.name,
+    storage,
+    version: STATE_VERSION,
+    // After a timeout, redux-persist would overwrite the stored state with the initial state.
+    timeout: 0,
+  };
+  // The cast hides redux-persist's private `_persist` field from selectors and tests.
+  return persistReducer(config, slice.reducer) as unknown as Reducer<State>;
+}

@@ -1,0 +1,19 @@
+import {combineReducers} from '@reduxjs/toolkit';
+import type {Storage} from 'redux-persist';
+import {baseApi} from 'data/api/baseApi';
+import {deviceSlice} from './device/slice';
+import {persistSlice} from './persistence';
+import {preferencesSlice} from './preferences/slice';
+import {sessionSlice} from './session/slice';
+import {settingsSlice} from './settings/slice';
+
+export function createRootReducer(storage: Storage) {
+  return combineReducers({
+    api: baseApi.reducer,
+    device: deviceSlice.reducer,
+    session: sessionSlice.reducer,
+
+    preferences: persistSlice(preferencesSlice, storage),
+    settings: persistSlice(settingsSlice, storage),
+  });
+}

@@ -1,0 +1,34 @@
+import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+import {persistStore} from 'redux-persist';
+import {baseApi} from 'data/api/baseApi';
+import type {AppDependencies} from 'services/dependencies';
+import {addListeners} from './listeners';
+import {createRootReducer} from './rootReducer';
+import type {AppDispatch, RootState} from './types';
+
+export function createAppStore(dependencies: AppDependencies) {
+  const listeners = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    AppDependencies
+  >({extra: dependencies});
+  addListeners(listeners.startListening);
+
+  const store = configureStore({
+    reducer: createRootReducer(dependencies.stateStorage),
+    devTools: __DEV__,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: dependencies},
+        // Both checks walk the whole cache on every action, which stalls debug builds.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(baseApi.middleware),
+  });
+
+  return {store, persistor: persistStore(store)};
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;

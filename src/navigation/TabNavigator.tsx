@@ -1,0 +1,29 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {CommunityScene} from 'scenes/community';
+import {NewsFeedScene} from 'scenes/news-feed';
+import {ScoresScene} from 'scenes/scores';
+import {TopicsScene} from 'scenes/topics';
+import {VideosScene} from 'scenes/videos';
+import type {TabParamList} from 'types/navigation';
+import {TabBar} from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+      <Tab.Screen name="NewsFeed" component={NewsFeedScene} />
+      <Tab.Screen name="Scores" component={ScoresScene} />
+      <Tab.Screen name="Videos" component={VideosScene} />
+      <Tab.Screen name="Community" component={CommunityScene} />
+      <Tab.Screen name="Topics" component={TopicsScene} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,11 @@
+import {Screen} from 'components/Screen';
+import {TabHeader} from 'features/tabs/TabHeader';
+import {translate} from 'i18n';
+
+export function ScoresScene() {
+  return (
+    <Screen hasTabBar>
+      <TabHeader title={translate('common.tabs.Scores')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import type {AxiosInstance} from 'axios';
+
+export interface ApiConnection {
+  /** The server's address, without a trailing slash. */
+  apiBaseUrl: string;
+  httpClient: AxiosInstance;
+}

@@ -1,0 +1,12 @@
+export interface DeviceLocale {
+  /** An IANA name, such as `Europe/Rome`. */
+  timeZone: string;
+  /** An ISO 3166-1 alpha-2 code. */
+  region: string;
+  uses24HourClock: boolean;
+}
+
+export interface DeviceInfo {
+  getAppVersion(): string;
+  getLocale(): DeviceLocale;
+}

@@ -1,0 +1,13 @@
+/** Keeps the first item for each key. */
+export function removeDuplicates<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Item[] {
+  const itemsByKey = new Map<string, Item>();
+  for (const item of items) {
+    if (!itemsByKey.has(getKey(item))) {
+      itemsByKey.set(getKey(item), item);
+    }
+  }
+  return [...itemsByKey.values()];
+}

@@ -1,0 +1,14 @@
+const HASH_MULTIPLIER = 31;
+const HASH_MODULUS = 1_000_003;
+
+/** Returns the same option for the same `key`, and spreads different keys across `options`. */
+export function selectByHash<Option>(
+  key: string,
+  options: readonly [Option, ...Option[]],
+): Option {
+  let hash = 0;
+  for (const character of key) {
+    hash = (hash * HASH_MULTIPLIER + character.charCodeAt(0)) % HASH_MODULUS;
+  }
+  return options[hash % options.length] ?? options[0];
+}

@@ -1,0 +1,22 @@
+import {AccessibilityInfo} from 'react-native';
+import Toast from 'react-native-toast-message';
+
+export const TOAST_DURATION_MS = 5000;
+
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+export interface ToastContent {
+  message: string;
+  action?: ToastAction;
+  shownAt: number;
+}
+
+/** Replaces the current toast. One with an `action` shows how long the action stays available. */
+export function showToast(message: string, action?: ToastAction): void {
+  const content: ToastContent = {message, action, shownAt: Date.now()};
+  Toast.show({type: 'message', props: content});
+  AccessibilityInfo.announceForAccessibility(message);
+}

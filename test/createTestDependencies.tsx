@@ -1,0 +1,59 @@
+import {View} from 'react-native';
+import type {AppDependencies} from 'services/dependencies';
+import type {WebViewProps} from 'services/webView';
+import {FakeNetworkMonitor} from '../dev/fakes/FakeNetworkMonitor';
+import {FakeServer} from './FakeServer';
+
+function createMemoryStorage() {
+  const values = new Map<string, string>();
+  return {
+    values,
+    getItem: async (key: string) => values.get(key) ?? null,
+    setItem: async (key: string, value: string) => {
+      values.set(key, value);
+    },
+    removeItem: async (key: string) => {
+      values.delete(key);
+    },
+  };
+}
+
+function FakeWebView(props: WebViewProps) {
+  return <View testID="web-view" {...props} />;
+}
+
+/** Fakes for every dependency, plus the `server` that answers `httpClient`. */
+export function createTestDependencies() {
+  const networkMonitor = new FakeNetworkMonitor();
+  const server = new FakeServer(networkMonitor);
+  const keychain = createMemoryStorage();
+
+  const dependencies = {
+    apiBaseUrl: 'https://api.example.com',
+    deviceInfo: {
+      getAppVersion: () => '1.0.0',
+      getLocale: () => ({
+        timeZone: 'Europe/London',
+        region: 'GB',
+        uses24HourClock: true,
+      }),
+    },
+    httpClient: server.httpClient,
+    networkMonitor,
+    sharing: {
+      shareLink: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+    },
+    stateStorage: createMemoryStorage(),
+    tokenStorage: {
+      loadToken: () => keychain.getItem('token'),
+      saveToken: (token: string) => keychain.setItem('token', token),
+      deleteToken: () => keychain.removeItem('token'),
+    },
+    WebView: FakeWebView,
+  } satisfies AppDependencies;
+
+  return {...dependencies, server};
+}
+
+export type TestDependencies = ReturnType<typeof createTestDependencies>;

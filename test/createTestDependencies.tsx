@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import type {AppDependencies} from 'services/dependencies';
 import type {WebViewProps} from 'services/webView';
+import {BufferedEmitter} from 'utils/BufferedEmitter';
 import {FakeNetworkMonitor} from '../dev/fakes/FakeNetworkMonitor';
 import {FakeServer} from './FakeServer';
 
@@ -30,6 +31,7 @@ export function createTestDependencies() {
 
   const dependencies = {
     apiBaseUrl: 'https://api.example.com',
+    deepLinks: new BufferedEmitter<string>(),
     deviceInfo: {
       getAppVersion: () => '1.0.0',
       getLocale: () => ({

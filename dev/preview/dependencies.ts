@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import type {AppDependencies} from 'services/dependencies';
+import {createBrowserDeepLinks} from './fakes/deepLinks';
 import {browserDeviceInfo} from './fakes/deviceInfo';
 import {IframeWebView} from './fakes/IframeWebView';
 import {createBrowserNetworkMonitor} from './fakes/networkMonitor';
@@ -11,6 +12,7 @@ export function createPreviewDependencies() {
   return {
     // Vite forwards this path to the API.
     apiBaseUrl: `${window.location.origin}/api`,
+    deepLinks: createBrowserDeepLinks(),
     deviceInfo: browserDeviceInfo,
     httpClient: axios.create(),
     networkMonitor: createBrowserNetworkMonitor(),

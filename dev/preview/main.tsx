@@ -2,6 +2,7 @@
 import {createRoot} from 'react-dom/client';
 import {App} from 'App';
 import {createPreviewDependencies} from './dependencies';
+import {DevPanel} from './panel/DevPanel';
 
 function getElement(id: string): HTMLElement {
   const element = document.getElementById(id);
@@ -14,3 +15,4 @@ function getElement(id: string): HTMLElement {
 const dependencies = createPreviewDependencies();
 
 createRoot(getElement('phone')).render(<App dependencies={dependencies} />);
+createRoot(getElement('panel')).render(<DevPanel />);

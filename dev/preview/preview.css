@@ -49,6 +49,11 @@ body {
   visibility: hidden;
 }
 
+/* A phone detaches an inactive tab; a browser would keep it behind the active one. */
+#phone [style*='z-index: -1'] {
+  visibility: hidden;
+}
+
 #panel {
   display: none;
 }

@@ -9,6 +9,7 @@ import {TopicsScene} from 'scenes/topics';
 import {VideosScene} from 'scenes/videos';
 import type {TabParamList} from 'types/navigation';
 import {TabBar} from './TabBar';
+import {useDeepLinks} from './useDeepLinks';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -17,6 +18,8 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+  useDeepLinks();
+
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
       <Tab.Screen name="NewsFeed" component={NewsFeedScene} />

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import type {AppDependencies} from '../dependencies';
+import {createNativeDeepLinks} from './deepLinks';
 import {nativeDeviceInfo} from './deviceInfo';
 import {NativeWebView} from './NativeWebView';
 import {createNativeNetworkMonitor} from './networkMonitor';
@@ -10,6 +11,7 @@ import {nativeTokenStorage} from './tokenStorage';
 export function createNativeDependencies(apiBaseUrl: string): AppDependencies {
   return {
     apiBaseUrl,
+    deepLinks: createNativeDeepLinks(),
     deviceInfo: nativeDeviceInfo,
     httpClient: axios.create(),
     networkMonitor: createNativeNetworkMonitor(apiBaseUrl),

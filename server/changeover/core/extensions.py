@@ -10,6 +10,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from changeover.core.config import Settings
 from changeover.core.database import build_driver_url, db
 from changeover.core.error_handlers import register_error_handlers
+from changeover.core.json_request import JsonRequest
 from changeover.core.logs import register_request_logging
 from changeover.core.openapi import configure_openapi
 from changeover.core.response_headers import add_default_headers
@@ -38,6 +39,7 @@ def configure_database(app: APIFlask, settings: Settings) -> None:
 def configure_http(app: APIFlask, settings: Settings) -> None:
     app.config["SECRET_KEY"] = settings.secret_key.get_secret_value()
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
+    app.request_class = JsonRequest
     app.url_map.converters["slug"] = SlugConverter
     proxy_count = settings.trusted_proxy_count
     # Flask documents this assignment as the way to add WSGI middleware.

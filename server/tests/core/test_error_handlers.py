@@ -66,6 +66,24 @@ def test_oversized_json_body_names_limit(client):
     assert response.json["message"] == "request body exceeds max_bytes=262144"
 
 
+def test_oversized_chunked_json_body_returns_413(client):
+    response = client.post(
+        "/example",
+        json={"displayName": "a" * 300_000},
+        headers={"Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+
+    assert response.status_code == 413
+
+
+def test_deeply_nested_json_returns_400(client):
+    response = client.post("/example", data="[" * 200_000, content_type="application/json")
+
+    assert response.status_code == 400
+    assert response.json["message"] == "request body exceeds the maximum JSON nesting depth"
+
+
 def test_unreachable_database_returns_503(client):
     response = client.get("/health")
 

@@ -40,7 +40,9 @@ def test_walkover_sends_result_without_start(operator, push_sender):
 def test_result_lists_winner_games_first(operator, push_sender):
     create_push_token()
 
-    operator.record_result(create_match(), status="finished", winner="b", sets=build_sets("4-6 3-6"))
+    operator.record_result(
+        create_match(), status="finished", winner="b", sets=build_sets("4-6 3-6")
+    )
 
     assert deliver_titles(push_sender) == ["Alcaraz beat Sinner"]
     assert push_sender.list_pushes()[0].payload.body.startswith("6–4 6–3 · Australian Open")

@@ -12,6 +12,8 @@ from changeover.ingest.polling import PollStatus, poll_sources
 logger = logging.getLogger(__name__)
 
 POLL_INTERVAL = timedelta(minutes=10)
+# feedparser's time is quadratic in an entry's category count, so the size limits do not bound it.
+POLL_TIME_LIMIT_SECONDS = 120
 TASK_INTERVALS = {
     "ingest.enqueue_source_polls": POLL_INTERVAL,
     "ingest.prune_articles": timedelta(hours=1),
@@ -25,7 +27,7 @@ def enqueue_source_polls() -> None:
         poll_source.apply_async((request.source_id,), expires=POLL_INTERVAL.total_seconds())
 
 
-@shared_task(name="ingest.poll_source")
+@shared_task(name="ingest.poll_source", time_limit=POLL_TIME_LIMIT_SECONDS)
 def poll_source(source_id: str) -> None:
     for result in poll_sources(load_poll_requests(source_id), get_downloader()):
         level = logging.WARNING if result.status is PollStatus.FAILED else logging.INFO

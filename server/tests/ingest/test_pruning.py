@@ -7,8 +7,8 @@ from changeover.articles.models import Cluster
 from changeover.core.config import get_settings
 from changeover.core.database import db
 from changeover.ingest.pruning import prune_articles
-from changeover.posts.models import Post, PostType
 from changeover.tags.models import ArticleTag
+from tests.factories.posts import create_post
 from tests.factories.topics import create_topic
 from tests.support.feed_documents import build_item
 from tests.support.polls import load_articles, load_titles
@@ -44,12 +44,10 @@ def test_retention_period_starts_at_ingestion(ingest_items, clock):
     assert prune_articles() == 0
 
 
-def test_linked_article_is_kept_and_leads_its_cluster(expired_cluster, clock):
+def test_linked_article_is_kept_and_leads_its_cluster(expired_cluster):
     lead_id = expired_cluster.lead_article_id
     linked_article = next(article for article in load_articles() if article.id != lead_id)
-    post = Post(type=PostType.STORY, title=TITLE, body="", created_at=clock.get_time())
-    post.linked_article_id = linked_article.id
-    db.session.add(post)
+    create_post(linked_article_id=linked_article.id)
 
     prune_articles()
 

@@ -27,6 +27,8 @@ def configure_database(app: APIFlask, settings: Settings) -> None:
         "pool_size": settings.database_pool_size,
         "max_overflow": 0,
         "pool_timeout": DATABASE_TIMEOUT_SECONDS,
+        # Sends the UPDATE statements of one flush in pages instead of one round trip per row.
+        "executemany_mode": "values_plus_batch",
         "pool_pre_ping": True,
         # Statement parameters hold email addresses and tokens, which must not reach the logs.
         "hide_parameters": True,

@@ -1,6 +1,6 @@
 import uuid
 
-from changeover.core.realtime.events import EventType, publish_event
+from changeover.core.realtime.events import EventType, publish_events
 from changeover.core.schemas import ResponseSchema
 from changeover.posts.models import Comment
 
@@ -20,5 +20,5 @@ POST_COMMENT_EVENT = EventType("post.comment", "post", build_comment_event)
 EVENT_TYPES = [POST_COMMENT_EVENT]
 
 
-def publish_comment_change(comment: Comment) -> None:
-    publish_event(POST_COMMENT_EVENT, comment.post_id, comment.id)
+def publish_comment_change(*comments: Comment) -> None:
+    publish_events(POST_COMMENT_EVENT, [(comment.post_id, comment.id) for comment in comments])

@@ -46,6 +46,8 @@ def hide_content(content: Content) -> None:
     set_status(content, ContentStatus.HIDDEN)
     if isinstance(content, Post):
         restrict_media(content.image_ids)
+    elif isinstance(content, Comment):
+        publish_comment_change(content)
 
 
 def restore_content(content: Content) -> None:
@@ -55,6 +57,8 @@ def restore_content(content: Content) -> None:
     set_status(content, ContentStatus.VISIBLE)
     if isinstance(content, Post):
         publish_media(content.image_ids)
+    elif isinstance(content, Comment):
+        publish_comment_change(content)
 
 
 def erase_posts(posts: Sequence[Post]) -> None:
@@ -83,10 +87,9 @@ def erase_comments(comments: Sequence[Comment]) -> None:
     apply_reputation_changes(
         *(build_reputation_change(comment, ReputationReason.COMMENT, -1) for comment in comments)
     )
-    # Each comment's event would otherwise flush its row alone.
-    with db.session.no_autoflush:
-        for comment in comments:
-            mark_deleted(comment)
+    for comment in comments:
+        mark_deleted(comment)
+    publish_comment_change(*comments)
     content_deleted.send(Comment, ids=[comment.id for comment in comments])
 
 
@@ -102,6 +105,5 @@ def set_status(content: Content, status: ContentStatus) -> None:
             content.post.comment_count += 1
         elif content.status is ContentStatus.VISIBLE:
             content.post.comment_count -= 1
-        publish_comment_change(content)
     content.status = status
     content.hidden_at = get_current_time() if status is ContentStatus.HIDDEN else None

@@ -38,9 +38,11 @@ class ContentFilter:
 
     def build_unblocked_condition(self, article: type[Article] = Article) -> ColumnElement[bool]:
         """Return `is_unblocked` as SQL. `article` is the model or an alias of it."""
-        source_ids = bindparam("blocked_source_ids", list(self.blocked_source_ids))
-        topic_ids = bindparam("blocked_topic_ids", list(self.blocked_topic_ids))
-        return and_(article.source_id.not_in(source_ids), ~article.topic_ids.overlap(topic_ids))
+        source_ids, topic_ids = list(self.blocked_source_ids), list(self.blocked_topic_ids)
+        return and_(
+            article.source_id.not_in(bindparam("blocked_source_ids", source_ids)),
+            ~article.topic_ids.overlap(bindparam("blocked_topic_ids", topic_ids)),
+        )
 
     def build_parameters(self) -> dict[str, object]:
         """Return the values that apply this filter to a statement built with another filter."""

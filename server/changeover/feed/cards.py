@@ -20,6 +20,13 @@ class FeedCriteria:
     topic_id: str | None = None
     source_id: str | None = None
 
+    @property
+    def is_scope_blocked(self) -> bool:
+        return (
+            self.topic_id in self.content_filter.blocked_topic_ids
+            or self.source_id in self.content_filter.blocked_source_ids
+        )
+
     def is_visible(self, entry: ArticleEntry) -> bool:
         if entry.ingested_at > self.ranked_at:
             return False

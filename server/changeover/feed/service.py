@@ -36,6 +36,8 @@ def list_feed(query: FeedQuery, content_filter: ContentFilter) -> FeedPageSchema
 def list_rows(
     criteria: FeedCriteria, sort: FeedSort, last_key: RankKey | DateKey | None, limit: int
 ) -> Sequence[FeedRow]:
+    if criteria.is_scope_blocked:
+        return []
     if isinstance(last_key, DateKey):
         is_after_cursor = tuple_(Article.published_at, Article.id) < last_key
         return list_cards_by_date(criteria, is_after_cursor, limit)

@@ -67,3 +67,11 @@ def test_filter_shows_matching_article_with_counts_of_whole_cluster(client, sort
     [item] = list_feed_items(client, sort=sort, **query)
 
     assert (item["title"], item["articleCount"]) == ("Match", 2)
+
+
+@pytest.mark.parametrize("query", [{"topicId": "doping"}, {"sourceId": "tour-wire"}])
+def test_feed_of_blocked_topic_or_source_is_empty(client, sort, query):
+    create_article(source=create_source("Tour Wire"), topic_ids=["doping"])
+    headers = build_filter_headers(blocked_topics=["doping"], blocked_sources=["tour-wire"])
+
+    assert list_feed_titles(client, headers, sort=sort, **query) == []

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 
 from pydantic import Field
 from sqlalchemy import Select, select, tuple_
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import aliased, selectinload
 
 from changeover.articles.models import Article
 from changeover.articles.service import get_article
@@ -41,7 +41,9 @@ def list_posts(viewer: Member | None, query: PostListQuery) -> Page[Post]:
 
 def list_member_posts(member_id: uuid.UUID, viewer: Member | None, query: PageQuery) -> Page[Post]:
     statement = select_posts().where(
-        Post.author_id == member_id, is_visible_or_own(Post, viewer), is_unblocked(Post, viewer)
+        Post.author_id == member_id,
+        is_visible_or_own(Post, viewer),
+        is_unblocked(member_id, viewer),
     )
     return load_content_page(Post, statement, query)
 
@@ -83,14 +85,17 @@ def select_top_partitions(
 def find_discussion_post(article_id: uuid.UUID, viewer: Member | None) -> Post | None:
     """Return the oldest visible post that links to any article of the article's cluster."""
     cluster_id = get_article(article_id).cluster_id
-    return db.session.scalar(
+    linked_posts = (
         select(Post)
         .join(Article, Article.id == Post.linked_article_id)
         .where(
             Article.cluster_id == cluster_id,
             Post.status == ContentStatus.VISIBLE,
-            is_unblocked(Post, viewer),
+            is_unblocked(Post.author_id, viewer),
         )
-        .order_by(Post.created_at, Post.id)
-        .limit(1)
+        .cte()
+        # Otherwise PostgreSQL can scan all posts in time order for the first match.
+        .prefix_with("MATERIALIZED")
     )
+    post = aliased(Post, linked_posts)
+    return db.session.scalar(select(post).order_by(post.created_at, post.id).limit(1))

@@ -2,7 +2,7 @@
 
 import uuid
 
-from sqlalchemy import ColumnElement, exists, false, select, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, exists, false, select, true
 
 from changeover.core.database import db
 from changeover.core.errors import ConflictError
@@ -15,11 +15,17 @@ from changeover.posts.models import Comment, Content, ContentStatus, Post
 IS_REMOVED_POST = (Post.status == ContentStatus.DELETED) & (Post.comment_count > 0)
 
 
-def is_unblocked(model: type[Content], viewer: Member | None) -> ColumnElement[bool]:
+def is_unblocked(
+    author_id: SQLColumnExpression[uuid.UUID | None] | uuid.UUID, viewer: Member | None
+) -> ColumnElement[bool]:
+    """Pass a UUID as `author_id` in a query for one author.
+
+    With the column, PostgreSQL estimates one result and sorts all of that author's rows.
+    """
     if viewer is None:
         return true()
     return ~exists().where(
-        MemberBlock.member_id == viewer.id, MemberBlock.blocked_member_id == model.author_id
+        MemberBlock.member_id == viewer.id, MemberBlock.blocked_member_id == author_id
     )
 
 
@@ -31,16 +37,20 @@ def is_visible_or_own(model: type[Content], viewer: Member | None) -> ColumnElem
 
 def is_post_listed(viewer: Member | None) -> ColumnElement[bool]:
     """The Community feed omits a hidden post even for its author."""
-    return ((Post.status == ContentStatus.VISIBLE) | IS_REMOVED_POST) & is_unblocked(Post, viewer)
+    return ((Post.status == ContentStatus.VISIBLE) | IS_REMOVED_POST) & is_unblocked(
+        Post.author_id, viewer
+    )
 
 
 def is_post_readable(viewer: Member | None) -> ColumnElement[bool]:
-    return (is_visible_or_own(Post, viewer) | IS_REMOVED_POST) & is_unblocked(Post, viewer)
+    return (is_visible_or_own(Post, viewer) | IS_REMOVED_POST) & is_unblocked(
+        Post.author_id, viewer
+    )
 
 
 def is_comment_readable(viewer: Member | None) -> ColumnElement[bool]:
     """The caller also checks the comment's post."""
-    return is_visible_or_own(Comment, viewer) & is_unblocked(Comment, viewer)
+    return is_visible_or_own(Comment, viewer) & is_unblocked(Comment.author_id, viewer)
 
 
 def get_readable_post(post_id: uuid.UUID, viewer: Member | None) -> Post:

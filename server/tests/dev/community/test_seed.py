@@ -1,10 +1,7 @@
-import tomllib
 from datetime import timedelta
-from pathlib import Path
 
 import pytest
 
-import dev
 from changeover.core.database import db
 from changeover.members.models import Member
 from changeover.members.service import find_member_by_email
@@ -13,6 +10,7 @@ from changeover.posts.models import Comment, Post
 from changeover.reputation.models import ReputationEvent
 from dev.community.fixtures import load_post_fixtures, load_tag_fixtures
 from dev.community.seed import seed_community
+from dev.publishers.records import read_publishers
 from tests.factories.articles import create_article
 from tests.factories.topics import create_topic
 from tests.support.community import STORY_BODY, count_rows, list_items, send_request
@@ -38,10 +36,9 @@ def seeded_member(app):
 
 
 def test_linked_and_tagged_articles_are_publisher_fixtures():
-    paths = (Path(dev.__file__).parent / "publishers" / "data").glob("*.toml")
-    publishers = [tomllib.loads(path.read_text(encoding="utf-8")) for path in paths]
+    publishers = read_publishers().values()
 
-    titles = {article["title"] for publisher in publishers for article in publisher["articles"]}
+    titles = {article.title for publisher in publishers for article in publisher.articles}
     assert list_article_titles() <= titles
 
 

@@ -7,7 +7,6 @@ from dataclasses import dataclass, field
 
 from changeover.ingest.clustering.index import Document
 from changeover.ingest.clustering.rules import MAX_CLUSTER_DURATION, has_conflict
-from changeover.ingest.clustering.subjects import Subject
 
 
 @dataclass(frozen=True, slots=True)
@@ -26,8 +25,18 @@ class ClusterState:
     # The stored clusters that were merged into this one.
     merged_ids: list[uuid.UUID] = field(default_factory=list)
 
-    def collect_subjects(self) -> set[Subject]:
-        return {member.document.features.subject for member in self.members}
+    def __post_init__(self) -> None:
+        times = [member.document.published_at for member in self.members]
+        self.start_time, self.end_time = min(times), max(times)
+        self.subjects = {member.document.features.subject for member in self.members}
+
+    def add_cluster(self, other: "ClusterState") -> None:
+        self.members += other.members
+        self.subjects |= other.subjects
+        self.start_time = min(self.start_time, other.start_time)
+        self.end_time = max(self.end_time, other.end_time)
+        if other.is_stored:
+            self.merged_ids += [other.id, *other.merged_ids]
 
 
 class ClusterAssignment:
@@ -57,7 +66,7 @@ class ClusterAssignment:
         link_counts = Counter(filter(None, map(self.clusters_by_article_id.get, linked_ids)))
         return sorted(
             link_counts,
-            key=lambda cluster: (link_counts[cluster], cluster.members[0].document.published_at),
+            key=lambda cluster: (link_counts[cluster], cluster.start_time, cluster.id),
             reverse=True,
         )
 
@@ -66,9 +75,7 @@ class ClusterAssignment:
         survivor, merged = sorted(
             (first, second), key=lambda cluster: (not cluster.is_stored, -len(cluster.members))
         )
-        survivor.members += merged.members
-        if merged.is_stored:
-            survivor.merged_ids += [merged.id, *merged.merged_ids]
+        survivor.add_cluster(merged)
         for member in merged.members:
             self.clusters_by_article_id[member.document.article_id] = survivor
         return survivor
@@ -76,12 +83,11 @@ class ClusterAssignment:
 
 def can_merge_clusters(first: ClusterState, second: ClusterState) -> bool:
     """Compare all members, so that a vague title cannot bridge two different events."""
-    times = [member.document.published_at for member in first.members + second.members]
-    if max(times) - min(times) > MAX_CLUSTER_DURATION:
+    duration = max(first.end_time, second.end_time) - min(first.start_time, second.start_time)
+    if duration > MAX_CLUSTER_DURATION:
         return False
-    second_subjects = second.collect_subjects()
     return not any(
         has_conflict(first_subject, second_subject)
-        for first_subject in first.collect_subjects()
-        for second_subject in second_subjects
+        for first_subject in first.subjects
+        for second_subject in second.subjects
     )

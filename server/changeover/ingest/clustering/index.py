@@ -7,16 +7,13 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 
+from changeover.ingest.clustering import rules
 from changeover.ingest.clustering.features import Features
-from changeover.ingest.clustering.rules import (
-    CLUSTER_WINDOW,
-    MIN_RARE_WORD_COUNT_WITH_PLAYER,
-    MIN_TITLE_SIMILARITY,
-    is_same_news,
-)
 
 # A title reaches MIN_TITLE_SIMILARITY only with titles that contain this fraction of its words.
-MIN_COMMON_WORD_FRACTION = MIN_TITLE_SIMILARITY / (2 - MIN_TITLE_SIMILARITY)
+MIN_COMMON_WORD_FRACTION = rules.MIN_TITLE_SIMILARITY / (2 - rules.MIN_TITLE_SIMILARITY)
+# A word that occurs in more indexed articles is not rare, although the word list omits it.
+MAX_RARE_WORD_FREQUENCY = 40
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -36,14 +33,19 @@ class TermIndex:
         for term in terms:
             self.documents_by_term[term].add(document)
 
+    def count_documents(self, term: str) -> int:
+        return len(self.documents_by_term.get(term, ()))
+
     def find_documents(self, terms: Iterable[str], min_term_count: int) -> set[Document]:
         """Return the documents that have at least `min_term_count` of `terms`."""
+        postings = sorted(filter(None, map(self.documents_by_term.get, terms)), key=len)
         # `levels[n]` holds the documents that have more than n of the terms visited so far.
         levels: list[set[Document]] = [set() for _ in range(min_term_count)]
-        for documents in filter(None, map(self.documents_by_term.get, terms)):
-            for level in range(min_term_count - 1, 0, -1):
-                levels[level] |= levels[level - 1] & documents
-            levels[0] |= documents
+        for index, documents in enumerate(postings):
+            # Below this level, too few terms remain for a document to reach the last level.
+            min_level = max(0, min_term_count - (len(postings) - index))
+            for level in reversed(range(min_level, min_term_count)):
+                levels[level] |= levels[level - 1] & documents if level else documents
         return levels[-1]
 
 
@@ -62,17 +64,36 @@ class DocumentIndex:
 
     def find_linked_ids(self, document: Document) -> set[uuid.UUID]:
         """Return the indexed articles that cover the same news within `CLUSTER_WINDOW`."""
+        features = document.features
+        candidates = (
+            self.find_by_title(features)
+            | self.find_by_rare_words(features)
+            | self.event_keys.find_documents(features.event_keys, min_term_count=1)
+        )
         return {
             candidate.article_id
-            for candidate in self.find_candidates(document.features)
-            if abs(candidate.published_at - document.published_at) <= CLUSTER_WINDOW
-            and is_same_news(document.features, candidate.features)
+            for candidate in candidates
+            if abs(candidate.published_at - document.published_at) <= rules.CLUSTER_WINDOW
+            and not rules.has_conflict(features.subject, candidate.features.subject)
         }
 
-    def find_candidates(self, features: Features) -> set[Document]:
-        min_word_count = max(1, math.floor(len(features.title_words) * MIN_COMMON_WORD_FRACTION))
-        return (
-            self.title_words.find_documents(features.title_words, min_word_count)
-            | self.rare_words.find_documents(features.rare_words, MIN_RARE_WORD_COUNT_WITH_PLAYER)
-            | self.event_keys.find_documents(features.event_keys, 1)
-        )
+    def find_by_title(self, features: Features) -> set[Document]:
+        min_word_count = max(1, math.ceil(len(features.title_words) * MIN_COMMON_WORD_FRACTION))
+        return {
+            document
+            for document in self.title_words.find_documents(features.title_words, min_word_count)
+            if rules.has_similar_title(features, document.features)
+        }
+
+    def find_by_rare_words(self, features: Features) -> set[Document]:
+        words = [
+            word
+            for word in features.rare_words
+            if self.rare_words.count_documents(word) <= MAX_RARE_WORD_FREQUENCY
+        ]
+        candidates = self.rare_words.find_documents(words, rules.MIN_RARE_WORD_COUNT_WITH_PLAYER)
+        return {
+            document
+            for document in candidates
+            if rules.has_common_rare_words(features, document.features)
+        }

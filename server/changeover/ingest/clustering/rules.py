@@ -14,21 +14,8 @@ MIN_RARE_WORD_COUNT = 3
 MIN_RARE_WORD_COUNT_WITH_PLAYER = 2
 
 
-def is_same_news(first: Features, second: Features) -> bool:
-    is_similar = (
-        has_common_event(first, second)
-        or has_similar_title(first, second)
-        or has_common_rare_words(first, second)
-    )
-    return is_similar and not has_conflict(first.subject, second.subject)
-
-
 def has_similar_title(first: Features, second: Features) -> bool:
     return compute_dice_coefficient(first.title_words, second.title_words) >= MIN_TITLE_SIMILARITY
-
-
-def has_common_event(first: Features, second: Features) -> bool:
-    return not first.event_keys.isdisjoint(second.event_keys)
 
 
 def has_common_rare_words(first: Features, second: Features) -> bool:

@@ -1,4 +1,4 @@
-"""Builds the keys of the events that an article covers. A common key links two articles."""
+"""Identifies the events that an article covers. A common key links two articles."""
 
 from changeover.ingest.clustering import word_lists
 from changeover.ingest.clustering.genres import Genre, is_quotation
@@ -6,10 +6,18 @@ from changeover.ingest.clustering.subjects import Subject
 from changeover.topics.matching.matcher import AnnotatedText
 
 
+def collect_result_player_ids(title: AnnotatedText, subject: Subject) -> frozenset[str]:
+    """Return the players whose result the article reports, even if it omits the opponent."""
+    if subject.genre is not Genre.REPORT:
+        return frozenset()
+    if subject.is_matchup_stated:
+        return subject.matchup
+    return frozenset(player.topic.id for player in title.players[:1])
+
+
 def list_event_keys(title: AnnotatedText, subject: Subject) -> list[str]:
     return [
         *list_match_keys(title, subject),
-        *list_round_keys(title, subject),
         *list_player_event_keys(title),
         *list_tournament_event_keys(title, subject),
     ]
@@ -17,21 +25,12 @@ def list_event_keys(title: AnnotatedText, subject: Subject) -> list[str]:
 
 def list_match_keys(title: AnnotatedText, subject: Subject) -> list[str]:
     """Group the previews of a match, its reports, and each player's reactions to it."""
-    if not subject.matchup:
+    if not subject.is_matchup_stated:
         return []
     key = ":".join([subject.genre, *sorted(subject.matchup)])
     if subject.genre is not Genre.REACTION:
         return [key]
     return [f"{key}:{title.players[0].topic.id}"] if is_quotation(title) else []
-
-
-def list_round_keys(title: AnnotatedText, subject: Subject) -> list[str]:
-    """Group reports by player and round, for those that omit the opponent."""
-    if subject.genre is not Genre.REPORT or not title.players:
-        return []
-    player = title.players[0]
-    round_names = list_group_names(word_lists.ROUNDS, title.tokens.words[player.end :])
-    return [f"{name}:{player.topic.id}" for name in round_names[:1]]
 
 
 def list_player_event_keys(title: AnnotatedText) -> list[str]:

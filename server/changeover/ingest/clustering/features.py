@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 
 from changeover.ingest.clustering import word_lists
-from changeover.ingest.clustering.events import list_event_keys
+from changeover.ingest.clustering.events import collect_result_player_ids, list_event_keys
 from changeover.ingest.clustering.subjects import Subject, extract_subject
 from changeover.topics.matching.matcher import AnnotatedArticle, AnnotatedText
 from changeover.topics.matching.word_lists import GIVEN_NAMES
@@ -22,18 +22,21 @@ class Features:
     # From both the title and the excerpt.
     rare_words: frozenset[str]
     event_keys: frozenset[str]
+    result_player_ids: frozenset[str]
 
 
 def extract_features(article: AnnotatedArticle) -> Features:
     title = article.title
     subject = extract_subject(article)
     words = extract_significant_words(title)
-    excerpt_words = extract_significant_words(article.excerpt)
+    rare_words = select_rare_words(words | extract_significant_words(article.excerpt))
     return Features(
-        subject,
-        words | {player.topic.id for player in title.players},
-        select_rare_words(words | excerpt_words) if article.is_about_tennis else frozenset(),
-        frozenset(list_event_keys(title, subject)),
+        subject=subject,
+        title_words=words | {player.topic.id for player in title.players},
+        # A word that is rare in tennis news can be common in another sport.
+        rare_words=rare_words if article.is_about_tennis else frozenset(),
+        event_keys=frozenset(list_event_keys(title, subject)),
+        result_player_ids=collect_result_player_ids(title, subject),
     )
 
 

@@ -11,6 +11,8 @@ from changeover.topics.matching.matcher import AnnotatedArticle, AnnotatedText
 SET_SCORE_PATTERN = re.compile(r"\b(6 [0-4]|7 [56])\b")
 LIVE_BLOG_SUFFIX = ["live"]
 MAX_SPEECH_VERB_DISTANCE = 2
+# As in "A and B" and "A’s rival B".
+NAME_CONNECTORS = ("and", "s")
 
 
 class Genre(enum.StrEnum):
@@ -31,12 +33,7 @@ def classify_genre(article: AnnotatedArticle) -> Genre:
         return classify_result(title, result_index)
     if words[-1:] == LIVE_BLOG_SUFFIX or has_result_in_excerpt(article):
         return Genre.REACTION if is_commentary(title, len(words)) else Genre.REPORT
-    if find_first_opponents(title.players):
-        if word_lists.SEQUENCE_WORDS.occurs_in(words):
-            return Genre.REACTION
-        if word_lists.FIXTURE_PHRASES.occurs_in(words) and not is_commentary(title, len(words)):
-            return Genre.PREVIEW
-    return Genre.OTHER
+    return classify_opponents(title) if find_first_opponents(title.players) else Genre.OTHER
 
 
 def classify_result(title: AnnotatedText, result_index: int) -> Genre:
@@ -51,6 +48,21 @@ def classify_result(title: AnnotatedText, result_index: int) -> Genre:
     leading_players = [player for player in title.players if player.end <= result_index]
     is_fixture = word_lists.NEXT_OPPONENT_PHRASES.find_index(words) == result_index
     return Genre.PREVIEW if is_fixture and find_first_opponents(leading_players) else Genre.REPORT
+
+
+def classify_opponents(title: AnnotatedText) -> Genre:
+    """Classify a title that names two possible opponents and has no result phrase."""
+    words = title.tokens.words
+    if word_lists.SEQUENCE_WORDS.occurs_in(words):
+        return Genre.REACTION
+    if is_commentary(title, len(words)):
+        return Genre.OTHER
+    if word_lists.FIXTURE_PHRASES.occurs_in(words):
+        return Genre.PREVIEW
+    # No list covers every verb of "A bamboozles B".
+    first, second = title.players[:2]
+    has_verb = first.end < second.start and words[first.end] not in NAME_CONNECTORS
+    return Genre.REPORT if has_verb else Genre.OTHER
 
 
 def is_commentary(title: AnnotatedText, end: int) -> bool:

@@ -3,9 +3,10 @@
 import math
 import uuid
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import islice
 
 from changeover.ingest.clustering import rules
 from changeover.ingest.clustering.features import Features
@@ -14,6 +15,8 @@ from changeover.ingest.clustering.features import Features
 MIN_COMMON_WORD_FRACTION = rules.MIN_TITLE_SIMILARITY / (2 - rules.MIN_TITLE_SIMILARITY)
 # A word that occurs in more indexed articles is not rare, although the word list omits it.
 MAX_RARE_WORD_FREQUENCY = 40
+# Bounds the work for a feed of near-identical titles. Real stories have far fewer articles.
+MAX_LINKS_PER_RULE = 100
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -39,6 +42,8 @@ class TermIndex:
     def find_documents(self, terms: Iterable[str], min_term_count: int) -> set[Document]:
         """Return the documents that have at least `min_term_count` of `terms`."""
         postings = sorted(filter(None, map(self.documents_by_term.get, terms)), key=len)
+        if len(postings) < min_term_count:
+            return set()
         # `levels[n]` holds the documents that have more than n of the terms visited so far.
         levels: list[set[Document]] = [set() for _ in range(min_term_count)]
         for index, documents in enumerate(postings):
@@ -54,6 +59,7 @@ class DocumentIndex:
         self.title_words = TermIndex()
         self.rare_words = TermIndex()
         self.event_keys = TermIndex()
+        self.result_player_ids = TermIndex()
         for document in documents:
             self.add_document(document)
 
@@ -61,39 +67,51 @@ class DocumentIndex:
         self.title_words.add_document(document, document.features.title_words)
         self.rare_words.add_document(document, document.features.rare_words)
         self.event_keys.add_document(document, document.features.event_keys)
+        self.result_player_ids.add_document(document, document.features.result_player_ids)
 
     def find_linked_ids(self, document: Document) -> set[uuid.UUID]:
         """Return the indexed articles that cover the same news within `CLUSTER_WINDOW`."""
         features = document.features
-        candidates = (
-            self.find_by_title(features)
-            | self.find_by_rare_words(features)
-            | self.event_keys.find_documents(features.event_keys, min_term_count=1)
+        candidate_lists = (
+            self.find_by_title(features),
+            self.event_keys.find_documents(features.event_keys, min_term_count=1),
+            self.find_by_result(document),
+            self.find_by_rare_words(features),
         )
         return {
-            candidate.article_id
-            for candidate in candidates
-            if abs(candidate.published_at - document.published_at) <= rules.CLUSTER_WINDOW
-            and not rules.has_conflict(features.subject, candidate.features.subject)
+            linked_document.article_id
+            for candidates in candidate_lists
+            for linked_document in islice(filter_linkable(document, candidates), MAX_LINKS_PER_RULE)
         }
 
-    def find_by_title(self, features: Features) -> set[Document]:
-        min_word_count = max(1, math.ceil(len(features.title_words) * MIN_COMMON_WORD_FRACTION))
-        return {
-            document
-            for document in self.title_words.find_documents(features.title_words, min_word_count)
-            if rules.has_similar_title(features, document.features)
-        }
+    def find_by_title(self, features: Features) -> Iterator[Document]:
+        # Rounding removes the floating-point error, which could raise the ceiling by 1.
+        min_word_count = math.ceil(round(len(features.title_words) * MIN_COMMON_WORD_FRACTION, 6))
+        for other in self.title_words.find_documents(features.title_words, max(1, min_word_count)):
+            if rules.has_similar_title(features, other.features):
+                yield other
 
-    def find_by_rare_words(self, features: Features) -> set[Document]:
+    def find_by_result(self, document: Document) -> Iterator[Document]:
+        player_ids = document.features.result_player_ids
+        for other in self.result_player_ids.find_documents(player_ids, min_term_count=1):
+            if abs(other.published_at - document.published_at) <= rules.RESULT_WINDOW:
+                yield other
+
+    def find_by_rare_words(self, features: Features) -> Iterator[Document]:
         words = [
             word
             for word in features.rare_words
             if self.rare_words.count_documents(word) <= MAX_RARE_WORD_FREQUENCY
         ]
-        candidates = self.rare_words.find_documents(words, rules.MIN_RARE_WORD_COUNT_WITH_PLAYER)
-        return {
-            document
-            for document in candidates
-            if rules.has_common_rare_words(features, document.features)
-        }
+        for other in self.rare_words.find_documents(words, rules.MIN_RARE_WORD_COUNT_WITH_PLAYER):
+            if rules.has_common_rare_words(features, other.features):
+                yield other
+
+
+def filter_linkable(document: Document, candidates: Iterable[Document]) -> Iterator[Document]:
+    return (
+        other
+        for other in candidates
+        if abs(other.published_at - document.published_at) <= rules.CLUSTER_WINDOW
+        and not rules.has_conflict(document.features.subject, other.features.subject)
+    )

@@ -50,9 +50,7 @@ def find_previewed_matchup(article: AnnotatedArticle) -> Matchup:
     return find_first_opponents(article.title.players + article.excerpt.players)
 
 
-def find_reported_matchup(article: AnnotatedArticle) -> Matchup:
-    if matchup := find_stated_result(article):
-        return matchup
+def infer_reported_matchup(article: AnnotatedArticle) -> Matchup:
     if not article.title.players:
         return NO_MATCHUP
     return find_first_opponents(

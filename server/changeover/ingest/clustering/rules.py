@@ -9,6 +9,8 @@ from changeover.ingest.clustering.subjects import Subject
 CLUSTER_WINDOW = timedelta(hours=36)
 # Without a bound, a title that its publisher repeats daily would extend one cluster forever.
 MAX_CLUSTER_DURATION = 2 * CLUSTER_WINDOW
+# A player rarely finishes two matches within this time.
+RESULT_WINDOW = timedelta(hours=8)
 MIN_TITLE_SIMILARITY = 0.6
 MIN_RARE_WORD_COUNT = 3
 MIN_RARE_WORD_COUNT_WITH_PLAYER = 2
@@ -29,8 +31,10 @@ def has_common_rare_words(first: Features, second: Features) -> bool:
 def has_conflict(first: Subject, second: Subject) -> bool:
     if is_preview_and_result(first, second) or is_preview_and_result(second, first):
         return True
-    if first.matchup and second.matchup:
-        return first.matchup != second.matchup
+    if first.matchup and first.matchup == second.matchup:
+        return False
+    if first.is_matchup_stated and second.is_matchup_stated:
+        return True
     if first.title_player_ids or second.title_player_ids:
         return has_different_members(first.title_player_ids, second.title_player_ids)
     return has_different_members(

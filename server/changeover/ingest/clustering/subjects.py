@@ -16,6 +16,8 @@ class Subject(NamedTuple):
 
     genre: Genre
     matchup: matchups.Matchup
+    # False if `matchup` is only inferred from the order of the names.
+    is_matchup_stated: bool
     title_player_ids: frozenset[str]
     title_tournament_ids: frozenset[str]
     title_dates: frozenset[str]
@@ -24,18 +26,20 @@ class Subject(NamedTuple):
 def extract_subject(article: AnnotatedArticle) -> Subject:
     genre = classify_genre(article)
     players = article.title.players
-    matchup = matchups.NO_MATCHUP
+    matchup = inferred_matchup = matchups.NO_MATCHUP
     if genre is Genre.PREVIEW:
         matchup = matchups.find_previewed_matchup(article)
     elif genre in (Genre.REPORT, Genre.REACTION):
-        matchup = matchups.find_reported_matchup(article)
+        matchup = matchups.find_stated_result(article)
+        inferred_matchup = matchups.infer_reported_matchup(article)
         players = matchups.list_reported_players(article.title)
     return Subject(
-        genre,
-        matchup,
-        frozenset(player.topic.id for player in players),
-        frozenset(tournament.topic.id for tournament in article.title.tournaments),
-        extract_dates(article.title.tokens.words),
+        genre=genre,
+        matchup=matchup or inferred_matchup,
+        is_matchup_stated=bool(matchup),
+        title_player_ids=frozenset(player.topic.id for player in players),
+        title_tournament_ids=frozenset(mention.topic.id for mention in article.title.tournaments),
+        title_dates=extract_dates(article.title.tokens.words),
     )
 
 

@@ -60,5 +60,4 @@ SEQUENCE_WORDS = read_phrase_list("sequence_words.txt")
 SPEECH_PHRASES = read_phrase_list("speech_phrases.txt")
 
 PLAYER_EVENTS = read_phrase_groups("player_events.toml")
-ROUNDS = read_phrase_groups("rounds.toml")
 TOURNAMENT_EVENTS = read_phrase_groups("tournament_events.toml")

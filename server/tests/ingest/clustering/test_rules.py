@@ -1,11 +1,11 @@
 import uuid
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
 from changeover.ingest.clustering.assignment import ClusterAssignment, ClusterMember
 from changeover.ingest.clustering.features import extract_features
-from changeover.ingest.clustering.index import Document, DocumentIndex
+from changeover.ingest.clustering.index import MAX_RARE_WORD_FREQUENCY, Document, DocumentIndex
 from changeover.ingest.clustering.lead import select_lead
 from tests.support.catalog import annotate_with_catalog
 
@@ -34,7 +34,10 @@ LINKED_TEXTS = {
         "Rublev explains costly loss to Ruud",
         "Rublev: nerves caused painful defeat against Ruud",
     ),
-    "player and round": ("Ruud storms into last eight", "Patient Ruud reaches quarter-finals"),
+    "inferred opponent": (
+        "Ruud edges Rublev in a thriller",
+        "Patient Ruud advances | He equalled a record of Roger Federer.",
+    ),
     "player event": ("Ruud pulls out of Wimbledon", "Shoulder injury sidelines Casper Ruud"),
     "tournament event": ("Wimbledon raises prize money", "Record purse awaits at Wimbledon"),
     "rare words and player": (
@@ -76,10 +79,10 @@ UNLINKED_TEXTS = {
 }
 
 
-def build_document(text):
+def build_document(text, delay_hours=0):
     title, _, excerpt = text.partition(" | ")
     features = extract_features(annotate_with_catalog(title, excerpt))
-    return Document(uuid.uuid4(), PUBLISHED_AT, features)
+    return Document(uuid.uuid4(), PUBLISHED_AT + timedelta(hours=delay_hours), features)
 
 
 def count_links(texts):
@@ -97,6 +100,21 @@ def test_articles_are_linked(texts):
 @pytest.mark.parametrize("texts", UNLINKED_TEXTS.values(), ids=UNLINKED_TEXTS)
 def test_articles_are_not_linked(texts):
     assert count_links(texts) == 0
+
+
+@pytest.mark.parametrize(("delay_hours", "expected_count"), [(8, 1), (9, 0)])
+def test_reports_without_opponent_link_within_result_window(delay_hours, expected_count):
+    index = DocumentIndex([build_document("Ruud storms into last eight")])
+    document = build_document("Patient Ruud reaches quarter-finals", delay_hours)
+
+    assert len(index.find_linked_ids(document)) == expected_count
+
+
+def test_frequent_words_are_not_rare():
+    first, second = LINKED_TEXTS["three rare words"]
+    index = DocumentIndex(build_document(first) for _ in range(MAX_RARE_WORD_FREQUENCY + 1))
+
+    assert index.find_linked_ids(build_document(second)) == set()
 
 
 def test_vague_title_does_not_merge_conflicting_clusters():

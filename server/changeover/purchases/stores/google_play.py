@@ -127,14 +127,18 @@ class GooglePlayClient:
         if not self._credentials.valid:
             request = functools.partial(Request(), timeout=transport.TIMEOUT_SECONDS)
             try:
-                self._credentials.refresh(request)
+                # google-auth does not annotate this method.
+                self._credentials.refresh(request)  # type: ignore[no-untyped-call]
             except GoogleAuthError as error:
                 raise StoreUnavailableError(f"OAuth token request failed: {error}") from error
         return str(self._credentials.token)
 
 
 def load_credentials(path: Path) -> Credentials:
-    credentials: Credentials = Credentials.from_service_account_file(path, scopes=[OAUTH_SCOPE])
+    # google-auth does not annotate this method.
+    credentials: Credentials = Credentials.from_service_account_file(  # type: ignore[no-untyped-call]
+        path, scopes=[OAUTH_SCOPE]
+    )
     return credentials
 
 

@@ -59,7 +59,10 @@ def simplify_schema_names(document: JsonObject) -> JsonObject:
         simple_name = simplify_schema_name(name)
         if schemas.setdefault(simple_name, schema) != schema:
             raise ValueError(f"two different schemas have name={simple_name!r}")
-    simplified_document["components"]["schemas"] = schemas
+    # The client generator names a type after its title.
+    simplified_document["components"]["schemas"] = {
+        name: schema | {"title": name} for name, schema in schemas.items()
+    }
     return simplified_document
 
 

@@ -1,5 +1,6 @@
 import {AccessibilityInfo} from 'react-native';
 import Toast from 'react-native-toast-message';
+import {translate} from 'i18n';
 
 export const TOAST_DURATION_MS = 5000;
 
@@ -19,4 +20,8 @@ export function showToast(message: string, action?: ToastAction): void {
   const content: ToastContent = {message, action, shownAt: Date.now()};
   Toast.show({type: 'message', props: content});
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  showToast(message, {label: translate('common.undo'), onPress: onUndo});
 }

@@ -6,6 +6,8 @@ import {persistSlice} from './persistence';
 import {preferencesSlice} from './preferences/slice';
 import {sessionSlice} from './session/slice';
 import {settingsSlice} from './settings/slice';
+import {sourceCacheSlice} from './sourceCache/slice';
+import {topicCacheSlice} from './topicCache/slice';
 
 export function createRootReducer(storage: Storage) {
   return combineReducers({
@@ -15,5 +17,7 @@ export function createRootReducer(storage: Storage) {
 
     preferences: persistSlice(preferencesSlice, storage),
     settings: persistSlice(settingsSlice, storage),
+    sourceCache: persistSlice(sourceCacheSlice, storage),
+    topicCache: persistSlice(topicCacheSlice, storage),
   });
 }

@@ -1,0 +1,3 @@
+import {generatedApi} from './generated/client';
+
+export const {useListSourcesQuery} = generatedApi;

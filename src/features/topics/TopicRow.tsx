@@ -1,0 +1,32 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {AvatarRow} from 'components/AvatarRow';
+import {ROW_AVATAR_SIZE} from 'components/AvatarRow/styles';
+import type {TopicSummary} from 'types/topic';
+import {describeTopic} from './describeTopic';
+import {TopicAvatar} from './TopicAvatar';
+
+interface TopicRowProps {
+  topic: TopicSummary;
+  /** Controls after the name, such as `FollowButton`. */
+  trailing?: ReactNode;
+  /** Replaces the default, which opens the topic's page. */
+  onPress?: () => void;
+}
+
+/** It includes the screen margin. */
+export function TopicRow({topic, trailing, onPress}: TopicRowProps) {
+  const navigation = useNavigation();
+  return (
+    <AvatarRow
+      avatar={<TopicAvatar topic={topic} size={ROW_AVATAR_SIZE} />}
+      title={topic.name}
+      detail={describeTopic(topic)}
+      trailing={trailing}
+      onPress={
+        onPress ??
+        (() => navigation.navigate('TopicDetail', {topicId: topic.id}))
+      }
+    />
+  );
+}

@@ -1,6 +1,7 @@
 """The simulator reads each match from the database, so it continues from an operator's edit."""
 
 import enum
+import logging
 import random
 import threading
 import uuid
@@ -14,7 +15,7 @@ from changeover.scores.models import Match
 from changeover.scores.rules.formats import RULES_BY_FORMAT
 from changeover.scores.schemas import MatchSchema
 from dev.simulator import schedule
-from dev.simulator.client import OperatorClient
+from dev.simulator.client import OperatorApiError, OperatorClient
 from dev.simulator.scoring import award_point, start_play
 from dev.tournaments import storage
 from dev.tournaments.conversion import build_match_body, build_score_body
@@ -33,6 +34,8 @@ MIN_POINT_INTERVAL = timedelta(seconds=12)
 HEARTBEAT_INTERVAL = timedelta(seconds=60)
 MIN_LIVE_MATCH_COUNT = 2
 SERVICE_POINT_WIN_PROBABILITY = 0.63
+
+logger = logging.getLogger(__name__)
 
 
 class MatchMode(enum.Enum):
@@ -125,8 +128,14 @@ class Simulator:
         score = start_play(match.score, match.best_of, rules)
         is_won_by_server = self._generator.random() < SERVICE_POINT_WIN_PROBABILITY
         side = score.server if is_won_by_server else score.server.opponent
-        score = award_point(score, side, match.best_of, rules)
-        self.client.update_match(match, build_score_body(score))
+        try:
+            score = award_point(score, side, match.best_of, rules)
+            self.client.update_match(match, build_score_body(score))
+        except (ValueError, OperatorApiError) as error:
+            # An operator's score can lie outside the format. A retry would starve other matches.
+            logger.warning("holding match_id=%s until play is resumed: %s", match.id, error)
+            self.modes[match.id] = MatchMode.HELD
+            return
         if score.status is MatchStatus.FINISHED:
             self.schedule_next_round(match)
 

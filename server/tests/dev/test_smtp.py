@@ -8,5 +8,7 @@ def test_code_sent_over_tls_is_kept_and_printed(tmp_path, capsys):
     with run_smtp_server(port, tmp_path) as inbox:
         create_mailer(port, tmp_path).send("kim@example.com", "012345 is your code", "Body")
 
-    assert [(item.email, item.code) for item in inbox.list_codes()] == [("kim@example.com", "012345")]
+    assert [(item.email, item.code) for item in inbox.list_codes()] == [
+        ("kim@example.com", "012345")
+    ]
     assert "kim@example.com: 012345" in capsys.readouterr().out

@@ -3,6 +3,7 @@ from datetime import timedelta
 
 import pytest
 
+from changeover.catalog.service import load_topics
 from changeover.scores.enums import MatchRound, MatchStatus
 from dev.simulator.engine import HEARTBEAT_INTERVAL, MIN_POINT_INTERVAL
 from dev.tournaments.storage import find_matches, load_match
@@ -12,6 +13,8 @@ PLAYERS = {"playerA": "Casper Ruud", "playerB": "Ben Shelton"}
 
 @pytest.fixture
 def create_custom_match(services_client):
+    load_topics()
+
     def send_request(**fields):
         response = services_client.post("/dev/matches", json=PLAYERS | fields)
         assert response.status_code == 201, response.json
@@ -20,7 +23,9 @@ def create_custom_match(services_client):
     return send_request
 
 
-def test_custom_match_is_never_played(loaded_simulator, create_custom_match, services_client, clock):
+def test_custom_match_is_never_played(
+    loaded_simulator, create_custom_match, services_client, clock
+):
     match_id = create_custom_match()
     services_client.post("/dev/simulator/resume")
 
@@ -72,7 +77,9 @@ def test_invalid_score_gets_operator_api_error(create_custom_match, services_cli
     assert response.json["field"].startswith("sets")
 
 
-def test_aged_match_gets_no_heartbeat(loaded_simulator, create_custom_match, services_client, clock):
+def test_aged_match_gets_no_heartbeat(
+    loaded_simulator, create_custom_match, services_client, clock
+):
     match_id = create_custom_match()
     expected_time = clock.get_time() - timedelta(seconds=180)
 

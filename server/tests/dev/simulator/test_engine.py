@@ -8,7 +8,7 @@ from dev.simulator.engine import (
     MIN_POINT_INTERVAL,
 )
 from dev.tournaments.storage import find_matches, load_match
-from tests.factories.scores import create_match
+from tests.factories.scores import create_match, create_tournament
 
 IS_LIVE = Match.status == MatchStatus.LIVE
 
@@ -56,7 +56,7 @@ def test_restart_next_day_redates_matches(loaded_simulator, clock):
 
 
 def test_operator_match_is_neither_deleted_nor_written(loaded_simulator, clock):
-    match = create_match(status=MatchStatus.LIVE)
+    match = create_match(tournament=create_tournament(name="Dallas Open"), status=MatchStatus.LIVE)
     version = match.version
 
     loaded_simulator.load_fixtures()

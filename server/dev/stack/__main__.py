@@ -5,8 +5,8 @@ from contextlib import ExitStack
 from dev.services.routes import TEST_LOGIN_EMAILS
 from dev.stack.errors import StackError
 from dev.stack.options import StackOptions, parse_options
-from dev.stack.processes import exit_on_stop_signal
 from dev.stack.runner import start_stack
+from dev.stack.shutdown import exit_on_stop_signal
 
 
 def run_stack(options: StackOptions) -> None:

@@ -25,7 +25,7 @@ def build_api_command(settings: DevSettings) -> Command:
         "--log-level=warning",
         "dev.app:create_app()",
     ]
-    return build_python_command("The API", arguments, settings)
+    return build_python_command("api", arguments, settings)
 
 
 def build_worker_command(options: StackOptions) -> Command:
@@ -40,7 +40,7 @@ def build_worker_command(options: StackOptions) -> Command:
         # The PostgreSQL transport sleeps for 1 s whenever the prefetch limit is reached.
         "--prefetch-multiplier=16",
     ]
-    return build_python_command("The Celery worker", arguments, options.settings)
+    return build_python_command("worker", arguments, options.settings)
 
 
 def build_python_command(name: str, arguments: list[str], settings: DevSettings) -> Command:
@@ -52,14 +52,14 @@ def build_metro_command(settings: DevSettings) -> Command:
     arguments = build_npm_arguments("start", settings.metro_port)
     host_flag = "--localhost" if settings.host.is_loopback else "--lan"
     environment = {"EXPO_OFFLINE": "1", "EXPO_NO_TELEMETRY": "1", "EXPO_UNSTABLE_HEADLESS": "1"}
-    return Command("Metro", [*arguments, host_flag], ROOT_DIRECTORY, environment)
+    return Command("metro", [*arguments, host_flag], ROOT_DIRECTORY, environment)
 
 
 def build_preview_command(settings: DevSettings) -> Command:
     # At the default level, Vite prints its URL before the API has data.
     arguments = [*build_npm_arguments("preview", settings.preview_port), "--logLevel", "warn"]
     environment = {"DEV_API_URL": settings.api_url, "DEV_SERVICES_URL": settings.services_url}
-    return Command("The preview", arguments, ROOT_DIRECTORY, environment)
+    return Command("preview", arguments, ROOT_DIRECTORY, environment)
 
 
 def build_npm_arguments(script_name: str, port: int) -> list[str]:

@@ -3,19 +3,19 @@
 import os
 import signal
 import subprocess
-import sys
+import threading
 import time
 from collections.abc import Callable, Mapping, Sequence
 from contextlib import suppress
 from dataclasses import dataclass
 from pathlib import Path
-from typing import NoReturn
+from typing import IO, NoReturn
 
 import psutil
 
 from dev.stack.errors import StackError
+from dev.stack.shutdown import LauncherMonitor, stop_event
 
-STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM, signal.SIGHUP)
 START_TIMEOUT_SECONDS = 180
 STOP_TIMEOUT_SECONDS = 2
 START_POLL_SECONDS = 0.2
@@ -36,19 +36,27 @@ class Supervisor:
     def __init__(self) -> None:
         self._children: dict[str, psutil.Popen] = {}
         self._descendants: set[psutil.Process] = set()
+        self._launcher_monitor = LauncherMonitor()
 
     def start_process(self, command: Command) -> None:
-        self._children[command.name] = psutil.Popen(
+        child = psutil.Popen(
             command.arguments,
             cwd=command.working_directory,
             env={**os.environ, **command.environment},
             stdin=subprocess.DEVNULL,
+            stdout=subprocess.PIPE,
+            stderr=subprocess.STDOUT,
+            errors="replace",
         )
+        self._children[command.name] = child
+        threading.Thread(
+            target=relay_output, args=(command.name, child.stdout), daemon=True
+        ).start()
 
     def wait_until(self, condition: Callable[[], bool], description: str) -> None:
         deadline = time.monotonic() + START_TIMEOUT_SECONDS
         while not condition():
-            self._check_children()
+            self._check_processes()
             if time.monotonic() > deadline:
                 raise StackError(
                     f"Waiting for {description} exceeded timeout_seconds={START_TIMEOUT_SECONDS}."
@@ -59,7 +67,7 @@ class Supervisor:
         # Recorded now, because the children of a process that has exited cannot be listed.
         self._record_descendants()
         while True:
-            self._check_children()
+            self._check_processes()
             time.sleep(MONITOR_POLL_SECONDS)
 
     def stop_processes(self) -> None:
@@ -77,19 +85,16 @@ class Supervisor:
             with suppress(psutil.NoSuchProcess):
                 self._descendants.update(child.children(recursive=True))
 
-    def _check_children(self) -> None:
+    def _check_processes(self) -> None:
+        self._launcher_monitor.exit_if_orphaned()
         for name, child in self._children.items():
             if (exit_code := child.poll()) is not None:
-                raise StackError(f"{name} exited with exit_code={exit_code}. See its output above.")
+                raise StackError(f"{name} exited with exit_code={exit_code}. See [{name}] above.")
 
 
-def exit_on_stop_signal() -> None:
-    for stop_signal in STOP_SIGNALS:
-        signal.signal(stop_signal, handle_stop_signal)
-
-
-def handle_stop_signal(*_arguments: object) -> None:
-    # Ctrl-C arrives from the terminal and again from the launcher; a repeat must not end clean-up.
-    for stop_signal in STOP_SIGNALS:
-        signal.signal(stop_signal, lambda *_: None)
-    sys.exit(0)
+def relay_output(process_name: str, stream: IO[str]) -> None:
+    """Drop output after a stop signal, because a child prints a traceback on Ctrl-C."""
+    with stream:
+        for line in stream:
+            if line.strip() and not stop_event.is_set():
+                print(f"[{process_name}] {line}", end="", flush=True)

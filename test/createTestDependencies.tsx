@@ -3,6 +3,7 @@ import type {AppDependencies} from 'services/dependencies';
 import type {WebViewProps} from 'services/webView';
 import {BufferedEmitter} from 'utils/BufferedEmitter';
 import {FakeNetworkMonitor} from '../dev/fakes/FakeNetworkMonitor';
+import {FakeImagePicker} from './FakeImagePicker';
 import {FakeServer} from './FakeServer';
 
 function createMemoryStorage() {
@@ -40,7 +41,22 @@ export function createTestDependencies() {
         uses24HourClock: true,
       }),
     },
+    fileExporter: {
+      shareJsonFile: jest.fn(async () => {}),
+      deleteExportedFiles: jest.fn(async () => {}),
+    },
+    geolocation: {
+      requestPermission: jest.fn(async () => true),
+      hasPermission: jest.fn(async () => true),
+      // Melbourne.
+      getCoarsePosition: jest.fn(async () => ({
+        latitude: -37.8,
+        longitude: 145,
+      })),
+    },
     httpClient: server.httpClient,
+    imageCache: {clearImages: jest.fn(async () => {})},
+    imagePicker: new FakeImagePicker(),
     networkMonitor,
     sharing: {
       shareLink: jest.fn(async () => {}),

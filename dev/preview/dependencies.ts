@@ -3,7 +3,10 @@ import axios from 'axios';
 import type {AppDependencies} from 'services/dependencies';
 import {createBrowserDeepLinks} from './fakes/deepLinks';
 import {browserDeviceInfo} from './fakes/deviceInfo';
+import {browserFileExporter} from './fakes/fileExporter';
+import {browserGeolocation} from './fakes/geolocation';
 import {IframeWebView} from './fakes/IframeWebView';
+import {browserImagePicker} from './fakes/imagePicker';
 import {createBrowserNetworkMonitor} from './fakes/networkMonitor';
 import {browserSharing} from './fakes/sharing';
 import {browserTokenStorage} from './fakes/tokenStorage';
@@ -14,7 +17,12 @@ export function createPreviewDependencies() {
     apiBaseUrl: `${window.location.origin}/api`,
     deepLinks: createBrowserDeepLinks(),
     deviceInfo: browserDeviceInfo,
+    fileExporter: browserFileExporter,
+    geolocation: browserGeolocation,
     httpClient: axios.create(),
+    // A page cannot clear the browser's cache.
+    imageCache: {clearImages: async () => {}},
+    imagePicker: browserImagePicker,
     networkMonitor: createBrowserNetworkMonitor(),
     sharing: browserSharing,
     stateStorage: AsyncStorage,

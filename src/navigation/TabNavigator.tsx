@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import {useSessionExpiryPrompt} from 'features/sign-in/useSessionExpiryPrompt';
 import {CommunityScene} from 'scenes/community';
 import {NewsFeedScene} from 'scenes/news-feed';
 import {ScoresScene} from 'scenes/scores';
@@ -19,6 +20,7 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function TabNavigator() {
   useDeepLinks();
+  useSessionExpiryPrompt();
 
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>

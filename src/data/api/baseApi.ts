@@ -11,3 +11,6 @@ export const baseApi = createApi({
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });
+
+/** Has the effect of a reconnect: refetches every response in use and drops the others. */
+export const refetchQueries = baseApi.internalActions.onOnline;

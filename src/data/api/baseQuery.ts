@@ -20,6 +20,7 @@ export interface ApiRequest extends Pick<
 > {
   url: string;
   body?: unknown;
+  headers?: Record<string, string>;
 }
 
 /** The part of the store that requests read. */
@@ -32,13 +33,19 @@ function getRequestState(api: BaseQueryApi): RequestState {
   return api.getState() as RequestState;
 }
 
+export function buildAuthorizationHeader(
+  token: string,
+): Record<string, string> {
+  return {Authorization: `Bearer ${token}`};
+}
+
 function buildHeaders({
   preferences,
   session,
 }: RequestState): Record<string, string> {
   const headers = buildContentFilterHeaders(preferences);
   return session.token
-    ? {...headers, Authorization: `Bearer ${session.token}`}
+    ? {...headers, ...buildAuthorizationHeader(session.token)}
     : headers;
 }
 
@@ -49,33 +56,41 @@ function synchronizeClock(response: AxiosResponse, api: BaseQueryApi): void {
   }
 }
 
-export const sendRequest: BaseQueryFn<
-  ApiRequest,
-  unknown,
-  RequestError
-> = async ({body, ...request}, api) => {
+type BaseQuery = BaseQueryFn<ApiRequest, unknown, RequestError>;
+
+const sendSingleRequest: BaseQuery = async ({body, ...request}, api) => {
   const {apiBaseUrl, httpClient} = api.extra as ApiConnection;
-  const state = getRequestState(api);
+  const headers = {...buildHeaders(getRequestState(api)), ...request.headers};
   try {
     const response = await httpClient.request({
       baseURL: apiBaseUrl,
       timeout: REQUEST_TIMEOUT_MS,
-      headers: buildHeaders(state),
       data: body,
       signal: api.signal,
       ...request,
+      headers,
     });
     synchronizeClock(response, api);
     return {data: response.data};
   } catch (cause) {
     const error = createRequestError(cause);
     // A late 401 for an earlier token must not end the session that replaced it.
-    const {token} = state.session;
     const isCurrentToken =
-      token !== null && token === getRequestState(api).session.token;
+      headers.Authorization !== undefined &&
+      headers.Authorization ===
+        buildHeaders(getRequestState(api)).Authorization;
     if (error.status === HttpStatusCode.Unauthorized && isCurrentToken) {
       api.dispatch(expireSession());
     }
     return {error};
   }
+};
+
+/** Repeats a query if the session changed while it ran, so public content still loads after a 401. */
+export const sendRequest: BaseQuery = async (request, api, options) => {
+  const {token} = getRequestState(api).session;
+  const result = await sendSingleRequest(request, api, options);
+  return api.type === 'query' && token !== getRequestState(api).session.token
+    ? sendSingleRequest(request, api, options)
+    : result;
 };

@@ -1,6 +1,7 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import type {Storage} from 'redux-persist';
 import {baseApi} from 'data/api/baseApi';
+import {accountSlice} from './account/slice';
 import {deviceSlice} from './device/slice';
 import {persistSlice} from './persistence';
 import {preferencesSlice} from './preferences/slice';
@@ -15,6 +16,7 @@ export function createRootReducer(storage: Storage) {
     device: deviceSlice.reducer,
     session: sessionSlice.reducer,
 
+    account: persistSlice(accountSlice, storage),
     preferences: persistSlice(preferencesSlice, storage),
     settings: persistSlice(settingsSlice, storage),
     sourceCache: persistSlice(sourceCacheSlice, storage),

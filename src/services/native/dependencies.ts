@@ -3,6 +3,10 @@ import axios from 'axios';
 import type {AppDependencies} from '../dependencies';
 import {createNativeDeepLinks} from './deepLinks';
 import {nativeDeviceInfo} from './deviceInfo';
+import {nativeFileExporter} from './fileExporter';
+import {nativeGeolocation} from './geolocation';
+import {nativeImageCache} from './imageCache';
+import {nativeImagePicker} from './imagePicker';
 import {NativeWebView} from './NativeWebView';
 import {createNativeNetworkMonitor} from './networkMonitor';
 import {nativeSharing} from './sharing';
@@ -13,7 +17,11 @@ export function createNativeDependencies(apiBaseUrl: string): AppDependencies {
     apiBaseUrl,
     deepLinks: createNativeDeepLinks(),
     deviceInfo: nativeDeviceInfo,
+    fileExporter: nativeFileExporter,
+    geolocation: nativeGeolocation,
     httpClient: axios.create(),
+    imageCache: nativeImageCache,
+    imagePicker: nativeImagePicker,
     networkMonitor: createNativeNetworkMonitor(apiBaseUrl),
     sharing: nativeSharing,
     stateStorage: AsyncStorage,

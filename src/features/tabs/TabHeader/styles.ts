@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {HEADER_HEIGHT, SCREEN_MARGIN, spacing} from 'theme';
+import {HEADER_HEIGHT, SCREEN_MARGIN, spacing, TOUCH_TARGET_SIZE} from 'theme';
 
 export const styles = StyleSheet.create({
   header: {
@@ -10,4 +10,10 @@ export const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   title: {flex: 1},
+  profileButton: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

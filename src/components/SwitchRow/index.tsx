@@ -1,0 +1,57 @@
+import {View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {MenuRow, type MenuRowProps} from 'components/MenuRow';
+import {Spinner} from 'components/Spinner';
+import {styles, THUMB_TRAVEL} from './styles';
+
+const ANIMATION_DURATION_MS = 150;
+
+interface SwitchRowProps extends Pick<
+  MenuRowProps,
+  'icon' | 'label' | 'description' | 'disabled'
+> {
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+}
+
+function SwitchIndicator({value}: {value: boolean}) {
+  const thumbStyle = useAnimatedStyle(() => {
+    const translateX = withTiming(value ? THUMB_TRAVEL : 0, {
+      duration: ANIMATION_DURATION_MS,
+    });
+    return {transform: [{translateX}]};
+  }, [value]);
+
+  return (
+    <View style={[styles.track, value && styles.activeTrack]}>
+      <Animated.View
+        style={[styles.thumb, value && styles.activeThumb, thumbStyle]}
+      />
+    </View>
+  );
+}
+
+/** A setting that is on or off. The whole row is the control, which a native switch is too small to be. */
+export function SwitchRow({
+  value,
+  onValueChange,
+  isLoading,
+  ...props
+}: SwitchRowProps) {
+  return (
+    <MenuRow
+      role="switch"
+      aria-checked={value}
+      aria-busy={isLoading}
+      onPress={isLoading ? undefined : () => onValueChange(!value)}
+      trailing={
+        <View style={styles.trailing}>
+          {isLoading ? <Spinner /> : <SwitchIndicator value={value} />}
+        </View>
+      }
+      {...props}
+    />
+  );
+}

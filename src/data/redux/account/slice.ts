@@ -1,0 +1,39 @@
+import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {accountApi} from 'data/api/accountApi';
+import type {Account} from 'data/api/generated/client';
+import {clearMemberData, startSession} from '../session/actions';
+
+interface AccountState {
+  member: Account | null;
+}
+
+const initialState: AccountState = {member: null};
+
+/** The member whose data is on this phone. It outlives a 401, to recognize the same member later. */
+export const accountSlice = createSlice({
+  name: 'account',
+  initialState,
+  reducers: {},
+  extraReducers: builder => {
+    builder
+      .addCase(startSession, (_state, {payload}) => ({member: payload.member}))
+      .addCase(clearMemberData, () => initialState)
+      .addMatcher(
+        isAnyOf(
+          accountApi.endpoints.getOwnProfile.matchFulfilled,
+          accountApi.endpoints.updateOwnProfile.matchFulfilled,
+        ),
+        (state, {payload}) => {
+          // A response can arrive after its member has signed out.
+          if (state.member?.id === payload.id) {
+            state.member = payload;
+          }
+        },
+      );
+  },
+  selectors: {
+    selectStoredMember: state => state.member,
+  },
+});
+
+export const {selectStoredMember} = accountSlice.selectors;

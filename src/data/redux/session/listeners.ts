@@ -1,0 +1,64 @@
+import {accountApi} from 'data/api/accountApi';
+import {baseApi, refetchQueries} from 'data/api/baseApi';
+import {expireSession} from 'data/api/responseActions';
+import {selectIsOnline} from '../device/slice';
+import {isResumeAction} from '../startup';
+import type {StartListening} from '../types';
+import {clearMemberData, signOut, startSession} from './actions';
+import {selectIsSignedIn, selectToken} from './slice';
+
+/** Keeps `TokenStorage`, the caches and the server consistent with the session. */
+export function addSessionListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: startSession,
+    effect: ({payload}, {extra}) => extra.tokenStorage.saveToken(payload.token),
+  });
+
+  startListening({
+    actionCreator: expireSession,
+    effect: async (_action, {dispatch, extra}) => {
+      dispatch(refetchQueries());
+      await extra.tokenStorage.deleteToken();
+    },
+  });
+
+  startListening({
+    actionCreator: signOut,
+    effect: async (_action, {condition, dispatch, getState}) => {
+      const token = selectToken(getState());
+      const deviceId = null;
+      dispatch(clearMemberData());
+      if (token === null) {
+        return;
+      }
+      if (!selectIsOnline(getState())) {
+        await condition((_nextAction, state) => selectIsOnline(state));
+      }
+      dispatch(accountApi.endpoints.revokeSession.initiate({token, deviceId}));
+    },
+  });
+
+  startListening({
+    actionCreator: clearMemberData,
+    effect: async (_action, {dispatch, extra}) => {
+      dispatch(baseApi.util.resetApiState());
+      await Promise.all([
+        extra.tokenStorage.deleteToken(),
+        extra.imagePicker.deleteAllImages(),
+        extra.imageCache.clearImages(),
+        extra.fileExporter.deleteExportedFiles(),
+      ]);
+    },
+  });
+
+  // Picks up a change of name, role or suspension, and detects a revoked token.
+  startListening({
+    predicate: (action, state) =>
+      isResumeAction(action) && selectIsSignedIn(state),
+    effect: (_action, {dispatch}) => {
+      dispatch(
+        accountApi.util.prefetch('getOwnProfile', undefined, {force: true}),
+      );
+    },
+  });
+}

@@ -30,6 +30,11 @@ export const gradients = {
     {offset: 0.55, color: colors.background, opacity: 0.68},
     {offset: 1, color: colors.background, opacity: 0.94},
   ],
+  /** Keeps a white label readable at the start of a tile's picture. */
+  tileScrim: [
+    {offset: 0, color: colors.background, opacity: 0.8},
+    {offset: 1, color: colors.background, opacity: 0.3},
+  ],
   /** Dims a header picture and blends its lower edge into the screen. */
   headerScrim: [
     {offset: 0, color: colors.background, opacity: 0.55},

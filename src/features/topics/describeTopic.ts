@@ -1,11 +1,7 @@
-import {translate, type TranslationKey} from 'i18n';
+import {translate} from 'i18n';
 import type {TopicSummary} from 'types/topic';
 import {joinDetails} from 'utils/text';
-
-const TOUR_NAME_KEYS: Record<string, TranslationKey> = {
-  'mens-tour': 'topics.tours.men',
-  'womens-tour': 'topics.tours.women',
-};
+import {MAIN_TOURS} from './mainTours';
 
 /** "Women’s tour" or "Clay · Men’s tour", or else the topic's type. */
 export function describeTopic({
@@ -13,10 +9,9 @@ export function describeTopic({
   surface,
   tourTopicId,
 }: TopicSummary): string {
-  const tourNameKey = TOUR_NAME_KEYS[tourTopicId ?? ''];
   const details = joinDetails([
     surface && translate(`topics.surfaces.${surface}`),
-    tourNameKey && translate(tourNameKey),
+    MAIN_TOURS.find(tour => tour.id === tourTopicId)?.name,
   ]);
   return details || translate(`topics.types.${type}`);
 }

@@ -1,10 +1,22 @@
+import {View} from 'react-native';
+import {Gradient} from 'components/Gradient';
 import {Screen} from 'components/Screen';
-import {ScreenHeader} from 'components/ScreenHeader';
+import {styles} from './styles';
+import {TopicsStep} from './TopicsStep';
+import {useOnboardingViewModel} from './useOnboardingViewModel';
 
 export function OnboardingScene() {
+  const viewModel = useOnboardingViewModel();
   return (
-    <Screen>
-      <ScreenHeader />
+    <Screen
+      background={
+        <View style={styles.background}>
+          <View style={styles.glow}>
+            <Gradient name="glow" direction="fromCenter" />
+          </View>
+        </View>
+      }>
+      <TopicsStep onContinue={viewModel.finishOnboarding} />
     </Screen>
   );
 }

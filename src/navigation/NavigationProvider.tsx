@@ -5,6 +5,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import type {ComponentProps} from 'react';
+import {ArticleActionsProvider} from 'features/articles/ArticleActionsProvider';
 import {colors} from 'theme';
 import type {RootStackParamList} from 'types/navigation';
 
@@ -31,7 +32,9 @@ export function NavigationProvider({
       theme={NAVIGATION_THEME}
       documentTitle={{enabled: false}}
       {...props}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <BottomSheetModalProvider>
+        <ArticleActionsProvider>{children}</ArticleActionsProvider>
+      </BottomSheetModalProvider>
     </NavigationContainer>
   );
 }

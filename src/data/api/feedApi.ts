@@ -1,0 +1,35 @@
+import {FILTERED_CONTENT_TAG} from './baseApi';
+import {
+  generatedApi,
+  type FeedPage,
+  type ListFeedApiArg,
+} from './generated/client';
+import {cursorPagination} from './pagination';
+
+export type FeedParams = Pick<ListFeedApiArg, 'sort' | 'kind' | 'topicId'>;
+
+export const feedApi = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      getArticle: {providesTags: [FILTERED_CONTENT_TAG]},
+      getCluster: {providesTags: [FILTERED_CONTENT_TAG]},
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      listFeedPages: build.infiniteQuery<FeedPage, FeedParams, string>({
+        infiniteQueryOptions: cursorPagination,
+        query: ({queryArg, pageParam}) => ({
+          url: '/feed',
+          params: {...queryArg, cursor: pageParam || undefined},
+        }),
+        providesTags: [FILTERED_CONTENT_TAG],
+      }),
+    }),
+  });
+
+export const {
+  useGetArticleQuery,
+  useGetClusterQuery,
+  useListFeedPagesInfiniteQuery,
+} = feedApi;

@@ -1,0 +1,40 @@
+import {useMemo} from 'react';
+import {useListFeedPagesInfiniteQuery, type FeedParams} from 'data/api/feedApi';
+import type {Article} from 'data/api/generated/client';
+import {getPaginationState} from 'features/query-state/getPaginationState';
+import {useRefresh} from 'features/query-state/useRefresh';
+import type {PaginationState, RefreshState} from 'types/list';
+import {removeRepeatedCards} from 'utils/articles';
+import {useUnblockedItems} from './useUnblockedItems';
+
+export interface Feed {
+  /** One unblocked article per cluster. */
+  items: Article[];
+  query: {
+    /** The loaded cards before blocks apply. Undefined until the first page arrives. */
+    data: Article[] | undefined;
+    error?: unknown;
+    isFetching: boolean;
+    /** Loads the first page again, and drops the later ones. */
+    refetch: () => PromiseLike<{error?: unknown}>;
+  };
+  refresh: RefreshState;
+  pagination: PaginationState;
+}
+
+export function useFeed({sort = 'top', kind, topicId}: FeedParams): Feed {
+  const query = useListFeedPagesInfiniteQuery({sort, kind, topicId});
+  const pages = query.currentData?.pages;
+  const data = useMemo(
+    () => pages && removeRepeatedCards(pages.flatMap(page => page.items)),
+    [pages],
+  );
+  const refetch = () => query.refetch({refetchCachedPages: false});
+
+  return {
+    items: useUnblockedItems(data),
+    query: {data, error: query.error, isFetching: query.isFetching, refetch},
+    refresh: useRefresh(refetch),
+    pagination: getPaginationState(query),
+  };
+}

@@ -11,6 +11,7 @@ from changeover.topics.matching.matcher import AnnotatedArticle, AnnotatedText
 SET_SCORE_PATTERN = re.compile(r"\b(6 [0-4]|7 [56])\b")
 LIVE_BLOG_SUFFIX = ["live"]
 MAX_SPEECH_VERB_DISTANCE = 2
+MAX_REFERENCE_WORD_DISTANCE = 4
 # As in "A and B" and "A’s rival B".
 NAME_CONNECTORS = ("and", "s")
 
@@ -38,15 +39,11 @@ def classify_genre(article: AnnotatedArticle) -> Genre:
 
 def classify_result(title: AnnotatedText, result_index: int) -> Genre:
     """Classify a title by what precedes its first result phrase."""
-    words = title.tokens.words
-    # "A explains her defeat", "A hires a coach after defeat"
-    if is_commentary(title, result_index) or word_lists.SEQUENCE_WORDS.occurs_in(
-        words[:result_index]
-    ):
+    if is_commentary(title, result_index) or is_background(title.tokens.words, result_index):
         return Genre.REACTION
     # "A and B set up a final"
     leading_players = [player for player in title.players if player.end <= result_index]
-    is_fixture = word_lists.NEXT_OPPONENT_PHRASES.find_index(words) == result_index
+    is_fixture = word_lists.NEXT_OPPONENT_PHRASES.find_index(title.tokens.words) == result_index
     return Genre.PREVIEW if is_fixture and find_first_opponents(leading_players) else Genre.REPORT
 
 
@@ -63,6 +60,16 @@ def classify_opponents(title: AnnotatedText) -> Genre:
     first, second = title.players[:2]
     has_verb = first.end < second.start and words[first.end] not in NAME_CONNECTORS
     return Genre.REPORT if has_verb else Genre.OTHER
+
+
+def is_background(words: list[str], result_index: int) -> bool:
+    """Return True for "A hires a coach after losing" and "Lessons from A's defeat"."""
+    leading_words = words[:result_index]
+    if word_lists.SEQUENCE_WORDS.occurs_in(leading_words):
+        return True
+    nearest_words = leading_words[-MAX_REFERENCE_WORD_DISTANCE:]
+    is_noun = words[result_index] in word_lists.RESULT_NOUNS
+    return is_noun and word_lists.REFERENCE_WORDS.occurs_in(nearest_words)
 
 
 def is_commentary(title: AnnotatedText, end: int) -> bool:
@@ -86,7 +93,7 @@ def is_quotation(title: AnnotatedText) -> bool:
 def has_result_in_excerpt(article: AnnotatedArticle) -> bool:
     """Require the score, or both players in the title: features also mention past results."""
     matchup = find_stated_result(article)
-    if not matchup:
+    if not matchup or not article.title.players:
         return False
     if title_matchup := find_first_opponents(article.title.players):
         is_fixture = word_lists.FIXTURE_PHRASES.occurs_in(article.title.tokens.words)

@@ -2,7 +2,11 @@
 
 from itertools import pairwise
 
-from changeover.ingest.clustering.word_lists import NEXT_OPPONENT_PHRASES, RESULT_VERBS
+from changeover.ingest.clustering.word_lists import (
+    FIXTURE_PHRASES,
+    NEXT_OPPONENT_PHRASES,
+    RESULT_VERBS,
+)
 from changeover.topics.matching.matcher import AnnotatedArticle, AnnotatedText, Mention
 
 # Two topic ids, or empty when the match is unknown.
@@ -45,7 +49,7 @@ def list_reported_players(text: AnnotatedText) -> list[Mention]:
 
 
 def find_previewed_matchup(article: AnnotatedArticle) -> Matchup:
-    if not article.title.players:
+    if not article.title.players and not FIXTURE_PHRASES.occurs_in(article.excerpt.tokens.words):
         return NO_MATCHUP
     return find_first_opponents(article.title.players + article.excerpt.players)
 

@@ -47,6 +47,7 @@ def read_phrase_groups(file_name: str) -> PhraseGroups:
 
 COMMON_WORDS = read_word_list(DATA_DIRECTORY / "common_words.txt")
 DATE_WORDS = read_word_list(DATA_DIRECTORY / "date_words.txt")
+RESULT_NOUNS = read_word_list(DATA_DIRECTORY / "result_nouns.txt")
 STOP_WORDS = read_word_list(DATA_DIRECTORY / "stop_words.txt")
 TEMPLATE_WORDS = read_word_list(DATA_DIRECTORY / "template_words.txt")
 
@@ -54,7 +55,8 @@ COMMENTARY_PHRASES = read_phrase_list("commentary_phrases.txt", "speech_phrases.
 FIXTURE_PHRASES = read_phrase_list("fixture_phrases.txt")
 NEXT_OPPONENT_PHRASES = read_phrase_list("next_opponent_phrases.txt")
 PREVIEW_PHRASES = read_phrase_list("preview_phrases.txt")
-RESULT_PHRASES = read_phrase_list("result_phrases.txt", "result_verbs.txt")
+REFERENCE_WORDS = read_phrase_list("reference_words.txt")
+RESULT_PHRASES = read_phrase_list("result_nouns.txt", "result_phrases.txt", "result_verbs.txt")
 RESULT_VERBS = read_phrase_list("result_verbs.txt")
 SEQUENCE_WORDS = read_phrase_list("sequence_words.txt")
 SPEECH_PHRASES = read_phrase_list("speech_phrases.txt")

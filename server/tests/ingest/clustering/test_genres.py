@@ -17,6 +17,7 @@ from tests.support.catalog import annotate_with_catalog
         ("Rublev explains his loss to Ruud", Genre.REACTION),
         ("Rublev: that defeat hurt", Genre.REACTION),
         ("Rublev goes sailing after early exit", Genre.REACTION),
+        ("Rublev takes heart from narrow defeat", Genre.REACTION),
         ("Ruud faces a tax bill", Genre.OTHER),
         ("Ruud and Rublev go sailing", Genre.OTHER),
         ("Ruud", Genre.OTHER),

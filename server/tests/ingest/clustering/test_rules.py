@@ -22,6 +22,10 @@ LINKED_TEXTS = {
         "Ruud vs Rublev prediction: expect long clay rallies",
         "Rublev faces Ruud under Friday night lights",
     ),
+    "previewed players in excerpt": (
+        "Rublev faces Ruud under Friday night lights",
+        "Our final prediction | Casper Ruud meets Andrey Rublev for the trophy.",
+    ),
     "opponent in excerpt": (
         "Ruud edges Rublev in a thriller",
         "Norwegian top seed advances | Casper Ruud beat Andrey Rublev on Friday.",

@@ -1,5 +1,6 @@
 """Stores documents, and keeps the recent ones indexed in each process."""
 
+import functools
 import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass, field
@@ -18,6 +19,7 @@ from changeover.ingest.clustering.models import ArticleFeatures
 EXTENSION_NAME = "document_cache"
 # The cache only grows, so it is discarded at this interval.
 CACHE_LIFETIME = timedelta(hours=1)
+PARSED_FEATURES_CACHE_SIZE = 8192
 FEATURES_ADAPTER = TypeAdapter(Features)
 DOCUMENT_COLUMNS = (
     ArticleFeatures.article_id,
@@ -77,7 +79,13 @@ def get_document_cache(start_time: datetime) -> DocumentCache:
 
 
 def parse_document(article_id: uuid.UUID, published_at: datetime, features_json: str) -> Document:
-    return Document(article_id, published_at, FEATURES_ADAPTER.validate_json(features_json))
+    return Document(article_id, published_at, parse_features(features_json))
+
+
+@functools.lru_cache(maxsize=PARSED_FEATURES_CACHE_SIZE)
+def parse_features(features_json: str) -> Features:
+    """Memoized, because every poll that links to a cluster reloads all its members."""
+    return FEATURES_ADAPTER.validate_json(features_json)
 
 
 def insert_documents(documents: Sequence[Document]) -> None:

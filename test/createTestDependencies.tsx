@@ -1,10 +1,12 @@
 import {View} from 'react-native';
 import type {AppDependencies} from 'services/dependencies';
+import {RealtimeClient} from 'services/realtime/RealtimeClient';
 import type {WebViewProps} from 'services/webView';
 import {BufferedEmitter} from 'utils/BufferedEmitter';
 import {FakeNetworkMonitor} from '../dev/fakes/FakeNetworkMonitor';
 import {FakeImagePicker} from './FakeImagePicker';
 import {FakeServer} from './FakeServer';
+import {FakeSocket} from './FakeSocket';
 
 function createMemoryStorage() {
   const values = new Map<string, string>();
@@ -28,6 +30,7 @@ function FakeWebView(props: WebViewProps) {
 export function createTestDependencies() {
   const networkMonitor = new FakeNetworkMonitor();
   const server = new FakeServer(networkMonitor);
+  const socket = new FakeSocket();
   const keychain = createMemoryStorage();
 
   const dependencies = {
@@ -58,6 +61,7 @@ export function createTestDependencies() {
     imageCache: {clearImages: jest.fn(async () => {})},
     imagePicker: new FakeImagePicker(),
     networkMonitor,
+    realtimeClient: new RealtimeClient(socket),
     sharing: {
       shareLink: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
@@ -71,7 +75,7 @@ export function createTestDependencies() {
     WebView: FakeWebView,
   } satisfies AppDependencies;
 
-  return {...dependencies, server};
+  return {...dependencies, server, socket};
 }
 
 export type TestDependencies = ReturnType<typeof createTestDependencies>;

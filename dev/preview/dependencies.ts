@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import type {AppDependencies} from 'services/dependencies';
+import {RealtimeClient} from 'services/realtime/RealtimeClient';
+import {createSocket} from 'services/realtime/socket';
 import {createBrowserDeepLinks} from './fakes/deepLinks';
 import {browserDeviceInfo} from './fakes/deviceInfo';
 import {browserFileExporter} from './fakes/fileExporter';
@@ -12,9 +14,11 @@ import {browserSharing} from './fakes/sharing';
 import {browserTokenStorage} from './fakes/tokenStorage';
 
 export function createPreviewDependencies() {
+  // Vite forwards this path to the API.
+  const apiBaseUrl = `${window.location.origin}/api`;
+
   return {
-    // Vite forwards this path to the API.
-    apiBaseUrl: `${window.location.origin}/api`,
+    apiBaseUrl,
     deepLinks: createBrowserDeepLinks(),
     deviceInfo: browserDeviceInfo,
     fileExporter: browserFileExporter,
@@ -24,6 +28,7 @@ export function createPreviewDependencies() {
     imageCache: {clearImages: async () => {}},
     imagePicker: browserImagePicker,
     networkMonitor: createBrowserNetworkMonitor(),
+    realtimeClient: new RealtimeClient(createSocket(apiBaseUrl)),
     sharing: browserSharing,
     stateStorage: AsyncStorage,
     tokenStorage: browserTokenStorage,

@@ -7,6 +7,7 @@ import type {Geolocation} from './geolocation';
 import type {ImageCache} from './imageCache';
 import type {ImagePicker} from './imagePicker';
 import type {NetworkMonitor} from './networkMonitor';
+import type {RealtimeClient} from './realtime/RealtimeClient';
 import type {Sharing} from './sharing';
 import type {TokenStorage} from './tokenStorage';
 import type {WebViewComponent} from './webView';
@@ -20,6 +21,7 @@ export interface AppDependencies extends ApiConnection {
   imageCache: ImageCache;
   imagePicker: ImagePicker;
   networkMonitor: NetworkMonitor;
+  realtimeClient: RealtimeClient;
   sharing: Sharing;
   stateStorage: Storage;
   tokenStorage: TokenStorage;

@@ -1,9 +1,13 @@
+import {addRealtimeListener} from './device/realtimeListener';
 import {addContentRefetchListener} from './preferences/refetchListener';
+import {addScoreCacheListeners} from './scoreCache/listeners';
 import {addSessionListeners} from './session/listeners';
 import type {StartListening} from './types';
 
 /** Registers every long-running flow. */
 export function addListeners(startListening: StartListening): void {
   addContentRefetchListener(startListening);
+  addRealtimeListener(startListening);
+  addScoreCacheListeners(startListening);
   addSessionListeners(startListening);
 }

@@ -4,26 +4,32 @@ import {baseApi} from 'data/api/baseApi';
 import {accountSlice} from './account/slice';
 import {articleCacheSlice} from './articleCache/slice';
 import {deviceSlice} from './device/slice';
+import {matchesSlice} from './matches/slice';
 import {persistSlice} from './persistence';
 import {preferencesSlice} from './preferences/slice';
 import {savedArticlesSlice} from './savedArticles/slice';
+import {scoreCacheSlice} from './scoreCache/slice';
 import {sessionSlice} from './session/slice';
 import {settingsSlice} from './settings/slice';
 import {sourceCacheSlice} from './sourceCache/slice';
+import {spoilersSlice} from './spoilers/slice';
 import {topicCacheSlice} from './topicCache/slice';
 
 export function createRootReducer(storage: Storage) {
   return combineReducers({
     api: baseApi.reducer,
     device: deviceSlice.reducer,
+    matches: matchesSlice.reducer,
     session: sessionSlice.reducer,
 
     account: persistSlice(accountSlice, storage),
     articleCache: persistSlice(articleCacheSlice, storage),
     preferences: persistSlice(preferencesSlice, storage),
     savedArticles: persistSlice(savedArticlesSlice, storage),
+    scoreCache: persistSlice(scoreCacheSlice, storage),
     settings: persistSlice(settingsSlice, storage),
     sourceCache: persistSlice(sourceCacheSlice, storage),
+    spoilers: persistSlice(spoilersSlice, storage),
     topicCache: persistSlice(topicCacheSlice, storage),
   });
 }

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import type {AppDependencies} from '../dependencies';
+import {RealtimeClient} from '../realtime/RealtimeClient';
+import {createSocket} from '../realtime/socket';
 import {createNativeDeepLinks} from './deepLinks';
 import {nativeDeviceInfo} from './deviceInfo';
 import {nativeFileExporter} from './fileExporter';
@@ -23,6 +25,7 @@ export function createNativeDependencies(apiBaseUrl: string): AppDependencies {
     imageCache: nativeImageCache,
     imagePicker: nativeImagePicker,
     networkMonitor: createNativeNetworkMonitor(apiBaseUrl),
+    realtimeClient: new RealtimeClient(createSocket(apiBaseUrl)),
     sharing: nativeSharing,
     stateStorage: AsyncStorage,
     tokenStorage: nativeTokenStorage,

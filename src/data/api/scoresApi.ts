@@ -1,0 +1,15 @@
+import {FILTERED_CONTENT_TAG} from './baseApi';
+import {generatedApi} from './generated/client';
+
+export const scoresApi = generatedApi.enhanceEndpoints({
+  endpoints: {
+    listFeaturedMatches: {providesTags: [FILTERED_CONTENT_TAG]},
+    getMatch: {providesTags: [FILTERED_CONTENT_TAG]},
+  },
+});
+
+export const {
+  useGetMatchQuery,
+  useListFeaturedMatchesQuery,
+  useListScoresQuery,
+} = scoresApi;

@@ -1,0 +1,60 @@
+import {memo} from 'react';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {Card} from 'components/Card';
+import {Touchable} from 'components/Touchable';
+import type {Match} from 'data/api/generated/client';
+import {translate} from 'i18n';
+import {formatRound} from '../labels';
+import {MatchCaption} from '../MatchCaption';
+import {PlayerPlaceholders} from '../MatchRowSkeleton';
+import {MatchTouchable} from '../MatchTouchable';
+import {RevealBadge} from '../RevealBadge';
+import {Scoreboard} from '../Scoreboard';
+import {useMatchDisplay} from '../useMatchDisplay';
+import {useSpoilerMask} from '../useSpoilerMask';
+import {styles} from './styles';
+
+interface MatchCellProps {
+  match: Match;
+  /** The players of a later round are earlier winners, so spoiler-free mode masks them too. */
+  isLaterRound?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The compact scoreboard of a draw. Its content is centred in any height that `style` sets. */
+export const MatchCell = memo(function MatchCellContent({
+  match,
+  isLaterRound,
+  style,
+}: MatchCellProps) {
+  const display = useMatchDisplay(match);
+  const {isMasked, revealMatch} = useSpoilerMask(match.id);
+
+  return (
+    <Card hasGlow={display.status === 'live'} style={[styles.card, style]}>
+      {isMasked && isLaterRound ? (
+        <Touchable
+          aria-label={translate('scores.description.maskedPlayers', {
+            round: formatRound(match.round),
+          })}
+          onPress={revealMatch}
+          style={[styles.content, styles.maskedContent]}>
+          <View style={styles.placeholders}>
+            <PlayerPlaceholders />
+          </View>
+          <RevealBadge />
+        </Touchable>
+      ) : (
+        <MatchTouchable display={display} style={styles.content}>
+          {display.status !== 'finished' && (
+            <MatchCaption
+              display={display}
+              text={display.match.statusNote ?? ''}
+            />
+          )}
+          <Scoreboard display={display} nameStyle="surname" nameLineCount={1} />
+        </MatchTouchable>
+      )}
+    </Card>
+  );
+});

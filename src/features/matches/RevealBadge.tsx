@@ -1,0 +1,12 @@
+import {StatusBadge} from 'components/StatusBadge';
+import {translate} from 'i18n';
+
+/** Takes the place of a masked score. The control around it handles the tap. */
+export function RevealBadge() {
+  return (
+    <StatusBadge
+      icon="eye-outline"
+      label={translate('scores.spoilerFree.reveal')}
+    />
+  );
+}

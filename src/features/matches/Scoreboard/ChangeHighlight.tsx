@@ -1,0 +1,45 @@
+import {useEffect, useState} from 'react';
+import type {ViewStyle} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {styles} from './styles';
+
+const INITIAL_OPACITY = 0.7;
+const FADE_DURATION_MS = 1400;
+
+interface ChangeHighlightProps {
+  matchId: string;
+  value: string | number;
+  style?: ViewStyle;
+}
+
+function FadingFill({style}: Pick<ChangeHighlightProps, 'style'>) {
+  const opacity = useSharedValue(INITIAL_OPACITY);
+  const fadeStyle = useAnimatedStyle(
+    () => ({opacity: opacity.get()}),
+    [opacity],
+  );
+
+  useEffect(() => {
+    opacity.set(withTiming(0, {duration: FADE_DURATION_MS}));
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      testID="score-highlight"
+      style={[styles.highlight, style, fadeStyle]}
+    />
+  );
+}
+
+/** Briefly fills its parent when `value` changes, but not when a list reuses the row. */
+export function ChangeHighlight({matchId, value, style}: ChangeHighlightProps) {
+  const [last, setLast] = useState({matchId, value, hasChanged: false});
+  if (last.matchId !== matchId || last.value !== value) {
+    setLast({matchId, value, hasChanged: last.matchId === matchId});
+  }
+  return last.hasChanged ? <FadingFill key={value} style={style} /> : null;
+}

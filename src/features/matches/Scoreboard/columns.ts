@@ -1,0 +1,37 @@
+import type {Match} from 'data/api/generated/client';
+
+// Each width holds a digit at 130% text size.
+const GAME_DIGIT_WIDTH = 13;
+const TIEBREAK_DIGIT_WIDTH = 9;
+const REGULAR_GAP = 14;
+const DENSE_GAP = 8;
+const MAX_REGULAR_SET_COUNT = 3;
+
+export const GAME_POINTS_WIDTH = 34;
+
+export interface SetColumn {
+  gamesWidth: number;
+  /** The space after the games, which also holds the tiebreak points. */
+  gapWidth: number;
+}
+
+/** Both lines of a scoreboard and its header use these widths, so their digits align. */
+export function measureSetColumns({sets, gamePoints}: Match): SetColumn[] {
+  const gap = sets.length > MAX_REGULAR_SET_COUNT ? DENSE_GAP : REGULAR_GAP;
+  return sets.map((set, index) => {
+    const isLastColumn = index === sets.length - 1 && !gamePoints;
+    const tiebreakWidth =
+      String(set.tiebreak ?? '').length * TIEBREAK_DIGIT_WIDTH;
+    return {
+      gamesWidth: String(Math.max(set.a, set.b)).length * GAME_DIGIT_WIDTH,
+      gapWidth: Math.max(
+        isLastColumn ? TIEBREAK_DIGIT_WIDTH : gap,
+        tiebreakWidth,
+      ),
+    };
+  });
+}
+
+export function isDense(match: Match): boolean {
+  return match.sets.length > MAX_REGULAR_SET_COUNT && match.gamePoints !== null;
+}

@@ -1,3 +1,4 @@
+import gc
 import uuid
 from collections import Counter
 from pathlib import Path
@@ -14,6 +15,10 @@ from changeover.scores.enums import MatchEventType, MatchStatus, UpsertOutcome
 from changeover.scores.fields import convert_validation_error
 from changeover.scores.operator_api.schemas import MatchChangesRequest
 from changeover.scores.rules.notation import parse_score
+
+# At Python's default threshold, garbage collection takes a quarter of a large import's CPU time.
+# A higher value than this one trades too much memory for that time.
+IMPORT_GC_THRESHOLD = 5000
 
 cli = AppGroup("scores", help="Import and correct scores, and manage operator tokens.")
 
@@ -32,6 +37,7 @@ def import_file(file: Path, event_type: MatchEventType | None, dry_run: bool) ->
 
     A rejected row does not affect the others, but makes the exit status 1.
     """
+    gc.set_threshold(IMPORT_GC_THRESHOLD)
     file_import = FileImport(file, event_type)
     if unknown_columns := file_import.list_unknown_columns():
         click.echo(f"Ignoring unknown columns: {', '.join(unknown_columns)}", err=True)

@@ -1,5 +1,6 @@
 """Lookup keys under which the spellings of one name compare equal."""
 
+import functools
 import re
 from collections.abc import Sequence
 
@@ -20,6 +21,8 @@ def list_rotations(words: Sequence[str]) -> list[tuple[str, ...]]:
     return [(*words[index:], *words[:index]) for index in range(len(words))]
 
 
+# A score import asks for the same names many times.
+@functools.lru_cache(maxsize=8192)
 def build_name_key(name: str) -> str:
     """Ignore accents, case, punctuation and spacing: "Xin Yu Wang" becomes "xinyuwang"."""
     return "".join(split_name(name))

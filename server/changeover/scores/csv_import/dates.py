@@ -9,6 +9,8 @@ from dateutil import parser
 
 ISO_HINT = "write it as 2027-01-31 or 2027-01-31 19:30"
 YEAR_PATTERN = re.compile(r"[0-9]{4}")
+# A spreadsheet can save the date 20270131 as the number 20270131.0.
+ZERO_FRACTION_PATTERN = re.compile(r"(?<=^[0-9]{8})[.,]0+$")
 # dateutil reads "UTC+2" by the POSIX convention, as two hours behind UTC.
 OFFSET_PREFIX_PATTERN = re.compile(r"(UTC|GMT)\s*(?=[+-])", re.IGNORECASE)
 # They differ in year, month, day and hour, which shows whether the text states each of those.
@@ -33,7 +35,7 @@ def parse_date(text: str) -> date:
 
 
 def parse_with_default(text: str, default: datetime, *, is_day_first: bool) -> datetime:
-    text = OFFSET_PREFIX_PATTERN.sub("", text)
+    text = OFFSET_PREFIX_PATTERN.sub("", ZERO_FRACTION_PATTERN.sub("", text))
     try:
         return parser.parse(text, default=default, dayfirst=is_day_first, tzinfos=get_utc_offset)
     except (parser.ParserError, OverflowError) as error:

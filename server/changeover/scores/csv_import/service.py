@@ -12,11 +12,12 @@ from changeover.scores.csv_import.editions import resolve_editions
 from changeover.scores.csv_import.layouts import CHANGEOVER_LAYOUT, KNOWN_COLUMNS, select_layout
 from changeover.scores.csv_import.rows import ImportRow
 from changeover.scores.csv_import.table import Record, count_lines, find_header, read_records
+from changeover.scores.csv_import.tours import check_player_tours, load_catalog_tours
 from changeover.scores.enums import MatchEventType, UpsertOutcome
 from changeover.scores.writes.match_input import MatchInput
 from changeover.scores.writes.upsert import UpsertPlan, UpsertResult, save_accepted_rows
 
-CHUNK_SIZE = 1000
+CHUNK_SIZE = 2000
 
 ParsedRow = tuple[ImportRow, MatchInput]
 
@@ -37,6 +38,7 @@ class FileImport:
         self._event_type = event_type
         self._header = find_header(path, KNOWN_COLUMNS)
         self._layout = select_layout(self._header, event_type)
+        self._catalog_tours = load_catalog_tours()
 
     def list_unknown_columns(self) -> list[str]:
         """Return the columns that may be misspelled. Other layouts have many unused columns."""
@@ -51,13 +53,18 @@ class FileImport:
         while chunk := list(itertools.islice(records, CHUNK_SIZE)):
             yield self._import_chunk(chunk)
 
+    def _parse_record(self, record: Record) -> ParsedRow:
+        row = self._layout.parse_record(record, self._event_type)
+        item = build_match_input(row)
+        check_player_tours(item, self._catalog_tours)
+        return row, item
+
     def _import_chunk(self, records: Sequence[Record]) -> ChunkResult:
         rows: dict[int, ParsedRow] = {}
         results: dict[int, UpsertResult] = {}
         for index, record in enumerate(records):
             try:
-                row = self._layout.parse_record(record, self._event_type)
-                rows[index] = row, build_match_input(row)
+                rows[index] = self._parse_record(record)
             except ApiError as error:
                 results[index] = UpsertResult(UpsertOutcome.REJECTED, error=error)
         results |= save_accepted_rows(rows, build_plan)

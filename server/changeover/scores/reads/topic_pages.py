@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, func, select
 
 from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
+from changeover.core.errors import NotFoundError
 from changeover.scores.enums import FINAL_STATUSES, IN_PLAY_STATUSES
 from changeover.scores.models import Match, Tournament
 from changeover.scores.reads.draws import list_draw_event_types
@@ -15,6 +16,7 @@ from changeover.scores.reads.schemas import CurrentEditionSchema, PlayerMatchesS
 from changeover.scores.reads.scoreboard import group_matches
 from changeover.scores.serializers import serialize_match
 from changeover.scores.tournament_status import build_unfinished_condition
+from changeover.topics.models import TopicType
 from changeover.topics.service import get_topic
 
 PLAYER_RESULT_COUNT = 10
@@ -25,7 +27,9 @@ EDITION_LEAD_TIME = timedelta(days=14)
 
 
 def get_player_matches(topic_id: str) -> PlayerMatchesSchema:
-    has_player = Match.topic_ids.contains([get_topic(topic_id).id])
+    if get_topic(topic_id).type is not TopicType.PLAYER:
+        raise NotFoundError("We couldn’t find that player.")
+    has_player = Match.topic_ids.contains([topic_id])
     unfinished = list_matches(has_player & build_unfinished_condition(get_current_time()), 1)
     results = list_matches(has_player & Match.status.in_(FINAL_STATUSES), PLAYER_RESULT_COUNT)
     return PlayerMatchesSchema(

@@ -68,7 +68,7 @@ def test_time_spellings_give_the_same_instant(import_row, cells):
     assert list_matches()[0].start_time == datetime(2027, 1, 27, 8, 30, tzinfo=UTC)
 
 
-@pytest.mark.parametrize("text", ["2027-01-28", "20270128", "28.01.2027", "28 January 2027"])
+@pytest.mark.parametrize("text", ["2027-01-28", "20270128.0", "28.01.2027", "28 January 2027"])
 def test_date_without_time_of_day_is_date_only(import_row, text):
     import_row(start_time=text)
 

@@ -97,6 +97,14 @@ def test_bad_row_is_reported_and_the_others_are_imported(import_results, row, ex
     assert (result.exit_code, len(list_matches())) == (1, 2)
 
 
+def test_catalog_player_of_the_other_tour_is_rejected(import_results):
+    create_topic("Ana Ruiz", tour_topic_id="womens-tour")
+
+    result = import_results({"winner_name": "Ana Ruiz"})
+
+    assert "line 2: event_type=mens_singles, but 'Ana Ruiz' plays on the other" in result.stderr
+
+
 def test_rejected_row_creates_no_topic(import_results):
     import_results({"loser_name": "Ben Cole"})
 
@@ -114,9 +122,9 @@ def test_each_chunk_reports_progress(import_results):
     result = import_results(*[{}] * (CHUNK_SIZE + 1))
 
     assert result.stdout.splitlines() == [
-        "Read 1001 of 1002 lines",
-        "Read 1002 of 1002 lines",
-        "Matches: created=1 updated=0 unchanged=1000 rejected=0",
+        "Read 2001 of 2002 lines",
+        "Read 2002 of 2002 lines",
+        "Matches: created=1 updated=0 unchanged=2000 rejected=0",
     ]
 
 

@@ -81,3 +81,7 @@ def test_topic_without_edition_has_null_tournament(client):
 @pytest.mark.parametrize("resource", ["matches", "edition"])
 def test_unknown_topic_gets_404(client, resource):
     assert client.get(f"/topics/unknown/{resource}").status_code == 404
+
+
+def test_player_matches_of_another_topic_type_get_404(client, tournament):
+    assert client.get(f"/topics/{tournament.topic_id}/matches").status_code == 404

@@ -3,6 +3,7 @@ import type {AppDependencies} from 'services/dependencies';
 import {RealtimeClient} from 'services/realtime/RealtimeClient';
 import type {WebViewProps} from 'services/webView';
 import {BufferedEmitter} from 'utils/BufferedEmitter';
+import {createFakeServices} from '../dev/fakes/createFakeServices';
 import {FakeNetworkMonitor} from '../dev/fakes/FakeNetworkMonitor';
 import {FakeImagePicker} from './FakeImagePicker';
 import {FakeServer} from './FakeServer';
@@ -34,6 +35,7 @@ export function createTestDependencies() {
   const keychain = createMemoryStorage();
 
   const dependencies = {
+    ...createFakeServices(createMemoryStorage()),
     apiBaseUrl: 'https://api.example.com',
     deepLinks: new BufferedEmitter<string>(),
     deviceInfo: {

@@ -3,6 +3,8 @@ import axios from 'axios';
 import type {AppDependencies} from 'services/dependencies';
 import {RealtimeClient} from 'services/realtime/RealtimeClient';
 import {createSocket} from 'services/realtime/socket';
+import {createFakeServices} from '../fakes/createFakeServices';
+import {cookieStorage} from './fakes/cookieStorage';
 import {createBrowserDeepLinks} from './fakes/deepLinks';
 import {browserDeviceInfo} from './fakes/deviceInfo';
 import {browserFileExporter} from './fakes/fileExporter';
@@ -18,6 +20,7 @@ export function createPreviewDependencies() {
   const apiBaseUrl = `${window.location.origin}/api`;
 
   return {
+    ...createFakeServices(AsyncStorage, cookieStorage),
     apiBaseUrl,
     deepLinks: createBrowserDeepLinks(),
     deviceInfo: browserDeviceInfo,

@@ -1,5 +1,7 @@
 import type {Storage} from 'redux-persist';
+import type {AdSlotComponent} from './adSlot';
 import type {ApiConnection} from './apiConnection';
+import type {Billing} from './billing';
 import type {DeepLinks} from './deepLinks';
 import type {DeviceInfo} from './deviceInfo';
 import type {FileExporter} from './fileExporter';
@@ -7,6 +9,7 @@ import type {Geolocation} from './geolocation';
 import type {ImageCache} from './imageCache';
 import type {ImagePicker} from './imagePicker';
 import type {NetworkMonitor} from './networkMonitor';
+import type {PushRegistrar} from './pushRegistrar';
 import type {RealtimeClient} from './realtime/RealtimeClient';
 import type {Sharing} from './sharing';
 import type {TokenStorage} from './tokenStorage';
@@ -14,6 +17,8 @@ import type {WebViewComponent} from './webView';
 
 /** Everything outside JavaScript that the app uses. Each entry point builds one. */
 export interface AppDependencies extends ApiConnection {
+  AdSlot: AdSlotComponent;
+  billing: Billing;
   deepLinks: DeepLinks;
   deviceInfo: DeviceInfo;
   fileExporter: FileExporter;
@@ -21,6 +26,7 @@ export interface AppDependencies extends ApiConnection {
   imageCache: ImageCache;
   imagePicker: ImagePicker;
   networkMonitor: NetworkMonitor;
+  pushRegistrar: PushRegistrar;
   realtimeClient: RealtimeClient;
   sharing: Sharing;
   stateStorage: Storage;

@@ -55,3 +55,9 @@ export function getErrorMessage(error: unknown): string {
 export function isNotFoundError(error: unknown): boolean {
   return isRequestError(error) && error.status === HttpStatusCode.NotFound;
 }
+
+export function isInvalidInputError(error: unknown): boolean {
+  return (
+    isRequestError(error) && error.status === HttpStatusCode.UnprocessableEntity
+  );
+}

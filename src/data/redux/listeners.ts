@@ -1,5 +1,8 @@
 import {addRealtimeListener} from './device/realtimeListener';
 import {addContentRefetchListener} from './preferences/refetchListener';
+import {addVerificationListeners} from './purchase/verificationListeners';
+import {addPermissionListener} from './push/permission';
+import {addRegistrationListener} from './push/registrationListener';
 import {addScoreCacheListeners} from './scoreCache/listeners';
 import {addSessionListeners} from './session/listeners';
 import type {StartListening} from './types';
@@ -7,6 +10,9 @@ import type {StartListening} from './types';
 /** Registers every long-running flow. */
 export function addListeners(startListening: StartListening): void {
   addContentRefetchListener(startListening);
+  addPermissionListener(startListening);
+  addRegistrationListener(startListening);
+  addVerificationListeners(startListening);
   addRealtimeListener(startListening);
   addScoreCacheListeners(startListening);
   addSessionListeners(startListening);

@@ -7,6 +7,9 @@ import {deviceSlice} from './device/slice';
 import {matchesSlice} from './matches/slice';
 import {persistSlice} from './persistence';
 import {preferencesSlice} from './preferences/slice';
+import {purchaseSlice} from './purchase/slice';
+import {pushSlice} from './push/slice';
+import {pushTokenSlice} from './push/tokenSlice';
 import {savedArticlesSlice} from './savedArticles/slice';
 import {scoreCacheSlice} from './scoreCache/slice';
 import {sessionSlice} from './session/slice';
@@ -19,12 +22,15 @@ export function createRootReducer(storage: Storage) {
   return combineReducers({
     api: baseApi.reducer,
     device: deviceSlice.reducer,
+    pushToken: pushTokenSlice.reducer,
     matches: matchesSlice.reducer,
     session: sessionSlice.reducer,
 
     account: persistSlice(accountSlice, storage),
     articleCache: persistSlice(articleCacheSlice, storage),
     preferences: persistSlice(preferencesSlice, storage),
+    purchase: persistSlice(purchaseSlice, storage),
+    push: persistSlice(pushSlice, storage),
     savedArticles: persistSlice(savedArticlesSlice, storage),
     scoreCache: persistSlice(scoreCacheSlice, storage),
     settings: persistSlice(settingsSlice, storage),

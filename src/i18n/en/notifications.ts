@@ -1,1 +1,4 @@
-export const notifications = {};
+export const notifications = {
+  permissionNeeded: 'Allow notifications on this phone first.',
+  openSettings: 'Settings',
+};

@@ -3,6 +3,8 @@ import axios from 'axios';
 import type {AppDependencies} from '../dependencies';
 import {RealtimeClient} from '../realtime/RealtimeClient';
 import {createSocket} from '../realtime/socket';
+import {AdRemovalAdSlot} from './AdRemovalAdSlot';
+import {nativeBilling} from './billing';
 import {createNativeDeepLinks} from './deepLinks';
 import {nativeDeviceInfo} from './deviceInfo';
 import {nativeFileExporter} from './fileExporter';
@@ -11,12 +13,15 @@ import {nativeImageCache} from './imageCache';
 import {nativeImagePicker} from './imagePicker';
 import {NativeWebView} from './NativeWebView';
 import {createNativeNetworkMonitor} from './networkMonitor';
+import {nativePushRegistrar} from './pushRegistrar';
 import {nativeSharing} from './sharing';
 import {nativeTokenStorage} from './tokenStorage';
 
 export function createNativeDependencies(apiBaseUrl: string): AppDependencies {
   return {
+    AdSlot: AdRemovalAdSlot,
     apiBaseUrl,
+    billing: nativeBilling,
     deepLinks: createNativeDeepLinks(),
     deviceInfo: nativeDeviceInfo,
     fileExporter: nativeFileExporter,
@@ -25,6 +30,7 @@ export function createNativeDependencies(apiBaseUrl: string): AppDependencies {
     imageCache: nativeImageCache,
     imagePicker: nativeImagePicker,
     networkMonitor: createNativeNetworkMonitor(apiBaseUrl),
+    pushRegistrar: nativePushRegistrar,
     realtimeClient: new RealtimeClient(createSocket(apiBaseUrl)),
     sharing: nativeSharing,
     stateStorage: AsyncStorage,

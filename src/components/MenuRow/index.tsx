@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Icon, type IconName} from 'components/Icon';
+import {Spinner} from 'components/Spinner';
 import {Text} from 'components/Text';
 import {Touchable, type TouchableProps} from 'components/Touchable';
 import {styles} from './styles';
@@ -13,6 +14,8 @@ export interface MenuRowProps extends Omit<
   label: string;
   description?: string;
   isDestructive?: boolean;
+  /** Replaces `trailing` with a spinner and ignores presses. */
+  isLoading?: boolean;
   trailing?: ReactNode;
 }
 
@@ -22,7 +25,9 @@ export function MenuRow({
   label,
   description,
   isDestructive,
+  isLoading,
   trailing,
+  onPress,
   ...props
 }: MenuRowProps) {
   const color = isDestructive ? 'primaryText' : 'text';
@@ -30,7 +35,9 @@ export function MenuRow({
     <Touchable
       aria-label={label}
       accessibilityHint={description}
+      aria-busy={isLoading}
       style={styles.row}
+      onPress={isLoading ? undefined : onPress}
       {...props}>
       <Icon name={icon} color={color} />
       <View style={styles.texts}>
@@ -43,7 +50,7 @@ export function MenuRow({
           </Text>
         ) : null}
       </View>
-      {trailing}
+      {isLoading ? <Spinner /> : trailing}
     </Touchable>
   );
 }

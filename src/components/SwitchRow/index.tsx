@@ -1,19 +1,16 @@
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {MenuRow, type MenuRowProps} from 'components/MenuRow';
-import {Spinner} from 'components/Spinner';
 import {styles, THUMB_TRAVEL} from './styles';
 
 const ANIMATION_DURATION_MS = 150;
 
 interface SwitchRowProps extends Pick<
   MenuRowProps,
-  'icon' | 'label' | 'description' | 'disabled'
+  'icon' | 'label' | 'description' | 'disabled' | 'isLoading'
 > {
   value: boolean;
   onValueChange: (value: boolean) => void;
-  /** Shows a spinner and ignores presses. */
-  isLoading?: boolean;
 }
 
 function SwitchIndicator({value}: {value: boolean}) {
@@ -34,23 +31,13 @@ function SwitchIndicator({value}: {value: boolean}) {
 }
 
 /** A setting that is on or off. The whole row is the control, which a native switch is too small to be. */
-export function SwitchRow({
-  value,
-  onValueChange,
-  isLoading,
-  ...props
-}: SwitchRowProps) {
+export function SwitchRow({value, onValueChange, ...props}: SwitchRowProps) {
   return (
     <MenuRow
       role="switch"
       aria-checked={value}
-      aria-busy={isLoading}
-      onPress={isLoading ? undefined : () => onValueChange(!value)}
-      trailing={
-        <View style={styles.trailing}>
-          {isLoading ? <Spinner /> : <SwitchIndicator value={value} />}
-        </View>
-      }
+      trailing={<SwitchIndicator value={value} />}
+      onPress={() => onValueChange(!value)}
       {...props}
     />
   );

@@ -7,8 +7,8 @@ const THUMB_SIZE = 24;
 export const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
 export const styles = StyleSheet.create({
-  trailing: {width: TRACK_WIDTH},
   track: {
+    width: TRACK_WIDTH,
     padding: TRACK_PADDING,
     borderRadius: radii.full,
     backgroundColor: colors.control,

@@ -52,8 +52,15 @@ export function getErrorMessage(error: unknown): string {
     : translate('common.errors.server');
 }
 
+export function hasErrorStatus(
+  error: unknown,
+  status: HttpStatusCode,
+): boolean {
+  return isRequestError(error) && error.status === status;
+}
+
 export function isNotFoundError(error: unknown): boolean {
-  return isRequestError(error) && error.status === HttpStatusCode.NotFound;
+  return hasErrorStatus(error, HttpStatusCode.NotFound);
 }
 
 export function isInvalidInputError(error: unknown): boolean {

@@ -2,6 +2,7 @@ import {accountApi} from 'data/api/accountApi';
 import {baseApi, refetchQueries} from 'data/api/baseApi';
 import {expireSession} from 'data/api/responseActions';
 import {selectIsOnline} from '../device/slice';
+import {selectPushDeviceId} from '../push/slice';
 import {isResumeAction} from '../startup';
 import type {StartListening} from '../types';
 import {clearMemberData, signOut, startSession} from './actions';
@@ -26,7 +27,7 @@ export function addSessionListeners(startListening: StartListening): void {
     actionCreator: signOut,
     effect: async (_action, {condition, dispatch, getState}) => {
       const token = selectToken(getState());
-      const deviceId = null;
+      const deviceId = selectPushDeviceId(getState());
       dispatch(clearMemberData());
       if (token === null) {
         return;

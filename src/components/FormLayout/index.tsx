@@ -1,0 +1,27 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {FieldError} from 'components/FieldError';
+import {styles} from './styles';
+
+interface FormLayoutProps extends PropsWithChildren {
+  /** An error that belongs to no field. */
+  error?: string;
+  footer: ReactNode;
+}
+
+/** Scrolling fields above a fixed `footer`, so that the submit button stays above the keyboard. */
+export function FormLayout({error, footer, children}: FormLayoutProps) {
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      <View style={styles.footer}>
+        <FieldError message={error} />
+        {footer}
+      </View>
+    </>
+  );
+}

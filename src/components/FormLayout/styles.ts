@@ -1,0 +1,15 @@
+import {StyleSheet} from 'react-native';
+import {SCREEN_MARGIN, spacing} from 'theme';
+
+export const styles = StyleSheet.create({
+  content: {
+    gap: spacing.xl,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: spacing.md,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: spacing.md,
+  },
+});

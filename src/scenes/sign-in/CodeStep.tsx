@@ -1,0 +1,78 @@
+import {View} from 'react-native';
+import {Button} from 'components/Button';
+import {FieldError} from 'components/FieldError';
+import {FormLayout} from 'components/FormLayout';
+import {TextButton} from 'components/TextButton';
+import {FactList} from 'features/account/FactList';
+import {translate} from 'i18n';
+import {CodeInput} from './CodeInput';
+import {StepHeading} from './StepHeading';
+import {styles} from './styles';
+import {useCodeForm, type CodeFormOptions} from './useCodeForm';
+
+interface CodeStepProps extends CodeFormOptions {
+  onChangeEmail: () => void;
+}
+
+export function CodeStep({onChangeEmail, ...options}: CodeStepProps) {
+  const form = useCodeForm(options);
+  const {email} = options.challenge;
+
+  return (
+    <FormLayout
+      footer={
+        form.isExpired ? (
+          <Button
+            label={form.resendLabel}
+            disabled={!form.canResend}
+            isLoading={form.isPending}
+            onPress={form.resendCode}
+          />
+        ) : (
+          <Button
+            label={translate('signIn.code.submit')}
+            isLoading={form.isPending}
+            onPress={form.submitCode}
+          />
+        )
+      }>
+      <StepHeading
+        title={translate('signIn.code.title')}
+        message={translate('signIn.code.message', {email})}
+      />
+      <View style={styles.codeField}>
+        <CodeInput
+          code={form.code}
+          hasError={form.error !== undefined}
+          isDisabled={form.isExpired}
+          onChangeText={form.changeCode}
+        />
+        <FieldError message={form.error} />
+        <View style={styles.linkRow}>
+          <TextButton
+            label={translate('signIn.code.changeEmail')}
+            onPress={onChangeEmail}
+          />
+          {!form.isExpired && (
+            <TextButton
+              label={form.resendLabel}
+              color={form.canResend ? 'primaryText' : 'text'}
+              disabled={!form.canResend || form.isPending}
+              onPress={form.resendCode}
+            />
+          )}
+        </View>
+        <FactList
+          iconColor="mutedText"
+          facts={[
+            {
+              icon: 'email-search-outline',
+              title: translate('signIn.code.help.title'),
+              detail: translate('signIn.code.help.detail'),
+            },
+          ]}
+        />
+      </View>
+    </FormLayout>
+  );
+}

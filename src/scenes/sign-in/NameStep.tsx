@@ -1,0 +1,46 @@
+import {Button} from 'components/Button';
+import {FormLayout} from 'components/FormLayout';
+import type {Account} from 'data/api/generated/client';
+import {DisplayNameField} from 'features/account/DisplayNameField';
+import {MemberCard} from 'features/account/MemberCard';
+import {translate} from 'i18n';
+import {StepHeading} from './StepHeading';
+import {useNameForm} from './useNameForm';
+
+interface NameStepProps {
+  member: Account;
+  onSaved: () => void;
+}
+
+export function NameStep({member, onSaved}: NameStepProps) {
+  const {control, displayName, formError, isSubmitting, submitName} =
+    useNameForm(onSaved);
+
+  return (
+    <FormLayout
+      error={formError}
+      footer={
+        <Button
+          label={translate('signIn.name.submit')}
+          isLoading={isSubmitting}
+          onPress={submitName}
+        />
+      }>
+      <StepHeading
+        title={translate('signIn.name.title')}
+        message={translate('signIn.name.message')}
+      />
+      <DisplayNameField
+        control={control}
+        name="displayName"
+        autoFocus
+        onSubmitEditing={submitName}
+      />
+      <MemberCard
+        name={displayName || member.displayName}
+        avatarUrl={member.avatarUrl}
+        detail={translate('signIn.name.previewDetail')}
+      />
+    </FormLayout>
+  );
+}

@@ -1,0 +1,82 @@
+import {randomInt} from 'node:crypto';
+import type {APIRequestContext, Page} from '@playwright/test';
+import type {
+  Comment,
+  CreatePostRequest,
+  Post,
+  TargetRequest,
+} from '../../src/data/api/generated/client';
+import type {TestMember} from './members';
+
+export function createPostTitle() {
+  return `Notes from court ${randomInt(10_000_000)}`;
+}
+
+/** Creates a story with a unique title, or a poll when `pollOptions` is given. */
+export async function createPost(
+  api: APIRequestContext,
+  author: TestMember,
+  request: Partial<CreatePostRequest> = {},
+): Promise<Post> {
+  const response = await api.post('/posts', {
+    headers: author.headers,
+    data: {
+      type: request.pollOptions ? 'poll' : 'story',
+      title: createPostTitle(),
+      ...request,
+    },
+  });
+  return response.json();
+}
+
+export async function createComment(
+  api: APIRequestContext,
+  author: TestMember,
+  postId: string,
+  body: string,
+): Promise<Comment> {
+  const response = await api.post('/comments', {
+    headers: author.headers,
+    data: {postId, body},
+  });
+  return response.json();
+}
+
+export async function createReport(
+  api: APIRequestContext,
+  reporter: TestMember,
+  target: TargetRequest,
+  reason = 'Spam or advertising',
+) {
+  await api.post('/reports', {
+    headers: reporter.headers,
+    data: {...target, reason},
+  });
+}
+
+export function createPostLink(post: Pick<Post, 'id'>) {
+  return `changeover://post/${post.id}`;
+}
+
+/** The card in Community, or the post at the top of Post detail. */
+export function findPost(page: Page, title: string) {
+  return page.getByRole('article', {name: title, exact: true});
+}
+
+/** Opens the menu of the post with `title` and presses the row `actionName`. */
+export async function selectPostAction(
+  page: Page,
+  title: string,
+  actionName: string,
+) {
+  await findPost(page, title)
+    .getByRole('button', {name: 'More about this post'})
+    .click();
+  await page.getByRole('button', {name: actionName}).click();
+}
+
+/** Completes the open report sheet. */
+export async function submitReport(page: Page, reason = 'Spam or advertising') {
+  await page.getByRole('radio', {name: reason}).click();
+  await page.getByRole('button', {name: 'Send report'}).click();
+}

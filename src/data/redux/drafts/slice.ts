@@ -1,0 +1,80 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {v4 as createUuid} from 'uuid';
+import type {PostType} from 'data/api/generated/client';
+import type {LocalImage} from 'services/imagePicker';
+import {clearMemberData} from '../session/actions';
+
+export interface PostDraft {
+  /** The ids that make a retry safe. A post cannot change its type, so each type has its own. */
+  idByType: Record<PostType, string>;
+  type: PostType;
+  title: string;
+  body: string;
+  pollOptions: string[];
+  /** The images that an edited post already has. */
+  imageUrls: string[];
+  pickedImages: LocalImage[];
+  linkedArticleId: string | null;
+}
+
+export interface CommentDraft {
+  /** The id that makes a retry safe. */
+  id: string;
+  body: string;
+}
+
+interface DraftsState {
+  /** Keyed by what the editor was opened for, so that one draft never replaces another. */
+  posts: Record<string, PostDraft>;
+  /** Keyed by the id of the post that is answered, or of the comment that is edited. */
+  comments: Record<string, CommentDraft>;
+}
+
+const initialState: DraftsState = {posts: {}, comments: {}};
+
+/** Unsent text and picked images. They outlive a restart and a 401. */
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    savePostDraft(
+      state,
+      {payload}: PayloadAction<{key: string; draft: PostDraft}>,
+    ) {
+      state.posts[payload.key] = payload.draft;
+    },
+    deletePostDraft(state, {payload: key}: PayloadAction<string>) {
+      delete state.posts[key];
+    },
+    saveCommentDraft: {
+      prepare: (key: string, body: string) => ({
+        payload: {key, body, newId: createUuid()},
+      }),
+      reducer(
+        state,
+        {payload}: PayloadAction<{key: string; body: string; newId: string}>,
+      ) {
+        const {key, body, newId} = payload;
+        state.comments[key] = {id: state.comments[key]?.id ?? newId, body};
+      },
+    },
+    deleteCommentDraft(state, {payload: key}: PayloadAction<string>) {
+      delete state.comments[key];
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(clearMemberData, () => initialState);
+  },
+  selectors: {
+    selectPostDraft: (state, key: string) => state.posts[key],
+    selectCommentDraft: (state, key: string) => state.comments[key],
+  },
+});
+
+export const {
+  savePostDraft,
+  deletePostDraft,
+  saveCommentDraft,
+  deleteCommentDraft,
+} = draftsSlice.actions;
+export const {selectPostDraft, selectCommentDraft} = draftsSlice.selectors;

@@ -23,6 +23,7 @@ const ROUTE_NAMES: (keyof RootStackParamList)[] = [
   'Article',
   'Badges',
   'Browser',
+  'CommentEditor',
   'DeleteAccount',
   'Digest',
   'EditProfile',

@@ -5,6 +5,7 @@ import {AdRemovalScene} from 'scenes/ad-removal';
 import {ArticleScene} from 'scenes/article';
 import {BadgesScene} from 'scenes/badges';
 import {BrowserScene} from 'scenes/browser';
+import {CommentEditorScene} from 'scenes/comment-editor';
 import {DeleteAccountScene} from 'scenes/delete-account';
 import {DigestScene} from 'scenes/digest';
 import {EditProfileScene} from 'scenes/edit-profile';
@@ -65,6 +66,7 @@ export function RootNavigator() {
       {/* Not native modals, which would cover the app's sheets and toasts on iOS. */}
       <Stack.Group screenOptions={{animation: 'slide_from_bottom'}}>
         <Stack.Screen name="AdRemoval" component={AdRemovalScene} />
+        <Stack.Screen name="CommentEditor" component={CommentEditorScene} />
         <Stack.Screen name="PostEditor" component={PostEditorScene} />
         <Stack.Screen name="SignIn" component={SignInScene} />
         <Stack.Screen name="TagArticle" component={TagArticleScene} />

@@ -38,6 +38,7 @@ export type RootStackParamList = {
 
   PostDetail: {postId: string};
   PostEditor: {postId?: string; linkedArticleId?: string} | undefined;
+  CommentEditor: {commentId: string; body: string};
   ImageViewer: {postId: string; initialIndex: number};
 
   TagArticle: {articleId: string};

@@ -8,11 +8,13 @@ export const STATE_VERSION = 1;
 export function persistSlice<State>(
   slice: {name: string; reducer: Reducer<State>},
   storage: Storage,
+  writeIntervalMs = 0,
 ): Reducer<State> {
   const config = {
     key: slice.name,
     storage,
     version: STATE_VERSION,
+    throttle: writeIntervalMs,
     // After a timeout, redux-persist would overwrite the stored state with the initial state.
     timeout: 0,
   };

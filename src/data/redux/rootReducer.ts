@@ -5,6 +5,7 @@ import {accountSlice} from './account/slice';
 import {articleCacheSlice} from './articleCache/slice';
 import {deviceSlice} from './device/slice';
 import {matchesSlice} from './matches/slice';
+import {draftsSlice} from './drafts/slice';
 import {persistSlice} from './persistence';
 import {preferencesSlice} from './preferences/slice';
 import {purchaseSlice} from './purchase/slice';
@@ -18,6 +19,9 @@ import {sourceCacheSlice} from './sourceCache/slice';
 import {spoilersSlice} from './spoilers/slice';
 import {topicCacheSlice} from './topicCache/slice';
 
+// A draft changes at every keystroke.
+const DRAFT_WRITE_INTERVAL_MS = 300;
+
 export function createRootReducer(storage: Storage) {
   return combineReducers({
     api: baseApi.reducer,
@@ -28,6 +32,7 @@ export function createRootReducer(storage: Storage) {
 
     account: persistSlice(accountSlice, storage),
     articleCache: persistSlice(articleCacheSlice, storage),
+    drafts: persistSlice(draftsSlice, storage, DRAFT_WRITE_INTERVAL_MS),
     preferences: persistSlice(preferencesSlice, storage),
     purchase: persistSlice(purchaseSlice, storage),
     push: persistSlice(pushSlice, storage),

@@ -22,5 +22,10 @@ export function useCommentDraft(key: string, initialBody = '') {
     }
   }
 
-  return {id: draft?.id, body: draft?.body ?? initialBody, setBody, deleteDraft};
+  return {
+    id: draft?.id,
+    body: draft?.body ?? initialBody,
+    setBody,
+    deleteDraft,
+  };
 }

@@ -23,7 +23,8 @@ export const community = {
   },
   post: {
     more: 'More about this post',
-    removedMessage: 'The author deleted this post. Its comments are still here.',
+    removedMessage:
+      'The author deleted this post. Its comments are still here.',
     hiddenTitle: 'Hidden from the community',
     hiddenMessage:
       'Only you and the moderators can see this post. It comes back if they restore it.',

@@ -15,4 +15,5 @@ export async function completeOnboarding(page: Page, topicNames: string[]) {
   await page
     .getByRole('button', {name: `Continue with ${topicNames.length}`})
     .click();
+  await page.getByRole('button', {name: 'Not now'}).click();
 }

@@ -1,4 +1,4 @@
-import type {Source, Topic} from 'data/api/generated/client';
+import type {Topic} from 'data/api/generated/client';
 import {editPreferences} from 'data/redux/preferences/slice';
 import {cacheTopic} from 'data/redux/topicCache/slice';
 import type {FakeServer} from '../FakeServer';
@@ -13,18 +13,6 @@ export function createTopic(overrides: Partial<Topic> = {}): Topic {
     country: null,
     surface: null,
     tourTopicId: null,
-    ...overrides,
-  };
-}
-
-export function createSource(overrides: Partial<Source> = {}): Source {
-  return {
-    id: 'court-report',
-    name: 'Court Report',
-    kind: 'web',
-    feedUrl: 'https://court-report.example.com/feed',
-    logoUrl: null,
-    active: true,
     ...overrides,
   };
 }

@@ -13,6 +13,7 @@ import {pushSlice} from './push/slice';
 import {pushTokenSlice} from './push/tokenSlice';
 import {savedArticlesSlice} from './savedArticles/slice';
 import {scoreCacheSlice} from './scoreCache/slice';
+import {recentSearchesSlice} from './recentSearches/slice';
 import {sessionSlice} from './session/slice';
 import {settingsSlice} from './settings/slice';
 import {sourceCacheSlice} from './sourceCache/slice';
@@ -34,6 +35,7 @@ export function createRootReducer(storage: Storage) {
     articleCache: persistSlice(articleCacheSlice, storage),
     drafts: persistSlice(draftsSlice, storage, DRAFT_WRITE_INTERVAL_MS),
     preferences: persistSlice(preferencesSlice, storage),
+    recentSearches: persistSlice(recentSearchesSlice, storage),
     purchase: persistSlice(purchaseSlice, storage),
     push: persistSlice(pushSlice, storage),
     savedArticles: persistSlice(savedArticlesSlice, storage),

@@ -14,14 +14,21 @@ interface TopicRowProps {
   onPress?: () => void;
 }
 
+/** The `AvatarRow` props that show `topic`. */
+export function getTopicRowContent(topic: TopicSummary) {
+  return {
+    avatar: <TopicAvatar topic={topic} size={ROW_AVATAR_SIZE} />,
+    title: topic.name,
+    detail: describeTopic(topic),
+  };
+}
+
 /** It includes the screen margin. */
 export function TopicRow({topic, trailing, onPress}: TopicRowProps) {
   const navigation = useNavigation();
   return (
     <AvatarRow
-      avatar={<TopicAvatar topic={topic} size={ROW_AVATAR_SIZE} />}
-      title={topic.name}
-      detail={describeTopic(topic)}
+      {...getTopicRowContent(topic)}
       trailing={trailing}
       onPress={
         onPress ??

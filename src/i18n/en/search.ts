@@ -12,10 +12,9 @@ export const search = {
     title: 'Recent',
     clear: 'Clear all',
     cleared: 'Recent searches cleared',
+    repeat: 'Search for “%{text}”',
     remove: 'Remove “%{text}”',
   },
-  following: 'Following',
-  suggested: 'Suggested',
   noResults: {
     title: 'No results',
     message: 'Check the spelling, or try a surname on its own.',

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {Gradient} from 'components/Gradient';
 import {Screen} from 'components/Screen';
+import {NotificationsStep} from './NotificationsStep';
 import {styles} from './styles';
 import {TopicsStep} from './TopicsStep';
 import {useOnboardingViewModel} from './useOnboardingViewModel';
@@ -16,7 +17,16 @@ export function OnboardingScene() {
           </View>
         </View>
       }>
-      <TopicsStep onContinue={viewModel.finishOnboarding} />
+      {viewModel.step === 'topics' ? (
+        <TopicsStep onContinue={viewModel.showNotificationsStep} />
+      ) : (
+        <NotificationsStep
+          isRequesting={viewModel.isRequestingPermission}
+          onAllow={viewModel.allowNotifications}
+          onSkip={viewModel.finishOnboarding}
+          onBack={viewModel.showTopicsStep}
+        />
+      )}
     </Screen>
   );
 }

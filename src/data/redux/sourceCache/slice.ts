@@ -1,5 +1,6 @@
 import {createEntityAdapter, createSlice} from '@reduxjs/toolkit';
 import {generatedApi, type SourceSummary} from 'data/api/generated/client';
+import {clearMemberData} from '../session/actions';
 
 const adapter = createEntityAdapter<SourceSummary>();
 
@@ -9,15 +10,17 @@ export const sourceCacheSlice = createSlice({
   initialState: adapter.getInitialState(),
   reducers: {cacheSource: adapter.upsertOne},
   extraReducers: builder => {
-    builder.addMatcher(
-      generatedApi.endpoints.listSources.matchFulfilled,
-      (state, {payload}) => {
-        adapter.upsertMany(
-          state,
-          payload.items.map(({id, name, logoUrl}) => ({id, name, logoUrl})),
-        );
-      },
-    );
+    builder
+      .addCase(clearMemberData, adapter.removeAll)
+      .addMatcher(
+        generatedApi.endpoints.listSources.matchFulfilled,
+        (state, {payload}) => {
+          adapter.upsertMany(
+            state,
+            payload.items.map(({id, name, logoUrl}) => ({id, name, logoUrl})),
+          );
+        },
+      );
   },
   selectors: {selectCachedSources: state => state.entities},
 });

@@ -1,6 +1,7 @@
 import {createEntityAdapter, createSlice} from '@reduxjs/toolkit';
 import {topicsApi} from 'data/api/topicsApi';
 import type {TopicSummary} from 'types/topic';
+import {clearMemberData} from '../session/actions';
 
 const adapter = createEntityAdapter<TopicSummary>();
 const {getTopic, listTopicsByIds} = topicsApi.endpoints;
@@ -12,6 +13,7 @@ export const topicCacheSlice = createSlice({
   reducers: {cacheTopic: adapter.upsertOne},
   extraReducers: builder => {
     builder
+      .addCase(clearMemberData, adapter.removeAll)
       .addMatcher(listTopicsByIds.matchFulfilled, (state, {payload}) => {
         adapter.setMany(state, payload);
       })

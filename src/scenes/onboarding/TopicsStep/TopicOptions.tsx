@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {artwork} from 'assets';
 import {AvatarRow} from 'components/AvatarRow';
-import {ROW_AVATAR_SIZE} from 'components/AvatarRow/styles';
 import {Chip} from 'components/Chip';
 import {Gradient} from 'components/Gradient';
 import {Icon} from 'components/Icon';
@@ -9,8 +8,7 @@ import {Picture} from 'components/Picture';
 import {PlayerAvatar} from 'components/PlayerAvatar';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
-import {describeTopic} from 'features/topics/describeTopic';
-import {TopicAvatar} from 'features/topics/TopicAvatar';
+import {getTopicRowContent} from 'features/topics/TopicRow';
 import {useTopicPreference} from 'features/topics/useTopicPreference';
 import type {TopicSummary} from 'types/topic';
 import {styles} from './styles';
@@ -103,9 +101,7 @@ export function RowOption({topic}: TopicOptionProps) {
   return (
     <Touchable {...checkboxProps}>
       <AvatarRow
-        avatar={<TopicAvatar topic={topic} size={ROW_AVATAR_SIZE} />}
-        title={topic.name}
-        detail={describeTopic(topic)}
+        {...getTopicRowContent(topic)}
         trailing={
           <Icon
             name={isFollowed ? 'check-circle' : 'plus-circle-outline'}

@@ -1,0 +1,27 @@
+import type {SearchResults, Topic} from 'data/api/generated/client';
+import {useSearchContentQuery} from 'data/api/searchApi';
+import {useAppSelector} from 'data/redux/hooks';
+import {selectBlockedTopicIds} from 'data/redux/preferences/slice';
+import {useUnblockedItems} from 'features/articles/useUnblockedItems';
+import {
+  useRetainedResults,
+  useSearchArgument,
+} from 'features/query-state/searchHooks';
+
+/** Searches as the user types. Blocks also apply here, so that they take effect before the refetch. */
+export function useSearchResults(input: string) {
+  const query = useSearchContentQuery(useSearchArgument(input));
+  const response = useRetainedResults(query);
+  const articles = useUnblockedItems(response?.articles);
+  const videos = useUnblockedItems(response?.videos);
+  const blockedTopicIds = useAppSelector(selectBlockedTopicIds);
+  const isUnblocked = (topic: Topic) => !blockedTopicIds.includes(topic.id);
+
+  const results: SearchResults | undefined = response && {
+    players: response.players.filter(isUnblocked),
+    tournaments: response.tournaments.filter(isUnblocked),
+    articles,
+    videos,
+  };
+  return {results, query};
+}

@@ -1,3 +1,4 @@
+import {addArticleCacheListeners} from './articleCache/listeners';
 import {addRealtimeListener} from './device/realtimeListener';
 import {addContentRefetchListener} from './preferences/refetchListener';
 import {addVerificationListeners} from './purchase/verificationListeners';
@@ -9,6 +10,7 @@ import type {StartListening} from './types';
 
 /** Registers every long-running flow. */
 export function addListeners(startListening: StartListening): void {
+  addArticleCacheListeners(startListening);
   addContentRefetchListener(startListening);
   addPermissionListener(startListening);
   addRegistrationListener(startListening);

@@ -15,6 +15,8 @@ export interface Feed {
     data: Article[] | undefined;
     error?: unknown;
     isFetching: boolean;
+    /** The time of the last response, in epoch milliseconds. */
+    fetchedAt: number | undefined;
     /** Loads the first page again, and drops the later ones. */
     refetch: () => PromiseLike<{error?: unknown}>;
   };
@@ -33,7 +35,13 @@ export function useFeed({sort = 'top', kind, topicId}: FeedParams): Feed {
 
   return {
     items: useUnblockedItems(data),
-    query: {data, error: query.error, isFetching: query.isFetching, refetch},
+    query: {
+      data,
+      error: query.error,
+      isFetching: query.isFetching,
+      fetchedAt: query.fulfilledTimeStamp,
+      refetch,
+    },
     refresh: useRefresh(refetch),
     pagination: getPaginationState(query),
   };

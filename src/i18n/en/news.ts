@@ -29,6 +29,7 @@ export const news = {
   home: {
     offline: 'showing stories from %{time}',
     refreshFailed: 'Can’t refresh',
+    updatedAt: 'updated %{time}',
     newStories: 'New stories',
     emptyTitle: 'No stories yet',
     emptyMessage: 'News lands here as soon as it breaks.',
@@ -41,6 +42,7 @@ export const news = {
     watch: 'Watch on %{source}',
     discuss: 'Discuss',
     discussDescription: 'Talk it over with other fans',
+    commentCount: {one: '1 comment', other: '%{count} comments'},
     moreOnTopic: 'More on %{topic}',
     moreStories: 'More stories',
     offline: 'the full story needs a connection',
@@ -58,7 +60,6 @@ export const news = {
   },
   browser: {
     previousPage: 'Previous page',
-    reload: 'Reload',
     openExternally: 'Open in browser',
     openFailed: 'We couldn’t open your browser.',
     errorTitle: 'This page didn’t load',

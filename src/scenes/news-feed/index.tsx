@@ -1,11 +1,48 @@
+import {View} from 'react-native';
+import {FilterChips} from 'components/FilterChips';
 import {Screen} from 'components/Screen';
+import {FeedList} from 'features/articles/FeedList';
+import {MatchStrip} from 'features/matches/MatchStrip';
 import {TabHeader} from 'features/tabs/TabHeader';
-import {translate} from 'i18n';
+import {CacheBanner} from './CacheBanner';
+import {getCellType, renderCell} from './feedCells';
+import {NewItemsButton} from './NewItemsButton';
+import {NewsFeedSkeleton} from './NewsFeedSkeleton';
+import {styles} from './styles';
+import {useNewsFeedViewModel} from './useNewsFeedViewModel';
 
 export function NewsFeedScene() {
+  const viewModel = useNewsFeedViewModel();
+
   return (
     <Screen hasTabBar>
-      <TabHeader title={translate('common.tabs.NewsFeed')} />
+      <TabHeader hasSearch />
+      <CacheBanner
+        hasItems={viewModel.feed.items.length > 0}
+        hasFailed={viewModel.hasLoadFailed}
+        onRetry={viewModel.feed.refresh.onRefresh}
+      />
+      <View style={styles.list}>
+        <FeedList
+          ref={viewModel.listRef}
+          testID="news-feed"
+          feed={viewModel.feed}
+          header={
+            <>
+              <MatchStrip />
+              <FilterChips {...viewModel.chips} />
+            </>
+          }
+          skeleton={<NewsFeedSkeleton />}
+          emptyState={viewModel.emptyState}
+          renderCard={renderCell}
+          getItemType={getCellType}
+          onScroll={viewModel.handleScroll}
+        />
+        {viewModel.hasNewItems && (
+          <NewItemsButton onPress={viewModel.showNewItems} />
+        )}
+      </View>
     </Screen>
   );
 }

@@ -1,13 +1,43 @@
+import {useImperativeHandle, useRef} from 'react';
 import {WebView} from 'react-native-webview';
+import {isWebUrl} from 'utils/urls';
 import type {WebViewProps} from '../webView';
 
-export function NativeWebView({url, title, onLoad, onError}: WebViewProps) {
+// The library passes any URL outside this list to another app, without asking the user.
+const ALL_ORIGINS = ['*'];
+
+/** Embedded frames start at `about:blank` or `about:srcdoc`. */
+function isRequestAllowed({url}: {url: string}): boolean {
+  return isWebUrl(url) || url.startsWith('about:');
+}
+
+export function NativeWebView({
+  ref,
+  url,
+  title,
+  onProgress,
+  onNavigate,
+  onError,
+}: WebViewProps) {
+  const webViewRef = useRef<WebView>(null);
+  useImperativeHandle(ref, () => ({
+    goBack: () => webViewRef.current?.goBack(),
+  }));
+
   return (
     <WebView
+      ref={webViewRef}
       source={{uri: url}}
       aria-label={title}
-      onLoad={onLoad}
+      allowsInlineMediaPlayback
+      originWhitelist={ALL_ORIGINS}
+      onShouldStartLoadWithRequest={isRequestAllowed}
+      onLoadProgress={event => onProgress(event.nativeEvent.progress)}
+      onNavigationStateChange={onNavigate}
       onError={onError}
+      // The system can end the page's process, which leaves the view blank.
+      onContentProcessDidTerminate={onError}
+      onRenderProcessGone={onError}
     />
   );
 }

@@ -1,8 +1,8 @@
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {IconButton} from 'components/IconButton';
-import {StatusBadge} from 'components/StatusBadge';
 import {Touchable} from 'components/Touchable';
 import {translate} from 'i18n';
+import {CoverageBadge} from '../CoverageBadge';
 import {formatCoverage} from '../labels';
 import {SourceByline} from '../SourceByline';
 import type {ArticleCardProps} from '../types';
@@ -31,11 +31,7 @@ export function ArticleFooter({item, artwork, style}: ArticleFooterProps) {
           aria-label={translate('news.coverage.open', {coverage})}
           style={styles.badge}
           onPress={() => openFullCoverage(item.clusterId)}>
-          <StatusBadge
-            icon="layers-triple-outline"
-            tone="highlight"
-            label={coverage}
-          />
+          <CoverageBadge label={coverage} />
         </Touchable>
       )}
       <IconButton

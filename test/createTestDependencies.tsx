@@ -8,6 +8,7 @@ import {FakeNetworkMonitor} from '../dev/fakes/FakeNetworkMonitor';
 import {FakeImagePicker} from './FakeImagePicker';
 import {FakeServer} from './FakeServer';
 import {FakeSocket} from './FakeSocket';
+import {FakeEmbeddedPlayer, FakeMediaPlayer} from './fakeVideoPlayers';
 
 function createMemoryStorage() {
   const values = new Map<string, string>();
@@ -39,6 +40,7 @@ export function createTestDependencies() {
     apiBaseUrl: 'https://api.example.com',
     deepLinks: new BufferedEmitter<string>(),
     deviceInfo: {
+      getApplicationId: () => 'com.example.Changeover',
       getAppVersion: () => '1.0.0',
       getLocale: () => ({
         timeZone: 'Europe/London',
@@ -46,6 +48,7 @@ export function createTestDependencies() {
         uses24HourClock: true,
       }),
     },
+    EmbeddedPlayer: FakeEmbeddedPlayer,
     fileExporter: {
       shareJsonFile: jest.fn(async () => {}),
       deleteExportedFiles: jest.fn(async () => {}),
@@ -62,6 +65,7 @@ export function createTestDependencies() {
     httpClient: server.httpClient,
     imageCache: {clearImages: jest.fn(async () => {})},
     imagePicker: new FakeImagePicker(),
+    MediaPlayer: FakeMediaPlayer,
     networkMonitor,
     realtimeClient: new RealtimeClient(socket),
     sharing: {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import type {AppDependencies} from 'services/dependencies';
+import {NativeMediaPlayer} from 'services/native/NativeMediaPlayer';
 import {RealtimeClient} from 'services/realtime/RealtimeClient';
 import {createSocket} from 'services/realtime/socket';
 import {createFakeServices} from '../fakes/createFakeServices';
@@ -9,6 +10,7 @@ import {createBrowserDeepLinks} from './fakes/deepLinks';
 import {browserDeviceInfo} from './fakes/deviceInfo';
 import {browserFileExporter} from './fakes/fileExporter';
 import {browserGeolocation} from './fakes/geolocation';
+import {IframeEmbeddedPlayer} from './fakes/IframeEmbeddedPlayer';
 import {IframeWebView} from './fakes/IframeWebView';
 import {browserImagePicker} from './fakes/imagePicker';
 import {createBrowserNetworkMonitor} from './fakes/networkMonitor';
@@ -24,12 +26,15 @@ export function createPreviewDependencies() {
     apiBaseUrl,
     deepLinks: createBrowserDeepLinks(),
     deviceInfo: browserDeviceInfo,
+    EmbeddedPlayer: IframeEmbeddedPlayer,
     fileExporter: browserFileExporter,
     geolocation: browserGeolocation,
     httpClient: axios.create(),
     // A page cannot clear the browser's cache.
     imageCache: {clearImages: async () => {}},
     imagePicker: browserImagePicker,
+    // react-native-video has a browser build.
+    MediaPlayer: NativeMediaPlayer,
     networkMonitor: createBrowserNetworkMonitor(),
     realtimeClient: new RealtimeClient(createSocket(apiBaseUrl)),
     sharing: browserSharing,

@@ -2,6 +2,7 @@
 import {createRoot} from 'react-dom/client';
 import {App} from 'App';
 import {createPreviewDependencies} from './dependencies';
+import {ignorePlaybackRejections} from './ignorePlaybackRejections';
 import {DevPanel} from './panel/DevPanel';
 
 function getElement(id: string): HTMLElement {
@@ -11,6 +12,8 @@ function getElement(id: string): HTMLElement {
   }
   return element;
 }
+
+ignorePlaybackRejections();
 
 const dependencies = createPreviewDependencies();
 

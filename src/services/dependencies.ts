@@ -13,6 +13,10 @@ import type {PushRegistrar} from './pushRegistrar';
 import type {RealtimeClient} from './realtime/RealtimeClient';
 import type {Sharing} from './sharing';
 import type {TokenStorage} from './tokenStorage';
+import type {
+  EmbeddedPlayerComponent,
+  MediaPlayerComponent,
+} from './videoPlayers';
 import type {WebViewComponent} from './webView';
 
 /** Everything outside JavaScript that the app uses. Each entry point builds one. */
@@ -21,10 +25,12 @@ export interface AppDependencies extends ApiConnection {
   billing: Billing;
   deepLinks: DeepLinks;
   deviceInfo: DeviceInfo;
+  EmbeddedPlayer: EmbeddedPlayerComponent;
   fileExporter: FileExporter;
   geolocation: Geolocation;
   imageCache: ImageCache;
   imagePicker: ImagePicker;
+  MediaPlayer: MediaPlayerComponent;
   networkMonitor: NetworkMonitor;
   pushRegistrar: PushRegistrar;
   realtimeClient: RealtimeClient;

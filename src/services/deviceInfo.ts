@@ -7,6 +7,8 @@ export interface DeviceLocale {
 }
 
 export interface DeviceInfo {
+  /** The bundle identifier on iOS and the package name on Android. */
+  getApplicationId(): string;
   getAppVersion(): string;
   getLocale(): DeviceLocale;
 }

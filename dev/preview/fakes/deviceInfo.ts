@@ -3,6 +3,7 @@ import type {DeviceInfo} from 'services/deviceInfo';
 import {version} from '../../../package.json';
 
 export const browserDeviceInfo: DeviceInfo = {
+  getApplicationId: () => window.location.hostname,
   getAppVersion: () => version,
   getLocale: () => ({
     timeZone: getTimeZone(),

@@ -4,9 +4,11 @@ import {baseApi} from 'data/api/baseApi';
 import {accountSlice} from './account/slice';
 import {articleCacheSlice} from './articleCache/slice';
 import {deviceSlice} from './device/slice';
+import {digestSlice} from './digest/slice';
 import {matchesSlice} from './matches/slice';
 import {draftsSlice} from './drafts/slice';
 import {persistSlice} from './persistence';
+import {playbackSlice} from './playback/slice';
 import {preferencesSlice} from './preferences/slice';
 import {purchaseSlice} from './purchase/slice';
 import {pushSlice} from './push/slice';
@@ -29,10 +31,12 @@ export function createRootReducer(storage: Storage) {
     device: deviceSlice.reducer,
     pushToken: pushTokenSlice.reducer,
     matches: matchesSlice.reducer,
+    playback: playbackSlice.reducer,
     session: sessionSlice.reducer,
 
     account: persistSlice(accountSlice, storage),
     articleCache: persistSlice(articleCacheSlice, storage),
+    digest: persistSlice(digestSlice, storage),
     drafts: persistSlice(draftsSlice, storage, DRAFT_WRITE_INTERVAL_MS),
     preferences: persistSlice(preferencesSlice, storage),
     recentSearches: persistSlice(recentSearchesSlice, storage),

@@ -7,6 +7,7 @@ import type {Article, Topic} from 'data/api/generated/client';
 import {useServerTime} from 'data/redux/device/useServerTime';
 import {ArticlePicture} from 'features/articles/ArticlePicture';
 import {TopicChip} from 'features/topics/TopicChip';
+import {VideoPlayer} from 'features/videos/VideoPlayer';
 import {translate} from 'i18n';
 import {formatTimeAgo} from 'utils/dates';
 import {ArticleLinks} from './ArticleLinks';
@@ -27,7 +28,11 @@ export function ArticleContent({article, topics}: ArticleContentProps) {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <View style={styles.body}>
-        <ArticlePicture item={article} style={styles.media} />
+        {isVideo ? (
+          <VideoPlayer item={article} />
+        ) : (
+          <ArticlePicture item={article} style={styles.media} />
+        )}
         <View style={styles.byline}>
           <SourceLogo source={source} size={24} />
           <Text variant="label" style={styles.sourceName}>

@@ -3,6 +3,7 @@ import type {Article} from 'data/api/generated/client';
 import {AdCard} from 'features/ad-removal/AdCard';
 import {ArticleRow} from 'features/articles/ArticleRow';
 import type {ArticleCardProps} from 'features/articles/types';
+import {DigestCard} from 'features/digest/DigestCard';
 import {LeadCard} from './LeadCard';
 
 const ITEMS_PER_AD = 8;
@@ -26,6 +27,7 @@ export function renderCell(
       return (
         <>
           <LeadCard {...card} />
+          <DigestCard />
         </>
       );
     case 'rowWithAd':

@@ -8,12 +8,12 @@ import {
   type FeedFilter,
   type FeedFilterValue,
 } from 'features/articles/useFeedFilter';
+import {useStaleRefetch} from 'features/articles/useStaleRefetch';
 import {useUnblockedItems} from 'features/articles/useUnblockedItems';
 import {useTabReselect} from 'features/tabs/useTabReselect';
 import {translate} from 'i18n';
 import {useCachedFeed} from './useCachedFeed';
 import {useStableOrder} from './useStableOrder';
-import {useStaleRefetch} from './useStaleRefetch';
 
 /** Past this scroll offset the header is out of view and the user is reading the cards. */
 const ORDER_LOCK_OFFSET = 200;

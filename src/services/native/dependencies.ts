@@ -11,6 +11,8 @@ import {nativeFileExporter} from './fileExporter';
 import {nativeGeolocation} from './geolocation';
 import {nativeImageCache} from './imageCache';
 import {nativeImagePicker} from './imagePicker';
+import {NativeEmbeddedPlayer} from './NativeEmbeddedPlayer';
+import {NativeMediaPlayer} from './NativeMediaPlayer';
 import {NativeWebView} from './NativeWebView';
 import {createNativeNetworkMonitor} from './networkMonitor';
 import {nativePushRegistrar} from './pushRegistrar';
@@ -24,11 +26,13 @@ export function createNativeDependencies(apiBaseUrl: string): AppDependencies {
     billing: nativeBilling,
     deepLinks: createNativeDeepLinks(),
     deviceInfo: nativeDeviceInfo,
+    EmbeddedPlayer: NativeEmbeddedPlayer,
     fileExporter: nativeFileExporter,
     geolocation: nativeGeolocation,
     httpClient: axios.create(),
     imageCache: nativeImageCache,
     imagePicker: nativeImagePicker,
+    MediaPlayer: NativeMediaPlayer,
     networkMonitor: createNativeNetworkMonitor(apiBaseUrl),
     pushRegistrar: nativePushRegistrar,
     realtimeClient: new RealtimeClient(createSocket(apiBaseUrl)),

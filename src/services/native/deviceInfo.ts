@@ -1,8 +1,13 @@
-import {getBuildNumber, getVersion} from 'react-native-device-info';
+import {
+  getBuildNumber,
+  getBundleId,
+  getVersion,
+} from 'react-native-device-info';
 import {getCountry, getTimeZone, uses24HourClock} from 'react-native-localize';
 import type {DeviceInfo} from '../deviceInfo';
 
 export const nativeDeviceInfo: DeviceInfo = {
+  getApplicationId: getBundleId,
   getAppVersion: () => `${getVersion()} (${getBuildNumber()})`,
   getLocale: () => ({
     timeZone: getTimeZone(),

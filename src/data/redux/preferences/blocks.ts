@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import type {Article} from 'data/api/generated/client';
+import type {Article, Match} from 'data/api/generated/client';
 import {selectBlockedSourceIds, selectBlockedTopicIds} from './slice';
 
 export type BlockableItem = Pick<Article, 'sourceId' | 'topicIds'>;
@@ -17,6 +17,10 @@ export const selectBlocks = createSelector(
   }),
 );
 
+function hasBlockedTopic(topicIds: string[], blocks: Blocks): boolean {
+  return topicIds.some(topicId => blocks.topicIds.has(topicId));
+}
+
 export function removeBlockedItems<Item extends BlockableItem>(
   items: readonly Item[],
   blocks: Blocks,
@@ -24,6 +28,13 @@ export function removeBlockedItems<Item extends BlockableItem>(
   return items.filter(
     item =>
       !blocks.sourceIds.has(item.sourceId) &&
-      !item.topicIds.some(topicId => blocks.topicIds.has(topicId)),
+      !hasBlockedTopic(item.topicIds, blocks),
   );
+}
+
+export function removeBlockedMatches(
+  matches: readonly Match[],
+  blocks: Blocks,
+): Match[] {
+  return matches.filter(match => !hasBlockedTopic(match.topicIds, blocks));
 }

@@ -1,7 +1,10 @@
 import type {Match} from 'data/api/generated/client';
 import {useListFeaturedMatchesQuery} from 'data/api/scoresApi';
 import {useAppSelector} from 'data/redux/hooks';
-import {selectBlockedTopicIds} from 'data/redux/preferences/slice';
+import {
+  removeBlockedMatches,
+  selectBlocks,
+} from 'data/redux/preferences/blocks';
 import {selectCachedFeaturedMatches} from 'data/redux/scoreCache/slice';
 import {useLiveMatches} from '../useLiveMatches';
 
@@ -9,14 +12,12 @@ import {useLiveMatches} from '../useLiveMatches';
 export function useFeaturedMatches(): Match[] | undefined {
   const {data, error, refetch} = useListFeaturedMatchesQuery();
   const snapshot = useAppSelector(selectCachedFeaturedMatches);
-  const blockedTopicIds = useAppSelector(selectBlockedTopicIds);
+  const blocks = useAppSelector(selectBlocks);
   useLiveMatches(data?.items, refetch);
 
   if (!data && !error) {
     return undefined;
   }
   // A block applies at once, and also to the cache.
-  return (data?.items ?? snapshot?.data ?? []).filter(
-    match => !match.topicIds.some(id => blockedTopicIds.includes(id)),
-  );
+  return removeBlockedMatches(data?.items ?? snapshot?.data ?? [], blocks);
 }

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
 import {selectIsForeground} from 'data/redux/device/slice';
 import {useAppSelector} from 'data/redux/hooks';
-import type {Feed} from 'features/articles/useFeed';
+import type {Feed} from './useFeed';
 
 export const STALE_AGE_MS = 5 * 60_000;
 

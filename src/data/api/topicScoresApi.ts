@@ -1,0 +1,7 @@
+import {generatedApi} from './generated/client';
+
+export const {
+  useGetCurrentEditionQuery,
+  useGetDrawQuery,
+  useGetPlayerMatchesQuery,
+} = generatedApi;

@@ -10,23 +10,33 @@ function formatSets(match: Match, firstSide: PlayingSide): string[] {
   });
 }
 
+function formatSurname(match: Match, side: PlayingSide): string {
+  return formatSideName(getMatchSide(match, side), 'surname');
+}
+
+/** "Break point for Sinner". */
+export function describePointLabel(match: Match): string | null {
+  const {pointLabel} = match;
+  return pointLabel && pointLabel.side !== 'none'
+    ? translate('scores.description.pointLabel', {
+        label: translate(`scores.pointLabels.${pointLabel.type}`),
+        name: formatSurname(match, pointLabel.side),
+      })
+    : null;
+}
+
 function describeCurrentGame(match: Match): (string | false | null)[] {
-  const {gamePoints, server, pointLabel} = match;
-  const getName = (side: PlayingSide) =>
-    formatSideName(getMatchSide(match, side), 'surname');
+  const {gamePoints, server} = match;
   return [
     gamePoints &&
       translate('scores.description.game', {
         points: `${gamePoints.a}–${gamePoints.b}`,
       }),
     server !== 'none' &&
-      translate('scores.description.serving', {name: getName(server)}),
-    pointLabel &&
-      pointLabel.side !== 'none' &&
-      translate('scores.description.pointLabel', {
-        label: translate(`scores.pointLabels.${pointLabel.type}`),
-        name: getName(pointLabel.side),
+      translate('scores.description.serving', {
+        name: formatSurname(match, server),
       }),
+    describePointLabel(match),
   ];
 }
 

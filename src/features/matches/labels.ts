@@ -38,7 +38,7 @@ export function formatCategory(category: TournamentCategory): string {
 }
 
 export function formatSurface(surface: Surface): string {
-  return translate(`scores.surfaces.${surface}`);
+  return translate(`topics.surfaces.${surface}`);
 }
 
 function abbreviateName({name, shortName}: MatchPlayer): string {

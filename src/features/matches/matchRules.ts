@@ -22,6 +22,15 @@ export function hasResult(match: Match): boolean {
   return match.status !== 'scheduled' && !isInPlay(match);
 }
 
+export function hasFollowedPlayer(
+  match: Match,
+  followedTopicIds: string[],
+): boolean {
+  return [...match.sideA.players, ...match.sideB.players].some(player =>
+    followedTopicIds.includes(player.topicId),
+  );
+}
+
 /** Returns the server time after which a live match is "Delayed", in epoch milliseconds. */
 export function getDelayDeadline(match: Match): number {
   return Date.parse(match.updatedAt) + DELAY_THRESHOLD_MS;

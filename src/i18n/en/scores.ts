@@ -7,7 +7,7 @@ export const scores = {
   },
   filters: {all: 'All', following: 'Following', men: 'Men', women: 'Women'},
   reconnecting: {title: 'Reconnecting', detail: 'updating every 15 s'},
-  outdated: {title: 'Can’t update', detail: 'showing scores from %{time}'},
+  outdated: {title: 'Can’t update', detail: 'last updated %{timeAgo}'},
   strip: {label: 'Live and next matches', seeAll: 'All scores'},
   tournament: {
     liveCount: '%{count} live',
@@ -115,7 +115,6 @@ export const scores = {
     itf: 'ITF',
     other: 'Tournament',
   },
-  surfaces: {hard: 'Hard', clay: 'Clay', grass: 'Grass', indoor: 'Indoor'},
   description: {
     pairing: '%{first} versus %{second}',
     result: '%{first} beat %{second}',
@@ -129,9 +128,6 @@ export const scores = {
     title: 'Spoiler-free mode',
     description:
       'Hides scores and winners until you tap a match. Headlines are not hidden.',
-    enabled:
-      'Scores are hidden until you tap a match. Headlines are not hidden.',
-    disabled: 'Scores are showing again.',
     reveal: 'Reveal',
     revealMatch: 'Reveal this match',
     maskedTitle: 'Hidden until you’re ready',
@@ -141,7 +137,6 @@ export const scores = {
   detail: {
     share: 'Share',
     versus: 'vs',
-    setsWon: 'Sets won: %{first} to %{second}',
     setNames: {
       first: '1st set',
       second: '2nd set',
@@ -154,9 +149,6 @@ export const scores = {
       not_before: 'At the earliest',
       date_only: 'Time to come',
     },
-    follow: 'Follow',
-    following: 'Following',
-    followLabel: 'Follow %{name}',
     setBySet: 'Set by set',
     bestOf: {one: 'One set', other: 'Best of %{count} sets'},
     game: 'Game',

@@ -5,6 +5,7 @@ import {selectFollowedTopicIds} from 'data/redux/preferences/slice';
 import {joinDetails} from 'utils/text';
 import {formatRound, formatShortEventType, formatShortRound} from '../labels';
 import {MatchCaption} from '../MatchCaption';
+import {hasFollowedPlayer} from '../matchRules';
 import {MatchTouchable} from '../MatchTouchable';
 import {Scoreboard} from '../Scoreboard';
 import {useMatchDisplay, type MatchDisplay} from '../useMatchDisplay';
@@ -41,11 +42,8 @@ export const MatchRow = memo(function MatchRowContent({
   hasTournamentName = false,
 }: MatchRowProps) {
   const display = useMatchDisplay(match);
-  const {sideA, sideB} = display.match;
   const isFollowed = useAppSelector(state =>
-    [...sideA.players, ...sideB.players].some(player =>
-      selectFollowedTopicIds(state).includes(player.topicId),
-    ),
+    hasFollowedPlayer(display.match, selectFollowedTopicIds(state)),
   );
 
   return (

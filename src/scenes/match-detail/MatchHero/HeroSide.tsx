@@ -1,0 +1,96 @@
+import {View} from 'react-native';
+import {Icon} from 'components/Icon';
+import {PlayerAvatar} from 'components/PlayerAvatar';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import type {MatchPlayer} from 'data/api/generated/client';
+import {useTopicPreference} from 'features/topics/useTopicPreference';
+import {translate} from 'i18n';
+import {AVATAR_SIZE, DOUBLES_AVATAR_SIZE, styles} from './styles';
+import {TopicLink} from './TopicLink';
+
+interface PlayerProps {
+  player: MatchPlayer;
+}
+
+function FollowToggle({player, hasText}: PlayerProps & {hasText?: boolean}) {
+  const {topicId, ...names} = player;
+  const {isFollowed, toggleFollow} = useTopicPreference({
+    id: topicId,
+    type: 'player',
+    ...names,
+  });
+  const state = isFollowed ? 'following' : 'follow';
+  return (
+    <Touchable
+      aria-label={translate(`topics.actionLabels.${state}`, {
+        name: player.name,
+      })}
+      onPress={toggleFollow}
+      style={[styles.follow, hasText && styles.followWithText]}>
+      <Icon
+        name={isFollowed ? 'star' : 'star-outline'}
+        size={hasText ? 16 : 20}
+        color={isFollowed ? 'highlight' : 'bodyText'}
+      />
+      {hasText && (
+        <Text variant="caption" color="bodyText" isCompact>
+          {translate(`topics.${state}`)}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+function SinglesPlayer({player}: PlayerProps) {
+  return (
+    <>
+      <TopicLink topicId={player.topicId} style={styles.player}>
+        <PlayerAvatar
+          name={player.name}
+          country={player.country}
+          size={AVATAR_SIZE}
+        />
+        <Text variant="subheading" style={styles.name} isCompact>
+          {player.name}
+        </Text>
+      </TopicLink>
+      <FollowToggle player={player} hasText />
+    </>
+  );
+}
+
+function DoublesPlayer({player}: PlayerProps) {
+  return (
+    <View style={styles.doublesPlayer}>
+      <TopicLink
+        topicId={player.topicId}
+        aria-label={player.name}
+        style={styles.player}>
+        <PlayerAvatar
+          name={player.name}
+          country={player.country}
+          size={DOUBLES_AVATAR_SIZE}
+        />
+        <Text variant="label" style={styles.name} isCompact>
+          {player.shortName}
+        </Text>
+      </TopicLink>
+      <View style={styles.doublesFollow}>
+        <FollowToggle player={player} />
+      </View>
+    </View>
+  );
+}
+
+/** Each player links to their page, and has a follow button beside the link. */
+export function HeroSide({players}: {players: MatchPlayer[]}) {
+  const Player = players.length === 1 ? SinglesPlayer : DoublesPlayer;
+  return (
+    <View style={styles.side}>
+      {players.map(player => (
+        <Player key={player.topicId} player={player} />
+      ))}
+    </View>
+  );
+}

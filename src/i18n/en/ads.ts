@@ -3,6 +3,25 @@ export const ads = {
   accessibilityLabel: 'Ad: %{advertiser}. %{title}. Remove ads',
   removeAds: 'Remove ads',
   adRemovalTitle: 'All the tennis, none of the ads',
+  supporter: 'Supporter',
+  offer: {title: 'Just the tennis', message: 'Catch up with nothing in the way.'},
+  owned: {title: 'You’re ad-free', message: 'Thank you for supporting Changeover.'},
+  benefits: {
+    noAds: 'No ads, anywhere in the app',
+    oneTime: 'One payment, no subscription',
+    restore: 'Comes with you to your next phone',
+    support: 'Keeps news and scores free for all',
+  },
+  price: {title: 'One-time purchase', detail: 'Paid through %{storeName}'},
+  actions: {
+    purchase: 'Remove ads',
+    verify: 'Confirm purchase',
+    reloadPrice: 'Retry',
+    close: 'Done',
+  },
+  purchaseWithPrice: 'Remove ads for %{price}',
+  purchasing: 'Completing purchase…',
+  restore: 'Restore purchase',
   storeNames: {app_store: 'the App Store', google_play: 'Google Play'},
   notices: {
     active: {

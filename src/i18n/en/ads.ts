@@ -4,8 +4,14 @@ export const ads = {
   removeAds: 'Remove ads',
   adRemovalTitle: 'All the tennis, none of the ads',
   supporter: 'Supporter',
-  offer: {title: 'Just the tennis', message: 'Catch up with nothing in the way.'},
-  owned: {title: 'You’re ad-free', message: 'Thank you for supporting Changeover.'},
+  offer: {
+    title: 'Just the tennis',
+    message: 'Catch up with nothing in the way.',
+  },
+  owned: {
+    title: 'You’re ad-free',
+    message: 'Thank you for supporting Changeover.',
+  },
   benefits: {
     noAds: 'No ads, anywhere in the app',
     oneTime: 'One payment, no subscription',

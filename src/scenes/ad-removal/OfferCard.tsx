@@ -28,7 +28,11 @@ export function OfferCard({isOwned}: {isOwned: boolean}) {
         {BENEFITS.map(benefit => (
           <View key={benefit} style={styles.benefit}>
             <View style={[styles.checkMark, isOwned && styles.ownedCheckMark]}>
-              <Icon name="check-bold" size={14} color={isOwned ? 'onHighlight' : 'text'} />
+              <Icon
+                name="check-bold"
+                size={14}
+                color={isOwned ? 'onHighlight' : 'text'}
+              />
             </View>
             <Text variant="label" style={styles.texts}>
               {translate(`ads.benefits.${benefit}`)}

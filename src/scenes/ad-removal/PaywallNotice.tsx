@@ -9,7 +9,10 @@ import type {ColorName} from 'theme';
 import type {PaywallNoticeName} from './getPaywallState';
 import {styles} from './styles';
 
-const APPEARANCES: Record<PaywallNoticeName, {icon: IconName; color: ColorName}> = {
+const APPEARANCES: Record<
+  PaywallNoticeName,
+  {icon: IconName; color: ColorName}
+> = {
   active: {icon: 'check-circle', color: 'success'},
   restored: {icon: 'check-circle', color: 'success'},
   pending: {icon: 'clock-outline', color: 'info'},

@@ -28,7 +28,10 @@ export function getPaywallState(inputs: PaywallInputs): PaywallState {
     return {action: 'close', notice: outcome ? successNotice : null};
   }
   if (operation) {
-    return {action: operation === 'verify' ? 'verify' : 'purchase', notice: null};
+    return {
+      action: operation === 'verify' ? 'verify' : 'purchase',
+      notice: null,
+    };
   }
   if (outcome === 'pending') {
     return {action: 'close', notice: outcome};

@@ -16,12 +16,16 @@ export function AdRemovalScene() {
   return (
     <Screen>
       <ScreenHeader title={translate('ads.removeAds')} backAction="close" />
-      <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+      <ScrollView
+        contentContainerStyle={styles.content}
+        alwaysBounceVertical={false}>
         <OfferCard isOwned={isAdFree} />
       </ScrollView>
       <View style={styles.footer}>
         {notice && <PaywallNotice name={notice} />}
-        {!notice && !isAdFree && <PriceRow price={price} isLoading={isPriceLoading} />}
+        {!notice && !isAdFree && (
+          <PriceRow price={price} isLoading={isPriceLoading} />
+        )}
         <View>
           <Button
             label={mainButton.label}

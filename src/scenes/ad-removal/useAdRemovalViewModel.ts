@@ -3,7 +3,10 @@ import {useState} from 'react';
 import {useGetAdRemovalPriceQuery} from 'data/api/billingApi';
 import {selectIsOnline} from 'data/redux/device/slice';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
-import {selectIsAdFree, selectUnverifiedReceipt} from 'data/redux/purchase/slice';
+import {
+  selectIsAdFree,
+  selectUnverifiedReceipt,
+} from 'data/redux/purchase/slice';
 import {
   purchaseAdRemoval,
   restoreAdRemoval,
@@ -58,7 +61,8 @@ export function useAdRemovalViewModel() {
   const handlers: Record<PaywallAction, () => void> = {
     purchase: () => runOperation('purchase', purchaseAdRemoval()),
     verify: () =>
-      unverifiedReceipt && runOperation('verify', verifyReceipt(unverifiedReceipt)),
+      unverifiedReceipt &&
+      runOperation('verify', verifyReceipt(unverifiedReceipt)),
     reloadPrice: () => {
       setOutcome(null);
       priceQuery.refetch();
@@ -73,7 +77,10 @@ export function useAdRemovalViewModel() {
     isPriceLoading,
     notice,
     mainButton: {
-      label: operation === action ? translate('ads.purchasing') : formatAction(action, price),
+      label:
+        operation === action
+          ? translate('ads.purchasing')
+          : formatAction(action, price),
       isLoading: operation === action,
       isDisabled: action === 'purchase' && !canPurchase,
       onPress: handlers[action],

@@ -56,6 +56,7 @@ export function createTestDependencies() {
     geolocation: {
       requestPermission: jest.fn(async () => true),
       hasPermission: jest.fn(async () => true),
+      openSettings: jest.fn(async () => {}),
       // Melbourne.
       getCoarsePosition: jest.fn(async () => ({
         latitude: -37.8,

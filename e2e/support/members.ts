@@ -6,6 +6,13 @@ import type {LaunchOptions, Phone} from './Phone';
 
 export const PHOTO_PATH = 'src/assets/artwork/clay-racket.webp';
 
+const EMPTY_PREFERENCES = {
+  followedTopicIds: [],
+  blockedTopicIds: [],
+  blockedSourceIds: [],
+  notify: {prominent: false, matchStart: false, matchResult: false},
+};
+
 export interface TestMember extends Account {
   token: string;
   /** Authorizes an `api` request as this member. */
@@ -57,15 +64,18 @@ export async function createMember(
   return {...member, ...(await response.json())};
 }
 
+/** Any `state.preferences` are merged into the account, as at sign-in. */
 export async function launchSignedIn(
   phone: Phone,
   {token, headers: _headers, ...member}: TestMember,
   options: LaunchOptions = {},
 ) {
+  const preferences = {...EMPTY_PREFERENCES, ...options.state?.preferences};
+  const preferenceSync = {pendingEdits: [{type: 'merge', preferences}]};
   await phone.launch({
     ...options,
     token,
-    state: {...options.state, account: {member}},
+    state: {...options.state, account: {member}, preferenceSync},
   });
 }
 

@@ -1,4 +1,5 @@
 import type {Coordinates, Geolocation} from 'services/geolocation';
+import {showToast} from 'utils/toast';
 
 function getCoarsePosition(): Promise<Coordinates> {
   return new Promise((resolve, reject) =>
@@ -19,5 +20,6 @@ export const browserGeolocation: Geolocation = {
   requestPermission: () =>
     getCoarsePosition().then(hasPermission, hasPermission),
   hasPermission,
+  openSettings: async () => showToast('Opened: system location settings'),
   getCoarsePosition,
 };

@@ -23,6 +23,9 @@ class PreferencesRequest(RequestSchema):
     blocked_source_ids: SlugList
     notify: NotificationTogglesRequest
     updated_at: AwareDatetime
+    expected_updated_at: AwareDatetime | None = Field(
+        default=None, description="If the stored `updatedAt` differs, the response is 409."
+    )
 
 
 class NotificationTogglesSchema(ResponseSchema):

@@ -4,6 +4,7 @@ from datetime import UTC, datetime
 
 from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
+from changeover.core.errors import ConflictError
 from changeover.members.service import lock_member
 from changeover.preferences.models import Preferences
 from changeover.preferences.schemas import (
@@ -34,6 +35,11 @@ def save_preferences(member_id: uuid.UUID, request: PreferencesRequest) -> Prefe
     """Apply `request` unless the stored preferences are newer, and return the result."""
     lock_member(member_id)
     preferences = load_preferences(member_id)
+    if request.expected_updated_at not in (None, preferences.updated_at):
+        raise ConflictError(
+            f"expectedUpdatedAt differs from updatedAt={preferences.updated_at.isoformat()}",
+            field="expectedUpdatedAt",
+        )
     if request.updated_at < preferences.updated_at:
         return preferences
 

@@ -63,6 +63,24 @@ def test_duplicate_ids_are_stored_once(client, headers):
     assert response.json["followedTopicIds"] == ["clay", "grass"]
 
 
+def test_write_based_on_current_document_is_stored(client, headers):
+    base = put_preferences(client, headers, timedelta(hours=1)).json
+
+    put_preferences(client, headers, followedTopicIds=["clay"], expectedUpdatedAt=base["updatedAt"])
+
+    assert get_preferences(client, headers)["followedTopicIds"] == ["clay"]
+
+
+def test_write_based_on_replaced_document_gets_409(client, headers):
+    base = get_preferences(client, headers)
+    put_preferences(client, headers, followedTopicIds=["clay"])
+
+    response = put_preferences(client, headers, expectedUpdatedAt=base["updatedAt"])
+
+    assert response.status_code == 409
+    assert get_preferences(client, headers)["followedTopicIds"] == ["clay"]
+
+
 def test_stale_write_gets_newer_preferences(client, headers):
     put_preferences(client, headers, followedTopicIds=["clay"])
 

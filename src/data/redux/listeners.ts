@@ -1,18 +1,22 @@
 import {addArticleCacheListeners} from './articleCache/listeners';
 import {addRealtimeListener} from './device/realtimeListener';
 import {addContentRefetchListener} from './preferences/refetchListener';
+import {addPreferenceSyncListeners} from './preferenceSync/listeners';
 import {addVerificationListeners} from './purchase/verificationListeners';
 import {addPermissionListener} from './push/permission';
 import {addRegistrationListener} from './push/registrationListener';
 import {addScoreCacheListeners} from './scoreCache/listeners';
 import {addSessionListeners} from './session/listeners';
+import {addLocationListener} from './settings/location';
 import type {StartListening} from './types';
 
 /** Registers every long-running flow. */
 export function addListeners(startListening: StartListening): void {
   addArticleCacheListeners(startListening);
   addContentRefetchListener(startListening);
+  addLocationListener(startListening);
   addPermissionListener(startListening);
+  addPreferenceSyncListeners(startListening);
   addRegistrationListener(startListening);
   addVerificationListeners(startListening);
   addRealtimeListener(startListening);

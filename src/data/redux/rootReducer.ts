@@ -5,11 +5,13 @@ import {accountSlice} from './account/slice';
 import {articleCacheSlice} from './articleCache/slice';
 import {deviceSlice} from './device/slice';
 import {digestSlice} from './digest/slice';
+import {feedbackDraftSlice} from './feedbackDraft/slice';
 import {matchesSlice} from './matches/slice';
 import {draftsSlice} from './drafts/slice';
 import {persistSlice} from './persistence';
 import {playbackSlice} from './playback/slice';
 import {preferencesSlice} from './preferences/slice';
+import {preferenceSyncSlice} from './preferenceSync/slice';
 import {purchaseSlice} from './purchase/slice';
 import {pushSlice} from './push/slice';
 import {pushTokenSlice} from './push/tokenSlice';
@@ -23,7 +25,7 @@ import {spoilersSlice} from './spoilers/slice';
 import {topicCacheSlice} from './topicCache/slice';
 
 // A draft changes at every keystroke.
-const DRAFT_WRITE_INTERVAL_MS = 300;
+const DRAFT_OPTIONS = {writeIntervalMs: 300};
 
 export function createRootReducer(storage: Storage) {
   return combineReducers({
@@ -37,8 +39,10 @@ export function createRootReducer(storage: Storage) {
     account: persistSlice(accountSlice, storage),
     articleCache: persistSlice(articleCacheSlice, storage),
     digest: persistSlice(digestSlice, storage),
-    drafts: persistSlice(draftsSlice, storage, DRAFT_WRITE_INTERVAL_MS),
+    drafts: persistSlice(draftsSlice, storage, DRAFT_OPTIONS),
+    feedbackDraft: persistSlice(feedbackDraftSlice, storage, DRAFT_OPTIONS),
     preferences: persistSlice(preferencesSlice, storage),
+    preferenceSync: persistSlice(preferenceSyncSlice, storage),
     recentSearches: persistSlice(recentSearchesSlice, storage),
     purchase: persistSlice(purchaseSlice, storage),
     push: persistSlice(pushSlice, storage),

@@ -17,7 +17,7 @@ export const account = {
   sync: {
     rejected: 'We couldn’t save your latest follows and blocks.',
     limitReached:
-      'An account holds up to %{maxCount} follows and %{maxCount} blocks, so the newest were left out.',
+      'Your account is at its limit, so your newest follows or blocks were left out.',
   },
   edit: {
     title: 'Edit profile',
@@ -40,7 +40,6 @@ export const account = {
     title: 'Delete account',
     offline: 'connect to delete your account',
     signedOut: 'Sign in to the account that you want to delete.',
-    consequencesTitle: 'What happens',
     consequences: {
       profile: {
         title: 'Your account goes at once',
@@ -62,8 +61,11 @@ export const account = {
     eraseContent: 'Also erase my posts and comments',
     submit: 'Delete my account',
     confirm: {
-      title: 'Delete %{name} for good?',
-      message: 'This can’t be undone.',
+      title: 'Delete your account?',
+      keptContent:
+        'Your posts and comments will stay without your name. This can’t be undone.',
+      erasedContent:
+        'Your posts and comments will be erased too. This can’t be undone.',
       submit: 'Delete for good',
       cancel: 'Keep my account',
     },

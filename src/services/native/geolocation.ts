@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import {Linking} from 'react-native';
 import type {Geolocation} from '../geolocation';
 
 const MAX_POSITION_AGE_MS = 30 * 60_000;
@@ -10,6 +11,7 @@ export const nativeGeolocation: Geolocation = {
   async hasPermission() {
     return (await Location.getForegroundPermissionsAsync()).granted;
   },
+  openSettings: () => Linking.openSettings(),
   async getCoarsePosition() {
     const position =
       (await Location.getLastKnownPositionAsync({

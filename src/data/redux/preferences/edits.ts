@@ -1,3 +1,4 @@
+import {shallowEqual} from 'react-redux';
 import type {UserPrefs} from 'data/api/generated/client';
 
 export type Preferences = Pick<
@@ -12,7 +13,8 @@ export type PreferenceEdit =
       topicId: string;
     }
   | {type: 'blockSource' | 'unblockSource'; sourceId: string}
-  | {type: 'setNotify'; notify: Partial<Preferences['notify']>};
+  | {type: 'setNotify'; notify: Partial<Preferences['notify']>}
+  | {type: 'merge'; preferences: Preferences};
 
 function addId(ids: string[], id: string): string[] {
   return ids.includes(id) ? ids : [...ids, id];
@@ -20,6 +22,51 @@ function addId(ids: string[], id: string): string[] {
 
 function removeId(ids: string[], id: string): string[] {
   return ids.includes(id) ? ids.filter(other => other !== id) : ids;
+}
+
+export function hasEnabledToggle(toggles: Preferences['notify']): boolean {
+  return Object.values(toggles).includes(true);
+}
+
+/** Combines both sides' follows and blocks, and a block wins. */
+function mergePreferences(
+  account: Preferences,
+  phone: Preferences,
+): Preferences {
+  const blockedTopicIds = phone.blockedTopicIds.reduce(
+    addId,
+    account.blockedTopicIds,
+  );
+  return {
+    followedTopicIds: phone.followedTopicIds
+      .reduce(addId, account.followedTopicIds)
+      .filter(id => !blockedTopicIds.includes(id)),
+    blockedTopicIds,
+    blockedSourceIds: phone.blockedSourceIds.reduce(
+      addId,
+      account.blockedSourceIds,
+    ),
+    // A new phone's default toggles must not replace those that the member chose.
+    notify: hasEnabledToggle(account.notify) ? account.notify : phone.notify,
+  };
+}
+
+/** Drops the other fields of a server document or of the persisted slice. */
+export function pickPreferences(source: Preferences): Preferences {
+  const {followedTopicIds, blockedTopicIds, blockedSourceIds, notify} = source;
+  return {followedTopicIds, blockedTopicIds, blockedSourceIds, notify};
+}
+
+export function arePreferencesEqual(
+  first: Preferences,
+  second: Preferences,
+): boolean {
+  return (
+    shallowEqual(first.followedTopicIds, second.followedTopicIds) &&
+    shallowEqual(first.blockedTopicIds, second.blockedTopicIds) &&
+    shallowEqual(first.blockedSourceIds, second.blockedSourceIds) &&
+    shallowEqual(first.notify, second.notify)
+  );
 }
 
 /** A topic is never both followed and blocked: each of the two edits undoes the other. */
@@ -63,5 +110,7 @@ export function applyPreferenceEdit(
       };
     case 'setNotify':
       return {...preferences, notify: {...preferences.notify, ...edit.notify}};
+    case 'merge':
+      return mergePreferences(preferences, edit.preferences);
   }
 }

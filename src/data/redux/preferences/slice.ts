@@ -1,6 +1,9 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {clearMemberData} from '../session/actions';
 import {
   applyPreferenceEdit,
+  arePreferencesEqual,
+  pickPreferences,
   type PreferenceEdit,
   type Preferences,
 } from './edits';
@@ -19,6 +22,12 @@ export const preferencesSlice = createSlice({
   reducers: {
     editPreferences: (state, {payload}: PayloadAction<PreferenceEdit>) =>
       applyPreferenceEdit(state, payload),
+    /** Adopts the result of a sync. Unlike an edit, it is never uploaded. */
+    replacePreferences: (state, {payload}: PayloadAction<Preferences>) =>
+      arePreferencesEqual(state, payload) ? state : pickPreferences(payload),
+  },
+  extraReducers: builder => {
+    builder.addCase(clearMemberData, () => initialPreferences);
   },
   selectors: {
     selectFollowedTopicIds: state => state.followedTopicIds,
@@ -28,7 +37,7 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const {editPreferences} = preferencesSlice.actions;
+export const {editPreferences, replacePreferences} = preferencesSlice.actions;
 export const {
   selectFollowedTopicIds,
   selectBlockedTopicIds,

@@ -1,7 +1,7 @@
+import {hasEnabledToggle} from '../preferences/edits';
 import {editPreferences, selectNotify} from '../preferences/slice';
 import {isResumeAction} from '../startup';
 import type {AppThunk, StartListening} from '../types';
-import {hasEnabledToggle} from './selectors';
 import {selectNotificationPermission, setNotificationPermission} from './slice';
 
 /** Turns on all three toggles, unless the user has already chosen among them. */

@@ -1,18 +1,9 @@
+import {getRetryDelay} from '../retryDelay';
 import {completeStartup, isResumeAction} from '../startup';
 import type {StartListening} from '../types';
 import {synchronizeRegistration} from './registration';
 import {selectPushRegistration} from './selectors';
 import {setPushToken} from './tokenSlice';
-
-const INITIAL_RETRY_DELAY_MS = 5000;
-const MAX_RETRY_DELAY_MS = 600_000;
-
-function getRetryDelay(failureCount: number): number {
-  return Math.min(
-    INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1),
-    MAX_RETRY_DELAY_MS,
-  );
-}
 
 /**
  * Keeps the server's row for this phone current. One loop sends every request, so an older

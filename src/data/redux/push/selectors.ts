@@ -1,6 +1,7 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import type {NotificationToggles} from 'data/api/generated/client';
+import {hasEnabledToggle} from '../preferences/edits';
 import {
   initialPreferences,
   selectFollowedTopicIds,
@@ -12,10 +13,6 @@ import {selectIsSpoilerFree} from '../settings/slice';
 import {selectCachedTopics} from '../topicCache/slice';
 import type {RootState} from '../types';
 import {selectNotificationPermission} from './slice';
-
-export function hasEnabledToggle(toggles: NotificationToggles): boolean {
-  return Object.values(toggles).includes(true);
-}
 
 /** The toggles as they apply to this phone: without the permission, all are off. */
 export function selectEffectiveToggles(state: RootState): NotificationToggles {

@@ -2,11 +2,11 @@ import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {FieldError} from 'components/FieldError';
 import {FormLayout} from 'components/FormLayout';
+import {FormHeading} from 'components/FormLayout/FormHeading';
 import {TextButton} from 'components/TextButton';
 import {FactList} from 'features/account/FactList';
 import {translate} from 'i18n';
 import {CodeInput} from './CodeInput';
-import {StepHeading} from './StepHeading';
 import {styles} from './styles';
 import {useCodeForm, type CodeFormOptions} from './useCodeForm';
 
@@ -36,7 +36,7 @@ export function CodeStep({onChangeEmail, ...options}: CodeStepProps) {
           />
         )
       }>
-      <StepHeading
+      <FormHeading
         title={translate('signIn.code.title')}
         message={translate('signIn.code.message', {email})}
       />

@@ -2,12 +2,12 @@ import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {FormField} from 'components/FormField';
 import {FormLayout} from 'components/FormLayout';
+import {FormHeading} from 'components/FormLayout/FormHeading';
 import {Text} from 'components/Text';
 import {TextButton} from 'components/TextButton';
 import {FactList} from 'features/account/FactList';
 import {useOpenPublicPage} from 'features/account/useOpenPublicPage';
 import {translate} from 'i18n';
-import {StepHeading} from './StepHeading';
 import {styles} from './styles';
 import {EMAIL_RULES, useEmailForm, type EmailFormOptions} from './useEmailForm';
 
@@ -36,7 +36,7 @@ export function EmailStep({hasSessionExpired, ...options}: EmailStepProps) {
           onPress={submitEmail}
         />
       }>
-      <StepHeading
+      <FormHeading
         title={translate(`signIn.email.${heading}.title`)}
         message={translate(`signIn.email.${heading}.message`)}
       />

@@ -1,10 +1,10 @@
 import {Button} from 'components/Button';
 import {FormLayout} from 'components/FormLayout';
+import {FormHeading} from 'components/FormLayout/FormHeading';
 import type {Account} from 'data/api/generated/client';
 import {DisplayNameField} from 'features/account/DisplayNameField';
 import {MemberCard} from 'features/account/MemberCard';
 import {translate} from 'i18n';
-import {StepHeading} from './StepHeading';
 import {useNameForm} from './useNameForm';
 
 interface NameStepProps {
@@ -26,7 +26,7 @@ export function NameStep({member, onSaved}: NameStepProps) {
           onPress={submitName}
         />
       }>
-      <StepHeading
+      <FormHeading
         title={translate('signIn.name.title')}
         message={translate('signIn.name.message')}
       />

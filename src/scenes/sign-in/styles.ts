@@ -3,7 +3,6 @@ import {colors, opacities, radii, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
   glow: {position: 'absolute', top: 0, width: '100%', aspectRatio: 1},
-  heading: {gap: spacing.xs},
   linkRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {Text} from 'components/Text';
 import {styles} from './styles';
 
-export function StepHeading({
+export function FormHeading({
   title,
   message,
 }: {

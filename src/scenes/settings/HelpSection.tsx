@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useOpenPublicPage} from 'features/account/useOpenPublicPage';
+import {translate} from 'i18n';
+import {CreditsSheet} from './CreditsSheet';
+import {LinkRow} from './LinkRow';
+import {Section} from './Section';
+
+export function HelpSection() {
+  const navigation = useNavigation();
+  const openPublicPage = useOpenPublicPage();
+  const [areCreditsVisible, setCreditsVisible] = useState(false);
+
+  return (
+    <>
+      <Section title={translate('settings.sections.help')}>
+        <LinkRow
+          icon="message-text-outline"
+          label={translate('settings.feedback.title')}
+          description={translate('settings.feedback.description')}
+          onPress={() => navigation.navigate('Feedback')}
+        />
+        <LinkRow
+          icon="book-open-outline"
+          label={translate('account.pages.rules')}
+          onPress={() => openPublicPage('rules')}
+        />
+        <LinkRow
+          icon="email-outline"
+          label={translate('account.pages.contact')}
+          onPress={() => openPublicPage('contact')}
+        />
+        <LinkRow
+          icon="information-outline"
+          label={translate('settings.credits.title')}
+          onPress={() => setCreditsVisible(true)}
+        />
+      </Section>
+      <CreditsSheet
+        isVisible={areCreditsVisible}
+        onClose={() => setCreditsVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import {useAppSelector} from 'data/redux/hooks';
+import {selectIsSignedIn} from 'data/redux/session/slice';
+import {ExportDataRow} from 'features/account/ExportDataRow';
+import {useOpenPublicPage} from 'features/account/useOpenPublicPage';
+import {translate} from 'i18n';
+import {ClearCacheRow} from './ClearCacheRow';
+import {LinkRow} from './LinkRow';
+import {Section} from './Section';
+
+export function PrivacySection() {
+  const navigation = useNavigation();
+  const openPublicPage = useOpenPublicPage();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+
+  return (
+    <Section title={translate('settings.sections.privacy')}>
+      <LinkRow
+        icon="shield-check-outline"
+        label={translate('account.pages.privacy')}
+        onPress={() => openPublicPage('privacy')}
+      />
+      <ClearCacheRow />
+      {isSignedIn && <ExportDataRow />}
+      {isSignedIn && (
+        <LinkRow
+          icon="trash-can-outline"
+          label={translate('settings.deleteAccount')}
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      )}
+    </Section>
+  );
+}

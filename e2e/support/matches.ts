@@ -1,6 +1,7 @@
 import {randomInt} from 'node:crypto';
 import type {APIRequestContext, Page} from '@playwright/test';
 import type {Match} from '../../src/data/api/generated/client';
+import type {Phone} from './Phone';
 
 const SURNAME_SUFFIX_LENGTH = 7;
 
@@ -73,4 +74,14 @@ export function getMatchRow(
   return page.getByRole('button', {
     name: new RegExp(`^${player} (versus|beat) ${player}`),
   });
+}
+
+/** Opens Scores with only `matches` listed, by following their first players. */
+export async function openFollowedScores(phone: Phone, matches: Match[]) {
+  const followedTopicIds = matches.flatMap(match =>
+    match.sideA.players.map(player => player.topicId),
+  );
+  await phone.launch({state: {preferences: {followedTopicIds}}});
+  await phone.openTab('Scores');
+  await phone.page.getByRole('radio', {name: 'Following'}).click();
 }

@@ -1,0 +1,139 @@
+import {
+  ageMatch,
+  createMatch,
+  finishMatch,
+  getMatchRow,
+  openFollowedScores,
+  startMatch,
+  updateMatch,
+} from './support/matches';
+import {interceptSocket} from './support/socket';
+import {expect, test} from './support/test';
+
+const NEW_SCORE = {sets: [{a: 5, b: 2}]};
+// One 15 s poll interval, plus the time of its request.
+const POLL_TIMEOUT_MS = 18_000;
+
+test('acceptance 4: a changed set score arrives by socket', async ({
+  phone,
+  page,
+  devServices,
+}) => {
+  const match = await createMatch(devServices);
+  await openFollowedScores(phone, [match]);
+  await expect(getMatchRow(page, match)).toBeVisible();
+  // Once a first change has arrived, the app is subscribed and needs no further response.
+  await updateMatch(devServices, match, {sets: [{a: 4, b: 2}]});
+  await expect(getMatchRow(page, match)).toHaveAccessibleName(/4–2/);
+  await phone.setPending('/scores');
+
+  await updateMatch(devServices, match, NEW_SCORE);
+
+  await expect(getMatchRow(page, match)).toHaveAccessibleName(/5–2/);
+});
+
+test('acceptance 4: a changed set score arrives by polling', async ({
+  phone,
+  page,
+  devServices,
+}) => {
+  const match = await createMatch(devServices);
+  const socket = await interceptSocket(page);
+  await socket.blockConnections();
+  await openFollowedScores(phone, [match]);
+  await expect(getMatchRow(page, match)).toBeVisible();
+  await expect(page.getByRole('status')).toContainText('Reconnecting');
+
+  await updateMatch(devServices, match, NEW_SCORE);
+
+  await expect(getMatchRow(page, match)).toHaveAccessibleName(/5–2/, {
+    timeout: POLL_TIMEOUT_MS,
+  });
+});
+
+test('acceptance 5: live data that is 3 minutes old shows as Delayed', async ({
+  phone,
+  page,
+  devServices,
+}) => {
+  const match = await createMatch(devServices);
+  await openFollowedScores(phone, [match]);
+  await expect(getMatchRow(page, match)).toContainText('Live');
+
+  await ageMatch(devServices, match, 180);
+
+  await expect(getMatchRow(page, match)).toContainText('Delayed');
+});
+
+test('scores recover after a dropped socket', async ({
+  phone,
+  page,
+  devServices,
+}) => {
+  const match = await createMatch(devServices);
+  const row = getMatchRow(page, match);
+  const socket = await interceptSocket(page);
+  await openFollowedScores(phone, [match]);
+  await expect(row).toBeVisible();
+  await socket.blockConnections();
+  await expect(page.getByRole('status')).toContainText('Reconnecting');
+  await updateMatch(devServices, match, NEW_SCORE);
+
+  socket.allowConnections();
+
+  await expect(page.getByRole('status')).toBeHidden();
+  await expect(row).toHaveAccessibleName(/5–2/);
+  await updateMatch(devServices, match, {sets: [{a: 5, b: 3}]});
+  await expect(row).toHaveAccessibleName(/5–3/);
+});
+
+test('a match joins Live when it starts and leaves when it ends', async ({
+  phone,
+  page,
+  devServices,
+}) => {
+  const match = await createMatch(devServices, {status: 'scheduled'});
+  await openFollowedScores(phone, [match]);
+  await expect(page.getByText('None of your favorites here')).toBeVisible();
+
+  await startMatch(devServices, match);
+  await expect(getMatchRow(page, match)).toContainText('Live');
+
+  await finishMatch(devServices, match);
+  await expect(getMatchRow(page, match)).toBeHidden();
+});
+
+test('the last scores open offline', async ({phone, page, devServices}) => {
+  const match = await createMatch(devServices);
+  const row = getMatchRow(page, match);
+  await openFollowedScores(phone, [match]);
+  await expect(row).toBeVisible();
+  await updateMatch(devServices, match, NEW_SCORE);
+  await expect(row).toHaveAccessibleName(/5–2/);
+  await phone.setOffline(true);
+  await expect(page.getByRole('status')).toContainText('Offline');
+
+  await phone.restart();
+  await phone.openTab('Scores');
+  await page.getByRole('radio', {name: 'Following'}).click();
+
+  await expect(row).toHaveAccessibleName(/5–2/);
+  await expect(page.getByRole('status')).toContainText('Offline');
+});
+
+test('a followed player’s match leads Home’s strip and opens live', async ({
+  phone,
+  page,
+  devServices,
+}) => {
+  const match = await createMatch(devServices);
+  await openFollowedScores(phone, [match]);
+  await phone.openTab('Home');
+  const strip = page.getByRole('group', {name: 'Live and next matches'});
+  await strip.getByRole('button').first().click();
+  await expect(page.getByRole('link', {name: match.playerA})).toBeVisible();
+
+  await updateMatch(devServices, match, NEW_SCORE);
+
+  await expect(page.getByRole('group', {name: /5–2/})).toBeVisible();
+});

@@ -1,10 +1,12 @@
 /** The release entry point. */
 import 'react-native-get-random-values';
-import {registerRootComponent} from 'expo';
-import {createElement} from 'react';
-import {App} from 'App';
+import {AndroidWidgetView} from 'features/widget/AndroidWidgetView';
+import {registerApp} from 'registerApp';
 import {createNativeDependencies} from 'services/native/dependencies';
+import {registerHomeWidget} from 'services/native/homeWidget';
 
-const dependencies = createNativeDependencies('https://api.changeover.example');
+const homeWidget = registerHomeWidget(AndroidWidgetView);
 
-registerRootComponent(() => createElement(App, {dependencies}));
+registerApp(() =>
+  createNativeDependencies(process.env.EXPO_PUBLIC_API_BASE_URL, homeWidget),
+);

@@ -4,6 +4,7 @@ import {RealtimeClient} from 'services/realtime/RealtimeClient';
 import type {WebViewProps} from 'services/webView';
 import {BufferedEmitter} from 'utils/BufferedEmitter';
 import {createFakeServices} from '../dev/fakes/createFakeServices';
+import {FakeHomeWidget} from '../dev/fakes/FakeHomeWidget';
 import {FakeNetworkMonitor} from '../dev/fakes/FakeNetworkMonitor';
 import {FakeImagePicker} from './FakeImagePicker';
 import {FakeServer} from './FakeServer';
@@ -63,6 +64,7 @@ export function createTestDependencies() {
         longitude: 145,
       })),
     },
+    homeWidget: new FakeHomeWidget(),
     httpClient: server.httpClient,
     imageCache: {clearImages: jest.fn(async () => {})},
     imagePicker: new FakeImagePicker(),

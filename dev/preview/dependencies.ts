@@ -5,6 +5,7 @@ import {NativeMediaPlayer} from 'services/native/NativeMediaPlayer';
 import {RealtimeClient} from 'services/realtime/RealtimeClient';
 import {createSocket} from 'services/realtime/socket';
 import {createFakeServices} from '../fakes/createFakeServices';
+import {FakeHomeWidget} from '../fakes/FakeHomeWidget';
 import {cookieStorage} from './fakes/cookieStorage';
 import {createBrowserDeepLinks} from './fakes/deepLinks';
 import {browserDeviceInfo} from './fakes/deviceInfo';
@@ -29,6 +30,7 @@ export function createPreviewDependencies() {
     EmbeddedPlayer: IframeEmbeddedPlayer,
     fileExporter: browserFileExporter,
     geolocation: browserGeolocation,
+    homeWidget: new FakeHomeWidget(),
     httpClient: axios.create(),
     // A page cannot clear the browser's cache.
     imageCache: {clearImages: async () => {}},

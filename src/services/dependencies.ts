@@ -18,6 +18,7 @@ import type {
   MediaPlayerComponent,
 } from './videoPlayers';
 import type {WebViewComponent} from './webView';
+import type {HomeWidget} from './widget/homeWidget';
 
 /** Everything outside JavaScript that the app uses. Each entry point builds one. */
 export interface AppDependencies extends ApiConnection {
@@ -28,6 +29,7 @@ export interface AppDependencies extends ApiConnection {
   EmbeddedPlayer: EmbeddedPlayerComponent;
   fileExporter: FileExporter;
   geolocation: Geolocation;
+  homeWidget: HomeWidget;
   imageCache: ImageCache;
   imagePicker: ImagePicker;
   MediaPlayer: MediaPlayerComponent;

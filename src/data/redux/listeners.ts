@@ -9,6 +9,7 @@ import {addScoreCacheListeners} from './scoreCache/listeners';
 import {addSessionListeners} from './session/listeners';
 import {addLocationListener} from './settings/location';
 import type {StartListening} from './types';
+import {addWidgetSettingsListener} from './widget/settingsListener';
 
 /** Registers every long-running flow. */
 export function addListeners(startListening: StartListening): void {
@@ -22,4 +23,5 @@ export function addListeners(startListening: StartListening): void {
   addRealtimeListener(startListening);
   addScoreCacheListeners(startListening);
   addSessionListeners(startListening);
+  addWidgetSettingsListener(startListening);
 }

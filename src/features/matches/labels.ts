@@ -68,8 +68,10 @@ export function formatCalendarDay(
   return formatDay(localDate.valueOf(), now, timeZone);
 }
 
+type MatchStart = Pick<Match, 'startTime' | 'startTimeType'>;
+
 export function formatStartDay(
-  match: Match,
+  match: MatchStart,
   now: number,
   timeZone: string,
 ): string {
@@ -80,7 +82,7 @@ export function formatStartDay(
 
 /** "Today 19:30", "Today, not before 19:30" or "Jan 30". */
 export function formatStartTime(
-  match: Match,
+  match: MatchStart,
   now: number,
   format: TimeFormat,
 ): string {

@@ -3,6 +3,7 @@ import axios from 'axios';
 import type {AppDependencies} from '../dependencies';
 import {RealtimeClient} from '../realtime/RealtimeClient';
 import {createSocket} from '../realtime/socket';
+import type {HomeWidget} from '../widget/homeWidget';
 import {AdRemovalAdSlot} from './AdRemovalAdSlot';
 import {nativeBilling} from './billing';
 import {createNativeDeepLinks} from './deepLinks';
@@ -19,7 +20,10 @@ import {nativePushRegistrar} from './pushRegistrar';
 import {nativeSharing} from './sharing';
 import {nativeTokenStorage} from './tokenStorage';
 
-export function createNativeDependencies(apiBaseUrl: string): AppDependencies {
+export function createNativeDependencies(
+  apiBaseUrl: string,
+  homeWidget: HomeWidget,
+): AppDependencies {
   return {
     AdSlot: AdRemovalAdSlot,
     apiBaseUrl,
@@ -29,6 +33,7 @@ export function createNativeDependencies(apiBaseUrl: string): AppDependencies {
     EmbeddedPlayer: NativeEmbeddedPlayer,
     fileExporter: nativeFileExporter,
     geolocation: nativeGeolocation,
+    homeWidget,
     httpClient: axios.create(),
     imageCache: nativeImageCache,
     imagePicker: nativeImagePicker,

@@ -34,7 +34,9 @@ function checkBundle(platform: string, fileName: string): void {
   }
   const {size} = statSync(path.join(OUTPUT_DIRECTORY, fileName));
   const megabytes = (size / BYTES_PER_MEGABYTE).toFixed(2);
-  console.log(`${platform}: ${megabytes} MB of bytecode, ${sources.length} modules`);
+  console.log(
+    `${platform}: ${megabytes} MB of bytecode, ${sources.length} modules`,
+  );
 }
 
 const {status} = spawnSync(

@@ -3,20 +3,14 @@ import {spawn, spawnSync} from 'node:child_process';
 import {existsSync} from 'node:fs';
 import {constants} from 'node:os';
 import path from 'node:path';
+import {exitWithError, loadEnvFile, ROOT_DIRECTORY} from './environment';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
-const ENV_FILE = path.join(ROOT_DIRECTORY, '.env');
 const INSTALL_COMMAND = '`poetry -C server install`';
 // One package of each dependency group, so that a partial install is detected.
 const REQUIRED_PACKAGES = ['apiflask', 'aiosmtpd'];
 const FORWARDED_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 const SIGNAL_EXIT_CODE_BASE = 128;
-
-function exitWithError(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
 
 function findVirtualenv(): string {
   const projectVirtualenv = path.join(SERVER_DIRECTORY, '.venv');
@@ -54,9 +48,7 @@ function runServerModule([moduleName, ...moduleArguments]: string[]): void {
   if (!moduleName) {
     exitWithError('Usage: runServerModule.ts <module> [arguments]');
   }
-  if (existsSync(ENV_FILE)) {
-    process.loadEnvFile(ENV_FILE);
-  }
+  loadEnvFile();
   const pythonPath = path.join(findVirtualenv(), 'bin', 'python');
   if (!hasRequiredPackages(pythonPath)) {
     exitWithError(

@@ -1,7 +1,7 @@
 /** SVG fragments of the app's mark. Each is centred on the origin of a 100 × 100 view box. */
 import {colors, fonts, gradients, SKEW_DEGREES, type GradientStop} from 'theme';
 
-const BALL_RADIUS = 19.5;
+const BALL_RADIUS = 22;
 const BALL_STOPS: GradientStop[] = [
   {offset: 0, color: '#EAFA86'},
   {offset: 0.55, color: colors.success},
@@ -18,14 +18,14 @@ export function drawStops(stops: GradientStop[]): string {
 }
 
 function drawPlate(attributes: string): string {
-  return `<rect x="-33.5" y="-28" width="67" height="56" rx="13" transform="skewX(${SKEW_DEGREES})" ${attributes}/>`;
+  return `<rect x="-34" y="-30" width="68" height="60" rx="13" transform="skewX(${SKEW_DEGREES})" ${attributes}/>`;
 }
 
 function drawSeams(color: string, width: number): string {
   return `
     <clipPath id="ball"><circle r="${BALL_RADIUS}"/></clipPath>
     <g clip-path="url(#ball)">
-      <path d="M-17 -15C-3 -9 -3 9 -17 15M17 -15C3 -9 3 9 17 15" transform="rotate(32)"
+      <path d="M-19 -17C-3.5 -10 -3.5 10 -19 17M19 -17C3.5 -10 3.5 10 19 17" transform="rotate(32)"
         fill="none" stroke="${color}" stroke-width="${width}"/>
     </g>`;
 }

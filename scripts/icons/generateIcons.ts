@@ -37,16 +37,51 @@ interface ImageFile {
 }
 
 const IMAGE_FILES: ImageFile[] = [
-  {path: `${IOS_ASSETS}/AppIcon.appiconset/AppIcon.png`, drawing: BACKGROUND + MARK, width: 1024, isOpaque: true},
-  {path: `${IOS_ASSETS}/LaunchLogo.imageset/LaunchLogo@3x.png`, drawing: LOGO, width: 864},
+  {
+    path: `${IOS_ASSETS}/AppIcon.appiconset/AppIcon.png`,
+    drawing: BACKGROUND + MARK,
+    width: 1024,
+    isOpaque: true,
+  },
+  {
+    path: `${IOS_ASSETS}/LaunchLogo.imageset/LaunchLogo@3x.png`,
+    drawing: LOGO,
+    width: 864,
+  },
   {path: `${MIPMAPS}/ic_launcher.png`, drawing: ROUND_ICON, width: 192},
-  {path: `${MIPMAPS}/ic_launcher_background.png`, drawing: BACKGROUND, width: 432},
-  {path: `${MIPMAPS}/ic_launcher_foreground.png`, drawing: scaleDrawing(MARK, ADAPTIVE_SCALE), width: 432},
-  {path: `${MIPMAPS}/ic_launcher_monochrome.png`, drawing: scaleDrawing(MARK_SILHOUETTE, ADAPTIVE_SCALE), width: 432},
-  {path: `${DRAWABLES}/ic_notification.png`, drawing: scaleDrawing(BALL_SILHOUETTE, 2.25), width: 96},
+  {
+    path: `${MIPMAPS}/ic_launcher_background.png`,
+    drawing: BACKGROUND,
+    width: 432,
+  },
+  {
+    path: `${MIPMAPS}/ic_launcher_foreground.png`,
+    drawing: scaleDrawing(MARK, ADAPTIVE_SCALE),
+    width: 432,
+  },
+  {
+    path: `${MIPMAPS}/ic_launcher_monochrome.png`,
+    drawing: scaleDrawing(MARK_SILHOUETTE, ADAPTIVE_SCALE),
+    width: 432,
+  },
+  {
+    path: `${DRAWABLES}/ic_notification.png`,
+    drawing: scaleDrawing(BALL_SILHOUETTE, 2),
+    width: 96,
+  },
   {path: `${DRAWABLES}/launch_logo.png`, drawing: LOGO, width: 1152},
-  {path: `${DRAWABLES}/launch_mark.png`, drawing: scaleDrawing(MARK, ADAPTIVE_SCALE), width: 1152},
-  {path: `${DRAWABLES}/widget_preview.png`, drawing: WIDGET_PREVIEW, width: 1280, height: 680, viewBox: '0 0 320 170'},
+  {
+    path: `${DRAWABLES}/launch_mark.png`,
+    drawing: scaleDrawing(MARK, ADAPTIVE_SCALE),
+    width: 1152,
+  },
+  {
+    path: `${DRAWABLES}/widget_preview.png`,
+    drawing: WIDGET_PREVIEW,
+    width: 1280,
+    height: 680,
+    viewBox: '0 0 320 170',
+  },
 ];
 
 async function buildFontFaces(): Promise<string> {

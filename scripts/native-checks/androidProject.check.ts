@@ -6,7 +6,7 @@ import {listFiles} from './files';
 const SOURCE_DIRECTORY = 'android/app/src/main';
 const MANIFEST_FILE = `${SOURCE_DIRECTORY}/AndroidManifest.xml`;
 // Defined by AppCompat and react-native-android-widget.
-const LIBRARY_RESOURCE_PATTERN = /^drawable\/abc_|^layout\/rn_widget$/;
+const LIBRARY_RESOURCE_PATTERN = /\/(abc_|rn_widget$)/;
 
 /** Returns the capture groups of each match, joined by slashes. */
 function listMatches(text: string, pattern: RegExp): string[] {

@@ -7,10 +7,16 @@ type Platform = 'android' | 'ios';
 
 const PLATFORMS: Platform[] = ['android', 'ios'];
 const {dependencies} = JSON.parse(readFileSync('package.json', 'utf8'));
+// The Podfile and the Gradle plugin link React Native itself.
+const libraryNames = Object.keys(dependencies).filter(
+  name => name !== 'react-native',
+);
 
 function runAutolinking<Result>(command: string, platform: Platform): Result {
   const options = ['--platform', platform, '--json'];
-  return JSON.parse(runCommand('expo-modules-autolinking', command, ...options));
+  return JSON.parse(
+    runCommand('expo-modules-autolinking', command, ...options),
+  );
 }
 
 function hasNativeCode(packageName: string, platform: Platform): boolean {
@@ -22,8 +28,14 @@ function hasNativeCode(packageName: string, platform: Platform): boolean {
 }
 
 function listLinkedPackages(platform: Platform): string[] {
-  const expoConfig = runAutolinking<{modules: {packageName: string}[]}>('resolve', platform);
-  const reactNativeConfig = runAutolinking<{dependencies: object}>('react-native-config', platform);
+  const expoConfig = runAutolinking<{modules: {packageName: string}[]}>(
+    'resolve',
+    platform,
+  );
+  const reactNativeConfig = runAutolinking<{dependencies: object}>(
+    'react-native-config',
+    platform,
+  );
   return [
     ...expoConfig.modules.map(({packageName}) => packageName),
     ...Object.keys(reactNativeConfig.dependencies),
@@ -35,7 +47,7 @@ for (const platform of PLATFORMS) {
     const linkedPackages = listLinkedPackages(platform);
 
     test('links every dependency that has native code', () => {
-      const unlinkedPackages = Object.keys(dependencies).filter(
+      const unlinkedPackages = libraryNames.filter(
         name => hasNativeCode(name, platform) && !linkedPackages.includes(name),
       );
       assert.deepEqual(unlinkedPackages, []);
@@ -43,13 +55,18 @@ for (const platform of PLATFORMS) {
 
     test('links every local module', () => {
       const unlinkedModules = readdirSync('modules').filter(
-        name => existsSync(`modules/${name}/${platform}`) && !linkedPackages.includes(name),
+        name =>
+          existsSync(`modules/${name}/${platform}`) &&
+          !linkedPackages.includes(name),
       );
       assert.deepEqual(unlinkedModules, []);
     });
 
     test('finds one version of each native package', () => {
-      const report = runAutolinking<{duplicates: unknown[]}>('verify', platform);
+      const report = runAutolinking<{duplicates: unknown[]}>(
+        'verify',
+        platform,
+      );
       assert.deepEqual(report.duplicates, []);
     });
   });

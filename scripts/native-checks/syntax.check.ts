@@ -43,7 +43,11 @@ for (const [languageName, patterns] of Object.entries(PATTERNS_BY_LANGUAGE)) {
 }
 
 test('property lists parse', () => {
-  for (const filePath of listFiles('*.plist', '*.entitlements', '*.xcprivacy')) {
+  for (const filePath of listFiles(
+    '*.plist',
+    '*.entitlements',
+    '*.xcprivacy',
+  )) {
     assert.doesNotThrow(() => readPlist(filePath), filePath);
   }
 });

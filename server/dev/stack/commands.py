@@ -51,7 +51,12 @@ def build_python_command(name: str, arguments: list[str], settings: DevSettings)
 def build_metro_command(settings: DevSettings) -> Command:
     arguments = build_npm_arguments("start", settings.metro_port)
     host_flag = "--localhost" if settings.host.is_loopback else "--lan"
-    environment = {"EXPO_OFFLINE": "1", "EXPO_NO_TELEMETRY": "1", "EXPO_UNSTABLE_HEADLESS": "1"}
+    environment = {
+        "DEV_API_URL": settings.api_url,
+        "EXPO_NO_TELEMETRY": "1",
+        "EXPO_OFFLINE": "1",
+        "EXPO_UNSTABLE_HEADLESS": "1",
+    }
     return Command("metro", [*arguments, host_flag], ROOT_DIRECTORY, environment)
 
 

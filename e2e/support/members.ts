@@ -121,3 +121,17 @@ export async function pickPhotos(button: Locator, paths = [PHOTO_PATH]) {
   await button.click();
   await (await fileChooser).setFiles(paths);
 }
+
+/** Opens Profile from a tab, then presses each of `buttonNames` in turn. */
+export async function openFromProfile(page: Page, ...buttonNames: string[]) {
+  for (const name of ['Profile', ...buttonNames]) {
+    await page.getByRole('button', {name, exact: true}).first().click();
+  }
+}
+
+export async function revokeSession(
+  api: APIRequestContext,
+  {headers}: TestMember,
+) {
+  await api.post('/auth/sign-out', {headers, data: {}});
+}

@@ -47,7 +47,7 @@ export function AvatarRow({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {trailing}
+      <View style={styles.trailing}>{trailing}</View>
     </View>
   );
 }

@@ -14,7 +14,6 @@ const MAX_IDS_PER_REQUEST = 100;
 const SUGGESTION_REQUESTS: ListTopicsApiArg[] = [
   {type: 'player', limit: 18},
   {type: 'tournament', limit: 12},
-  {type: 'tour'},
 ];
 
 /** Sends one `GET /topics` per entry of `paramsList` and joins the items, or returns the first error. */
@@ -49,7 +48,7 @@ export const topicsApi = generatedApi.injectEndpoints({
           baseQuery,
         ),
     }),
-    /** The most prominent players and tournaments, and the tours. */
+    /** The most prominent players and tournaments. */
     listSuggestedTopics: build.query<Topic[], void>({
       queryFn: (_argument, _api, _options, baseQuery) =>
         fetchTopicLists(SUGGESTION_REQUESTS, baseQuery),

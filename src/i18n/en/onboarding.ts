@@ -6,7 +6,6 @@ export const onboarding = {
     searchPlaceholder: 'Search players and tournaments',
     showMore: 'Show more',
     showFewer: 'Show fewer',
-    fallbackTitle: 'Or start with a tour',
     selectionRequired: 'Pick at least one',
     continue: 'Continue with %{topicCount}',
   },

@@ -30,12 +30,8 @@ export const topics = {
     blockedSourceIds:
       'You can block up to %{maxItems} sources. Unblock one to make room.',
   },
-  types: {
-    player: 'Player',
-    tournament: 'Tournament',
-    tour: 'Tour',
-    theme: 'Theme',
-  },
+  court: '%{surface} court',
+  surfaces: {hard: 'Hard', clay: 'Clay', grass: 'Grass', indoor: 'Indoor'},
   groups: {
     player: 'Players',
     tournament: 'Tournaments',
@@ -65,5 +61,4 @@ export const topics = {
   },
   sourceKinds: {web: 'News site', video: 'Video channel'},
   tours: {men: 'Men’s tour', women: 'Women’s tour'},
-  surfaces: {hard: 'Hard', clay: 'Clay', grass: 'Grass', indoor: 'Indoor'},
 };

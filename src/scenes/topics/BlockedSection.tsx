@@ -2,28 +2,27 @@ import {AvatarRowsSkeleton} from 'components/AvatarRow/AvatarRowsSkeleton';
 import {EmptyState} from 'components/EmptyState';
 import {translate} from 'i18n';
 import {RowList} from './RowList';
-import {useBlockedRows} from './useSectionRows';
+import {useBlockedRows} from './useBlockedRows';
 
 export function BlockedSection({onDiscover}: {onDiscover: () => void}) {
-  const {rows, isLoading, isEmpty} = useBlockedRows();
+  const {rows, isLoading} = useBlockedRows();
   if (isLoading) {
     return <AvatarRowsSkeleton />;
   }
   return (
     <RowList
       data={rows}
+      hasMoreButtons={false}
       ListEmptyComponent={
-        isEmpty ? (
-          <EmptyState
-            icon="cancel"
-            title={translate('topics.emptyBlocked.title')}
-            message={translate('topics.emptyBlocked.message')}
-            action={{
-              label: translate('topics.emptyBlocked.action'),
-              onPress: onDiscover,
-            }}
-          />
-        ) : null
+        <EmptyState
+          icon="cancel"
+          title={translate('topics.emptyBlocked.title')}
+          message={translate('topics.emptyBlocked.message')}
+          action={{
+            label: translate('topics.emptyBlocked.action'),
+            onPress: onDiscover,
+          }}
+        />
       }
     />
   );

@@ -2,7 +2,7 @@ import {AvatarRowsSkeleton} from 'components/AvatarRow/AvatarRowsSkeleton';
 import {EmptyState} from 'components/EmptyState';
 import {translate} from 'i18n';
 import {RowList} from './RowList';
-import {useFollowingRows} from './useSectionRows';
+import {useFollowingRows} from './useFollowingRows';
 
 export function FollowingSection({onDiscover}: {onDiscover: () => void}) {
   const {rows, isLoading, isEmpty} = useFollowingRows();

@@ -31,7 +31,7 @@ function UncachedTopicRow({id}: {id: string}) {
 
 interface ListRowProps {
   row: Row;
-  onOpenActions: (topic: TopicSummary) => void;
+  onOpenActions?: (topic: TopicSummary) => void;
 }
 
 export const ListRow = memo(function ListRowContent({
@@ -59,16 +59,18 @@ export const ListRow = memo(function ListRowContent({
           trailing={
             <>
               <FollowButton topic={row.topic} />
-              <IconButton
-                icon="dots-horizontal"
-                size={20}
-                color="mutedText"
-                label={translate('topics.actionLabels.more', {
-                  name: row.topic.name,
-                })}
-                style={styles.moreButton}
-                onPress={() => onOpenActions(row.topic)}
-              />
+              {onOpenActions && (
+                <IconButton
+                  icon="dots-horizontal"
+                  size={20}
+                  color="mutedText"
+                  label={translate('topics.actionLabels.more', {
+                    name: row.topic.name,
+                  })}
+                  style={styles.moreButton}
+                  onPress={() => onOpenActions(row.topic)}
+                />
+              )}
             </>
           }
         />

@@ -12,6 +12,7 @@ import {styles} from './styles';
 interface RowListProps extends Omit<FlashListProps<Row>, 'renderItem'> {
   refresh?: RefreshState;
   pagination?: PaginationState;
+  hasMoreButtons?: boolean;
 }
 
 function getRowKey(row: Row): string {
@@ -23,7 +24,7 @@ function getRowKind(row: Row): string {
 }
 
 /** The list of one section, with the sheet behind its "more" buttons. */
-export function RowList(props: RowListProps) {
+export function RowList({hasMoreButtons = true, ...props}: RowListProps) {
   const listRef = useTabReselect<Row>(() => props.refresh?.onRefresh());
   // The topic outlives `isSheetVisible`, so that the sheet keeps its content while it closes.
   const [sheetTopic, setSheetTopic] = useState<TopicSummary>();
@@ -34,8 +35,13 @@ export function RowList(props: RowListProps) {
     setSheetVisible(true);
   }, []);
   const renderRow = useCallback<ListRenderItem<Row>>(
-    ({item}) => <ListRow row={item} onOpenActions={openSheet} />,
-    [openSheet],
+    ({item}) => (
+      <ListRow
+        row={item}
+        onOpenActions={hasMoreButtons ? openSheet : undefined}
+      />
+    ),
+    [hasMoreButtons, openSheet],
   );
 
   return (

@@ -2,12 +2,7 @@ import type {Source, SourceSummary, TopicType} from 'data/api/generated/client';
 import type {TopicSummary} from 'types/topic';
 import {normalizeSearchText} from 'utils/searchText';
 
-export const TOPIC_TYPES: TopicType[] = [
-  'player',
-  'tournament',
-  'tour',
-  'theme',
-];
+const TOPIC_TYPES: TopicType[] = ['player', 'tournament', 'tour', 'theme'];
 
 type GroupName = TopicType | 'source' | 'other' | 'suggested';
 

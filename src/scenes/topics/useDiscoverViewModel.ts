@@ -8,16 +8,17 @@ import {getPaginationState} from 'features/query-state/getPaginationState';
 import {useRefresh} from 'features/query-state/useRefresh';
 import {useTopicSearch} from 'features/topics/useTopicSearch';
 import {translate} from 'i18n';
-import {
-  buildSearchGroups,
-  createSourceRow,
-  createTopicRow,
-  TOPIC_TYPES,
-} from './rows';
+import {buildSearchGroups, createSourceRow, createTopicRow} from './rows';
 
 type Category = TopicType | 'source';
 
-const CATEGORIES: Category[] = [...TOPIC_TYPES, 'source'];
+const CATEGORIES: Category[] = [
+  'player',
+  'tournament',
+  'source',
+  'tour',
+  'theme',
+];
 
 function useCategoryList(category: Category) {
   const isSourceList = category === 'source';

@@ -1,11 +1,10 @@
 import {StyleSheet} from 'react-native';
-import {colors, radii} from 'theme';
+import {radii} from 'theme';
 
 export const styles = StyleSheet.create({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
-    backgroundColor: colors.control,
   },
 });

@@ -6,16 +6,24 @@ import {QueryFallback} from 'features/query-state/QueryFallback';
 import {MAIN_TOURS} from 'features/topics/mainTours';
 import {useTopicCache} from 'features/topics/useTopicCache';
 import {translate} from 'i18n';
-import type {TopicSummary} from 'types/topic';
-import {listVisibleTopics} from './listVisibleTopics';
+import {listVisibleTopics, type TopicChoices} from './listVisibleTopics';
 import {styles} from './styles';
 import {TileSection, TileSectionSkeleton} from './TileSection';
 import {ChipOption} from './TopicOptions';
 
-function ChipSection({title, topics}: {title: string; topics: TopicSummary[]}) {
+interface ChipSectionProps {
+  type: 'tour' | 'theme';
+  choices: TopicChoices;
+}
+
+function ChipSection({type, choices}: ChipSectionProps) {
+  const topics = listVisibleTopics(choices, type);
   return topics.length === 0 ? null : (
     <>
-      <SectionHeader variant="overline" title={title} />
+      <SectionHeader
+        variant="overline"
+        title={translate(`topics.groups.${type}`)}
+      />
       <View style={styles.chips}>
         {topics.map(topic => (
           <ChipOption key={topic.id} topic={topic} />
@@ -25,48 +33,37 @@ function ChipSection({title, topics}: {title: string; topics: TopicSummary[]}) {
   );
 }
 
+const SKELETON = (
+  <Skeleton>
+    <TileSectionSkeleton type="player" />
+    <TileSectionSkeleton type="tournament" />
+  </Skeleton>
+);
+
+/** The tours need no request, so the user can continue when the other suggestions fail to load. */
 export function Suggestions() {
   const query = useListSuggestedTopicsQuery();
   const {topicsById} = useTopicCache();
-
-  if (!query.data) {
-    return (
-      <View style={styles.fallback}>
-        <QueryFallback
-          query={query}
-          skeleton={
-            <Skeleton>
-              <TileSectionSkeleton type="player" />
-              <TileSectionSkeleton type="tournament" />
-            </Skeleton>
-          }
-        />
-        {query.isError && (
-          <ChipSection
-            title={translate('onboarding.topics.fallbackTitle')}
-            topics={MAIN_TOURS}
-          />
-        )}
-      </View>
-    );
-  }
-
   const choices = {
-    suggestedTopics: query.data,
+    suggestedTopics: [...(query.data ?? []), ...MAIN_TOURS],
     cachedTopics: Object.values(topicsById),
   };
+
   return (
-    <View style={styles.inset}>
-      <TileSection type="player" choices={choices} />
-      <TileSection type="tournament" choices={choices} />
-      <ChipSection
-        title={translate('topics.groups.tour')}
-        topics={listVisibleTopics(choices, 'tour')}
-      />
-      <ChipSection
-        title={translate('topics.groups.theme')}
-        topics={listVisibleTopics(choices, 'theme')}
-      />
+    <View style={styles.suggestions}>
+      {query.data && (
+        <>
+          <TileSection type="player" choices={choices} />
+          <TileSection type="tournament" choices={choices} />
+        </>
+      )}
+      {!query.isLoading && (
+        <>
+          <ChipSection type="tour" choices={choices} />
+          <ChipSection type="theme" choices={choices} />
+        </>
+      )}
+      {!query.data && <QueryFallback query={query} skeleton={SKELETON} />}
     </View>
   );
 }

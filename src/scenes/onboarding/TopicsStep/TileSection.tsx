@@ -5,18 +5,17 @@ import {SkeletonBlock} from 'components/Skeleton';
 import {translate} from 'i18n';
 import {radii} from 'theme';
 import {listVisibleTopics, type TopicChoices} from './listVisibleTopics';
+import {selectTileArtwork} from './selectTileArtwork';
 import {PLAYER_TILE_HEIGHT, styles, TOURNAMENT_TILE_HEIGHT} from './styles';
 import {PlayerOption, TournamentOption} from './TopicOptions';
 
 const LAYOUTS = {
   player: {
-    Option: PlayerOption,
     cellStyle: styles.playerCell,
     tileHeight: PLAYER_TILE_HEIGHT,
     collapsedCount: 6,
   },
   tournament: {
-    Option: TournamentOption,
     cellStyle: styles.tournamentCell,
     tileHeight: TOURNAMENT_TILE_HEIGHT,
     collapsedCount: 4,
@@ -30,7 +29,7 @@ interface TileSectionProps {
 
 export function TileSection({type, choices}: TileSectionProps) {
   const [isExpanded, setExpanded] = useState(false);
-  const {Option, cellStyle, collapsedCount} = LAYOUTS[type];
+  const {cellStyle, collapsedCount} = LAYOUTS[type];
   const topics = listVisibleTopics(
     choices,
     type,
@@ -38,7 +37,7 @@ export function TileSection({type, choices}: TileSectionProps) {
   );
 
   return (
-    <View style={styles.tileSection}>
+    <View>
       <SectionHeader
         variant="overline"
         title={translate(`topics.groups.${type}`)}
@@ -52,9 +51,16 @@ export function TileSection({type, choices}: TileSectionProps) {
         }}
       />
       <View style={styles.grid}>
-        {topics.map(topic => (
+        {topics.map((topic, index) => (
           <View key={topic.id} style={cellStyle}>
-            <Option topic={topic} />
+            {type === 'player' ? (
+              <PlayerOption topic={topic} />
+            ) : (
+              <TournamentOption
+                topic={topic}
+                artwork={selectTileArtwork(topic, topics.slice(0, index))}
+              />
+            )}
           </View>
         ))}
       </View>

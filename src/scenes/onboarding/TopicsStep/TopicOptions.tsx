@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {artwork} from 'assets';
+import type {ImageAsset} from 'assets';
 import {AvatarRow} from 'components/AvatarRow';
 import {Chip} from 'components/Chip';
 import {Gradient} from 'components/Gradient';
@@ -55,7 +55,10 @@ export function PlayerOption({topic}: TopicOptionProps) {
   );
 }
 
-export function TournamentOption({topic}: TopicOptionProps) {
+export function TournamentOption({
+  topic,
+  artwork,
+}: TopicOptionProps & {artwork: ImageAsset}) {
   const {isFollowed, checkboxProps} = useFollowCheckbox(topic);
   return (
     <Touchable
@@ -65,9 +68,7 @@ export function TournamentOption({topic}: TopicOptionProps) {
         styles.tournamentTile,
         isFollowed && styles.selectedTile,
       ]}>
-      <Picture
-        artwork={artwork[topic.surface ?? 'hard'].overhead}
-        style={StyleSheet.absoluteFill}>
+      <Picture artwork={artwork} style={StyleSheet.absoluteFill}>
         <Gradient name="tileScrim" direction="horizontal" />
       </Picture>
       <Text variant="label" style={styles.tournamentName} isCompact>

@@ -7,16 +7,13 @@ const CELL_PADDING = spacing.xs;
 
 export const styles = StyleSheet.create({
   inset: {marginHorizontal: SCREEN_MARGIN},
-  fallback: {flexGrow: 1, marginHorizontal: SCREEN_MARGIN},
+  suggestions: {flexGrow: 1, marginHorizontal: SCREEN_MARGIN},
   searchResults: {flexGrow: 1, paddingTop: spacing.sm},
-  // The header's action is a full touch target, which already provides the space above.
-  tileSection: {marginTop: -spacing.sm},
-  skeletonTitle: {paddingTop: 20, paddingBottom: spacing.lg},
+  skeletonTitle: {paddingTop: 28, paddingBottom: spacing.lg},
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     margin: -CELL_PADDING,
-    marginTop: -spacing.sm,
   },
   playerCell: {width: '33.33%', padding: CELL_PADDING},
   tournamentCell: {width: '50%', padding: CELL_PADDING},

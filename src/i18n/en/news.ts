@@ -28,7 +28,7 @@ export const news = {
   },
   home: {
     offline: 'showing stories from %{time}',
-    refreshFailed: 'Can’t refresh',
+    refreshFailed: 'Can’t update',
     updatedAt: 'updated %{time}',
     newStories: 'New stories',
     emptyTitle: 'No stories yet',

@@ -35,6 +35,13 @@ export const gradients = {
     {offset: 0, color: colors.background, opacity: 0.8},
     {offset: 1, color: colors.background, opacity: 0.3},
   ],
+  /** Blends the lower edge of a picture into its card, behind the first line of a headline. */
+  cardScrim: [
+    {offset: 0.42, color: colors.card, opacity: 0},
+    {offset: 0.58, color: colors.card, opacity: 0.2},
+    {offset: 0.76, color: colors.card, opacity: 0.66},
+    {offset: 0.99, color: colors.card},
+  ],
   /** Dims a header picture and blends its lower edge into the screen. */
   headerScrim: [
     {offset: 0, color: colors.background, opacity: 0.55},

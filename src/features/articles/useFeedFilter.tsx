@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {FilterOption} from 'components/FilterChips';
-import {Flag} from 'components/Flag';
 import type {FeedParams} from 'data/api/feedApi';
+import {TopicFlag} from 'features/topics/TopicFlag';
 import {useFollowedTopics} from 'features/topics/useFollowedTopics';
 import {translate} from 'i18n';
 import type {TopicSummary} from 'types/topic';
@@ -21,11 +21,10 @@ export interface FeedFilter {
 }
 
 function createTopicOption(topic: TopicSummary): FilterOption<FeedFilterValue> {
-  const hasFlag = topic.type === 'player' && topic.country !== null;
   return {
     value: `topic:${topic.id}`,
     label: topic.shortName,
-    leading: hasFlag && <Flag country={topic.country} width={18} />,
+    leading: <TopicFlag topic={topic} />,
   };
 }
 

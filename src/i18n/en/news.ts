@@ -14,6 +14,7 @@ export const news = {
     share: 'Share',
     shareFailed: 'We couldn’t share that. Please try again.',
     block: 'Block source',
+    unblock: 'Unblock source',
     blockDescription: 'Hide everything from %{source}',
   },
   blocking: {
@@ -29,7 +30,7 @@ export const news = {
   home: {
     offline: 'showing stories from %{time}',
     refreshFailed: 'Can’t update',
-    updatedAt: 'updated %{time}',
+    updatedAt: 'stories from %{time}',
     newStories: 'New stories',
     emptyTitle: 'No stories yet',
     emptyMessage: 'News lands here as soon as it breaks.',
@@ -47,7 +48,7 @@ export const news = {
     moreStories: 'More stories',
     offline: 'the full story needs a connection',
     notFoundTitle: 'This story is gone',
-    notFoundMessage: 'It may be too old, or the link may be wrong.',
+    notFoundMessage: 'The link may be old or mistyped.',
   },
   coverage: {
     title: 'Full coverage',

@@ -54,9 +54,7 @@ export function ArticleContent({article, topics}: ArticleContentProps) {
           variant={isVideo ? 'secondary' : 'primary'}
           label={translate(
             isVideo ? 'news.article.watch' : 'news.article.read',
-            {
-              source: source.name,
-            },
+            {source: source.name},
           )}
           style={styles.readButton}
           onPress={() =>

@@ -115,3 +115,11 @@ test.each([
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+test('part of a cached cluster does not hide a failed request', async () => {
+  dependencies.server.setError(CLUSTER_ROUTE);
+
+  await renderCoverage([cacheArticles(cluster.articles.slice(0, 2))]);
+
+  expect(await screen.findByText('Retry')).toBeOnTheScreen();
+});

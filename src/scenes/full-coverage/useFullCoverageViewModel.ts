@@ -1,5 +1,8 @@
 import {useMemo} from 'react';
 import {useGetClusterQuery} from 'data/api/feedApi';
+import type {Article} from 'data/api/generated/client';
+import {selectIsOnline} from 'data/redux/device/slice';
+import {useAppSelector} from 'data/redux/hooks';
 import {useArticleNavigation} from 'features/articles/useArticleNavigation';
 import {useLocalArticles} from 'features/articles/useLocalArticles';
 import {useShareLink} from 'features/articles/useShareLink';
@@ -7,15 +10,23 @@ import {useUnblockedItems} from 'features/articles/useUnblockedItems';
 import {useRefresh} from 'features/query-state/useRefresh';
 import {buildCoverage} from './buildCoverage';
 
+/** Part of a cluster is shown only offline, and only if it is more than the feed's card. */
+function canShowLocalArticles(articles: Article[], isOnline: boolean): boolean {
+  const isComplete = articles.every(
+    ({articleCount}) => articleCount <= articles.length,
+  );
+  return articles.length > 1 && (isComplete || !isOnline);
+}
+
 export function useFullCoverageViewModel(clusterId: string) {
   const query = useGetClusterQuery({clusterId});
   const localArticles = useLocalArticles('clusterId', clusterId);
+  const isOnline = useAppSelector(selectIsOnline);
   const {openBlockedList} = useArticleNavigation();
 
-  // A single local article is only the feed's card, not the cluster.
   const loadedArticles =
     query.currentData?.articles ??
-    (localArticles.length > 1 ? localArticles : undefined);
+    (canShowLocalArticles(localArticles, isOnline) ? localArticles : undefined);
   const leadArticleId =
     query.currentData?.leadArticleId ?? localArticles[0]?.id;
   const articles = useUnblockedItems(loadedArticles);

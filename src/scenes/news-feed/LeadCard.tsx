@@ -12,14 +12,14 @@ import {styles} from './styles';
 export const LeadCard = memo(function LeadCardContent(card: ArticleCardProps) {
   return (
     <Card role="article" style={styles.leadCard}>
-      <ArticleTouchable {...card}>
+      <ArticleTouchable {...card} style={styles.leadContent}>
         <ArticlePicture {...card} style={styles.leadPicture}>
-          <Gradient name="imageScrim" direction="vertical" />
-          <VideoBadge item={card.item} style={styles.leadVideoBadge} />
-          <Text variant="headline" numberOfLines={4}>
-            {card.item.title}
-          </Text>
+          <Gradient name="cardScrim" direction="vertical" />
         </ArticlePicture>
+        <VideoBadge item={card.item} style={styles.leadVideoBadge} />
+        <Text variant="headline" numberOfLines={4}>
+          {card.item.title}
+        </Text>
       </ArticleTouchable>
       <ArticleFooter {...card} style={styles.leadFooter} />
     </Card>

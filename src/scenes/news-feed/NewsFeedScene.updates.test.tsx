@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {setForeground} from 'data/redux/device/slice';
 import type {AppDispatch} from 'data/redux/types';
+import {STALE_AGE_MS} from 'features/articles/useStaleRefetch';
 import {createTestDependencies} from 'test/createTestDependencies';
 import {createArticle, createFeedPage} from 'test/factories/articles';
 import {
@@ -10,7 +11,6 @@ import {
 } from 'test/renderNewsFeed';
 import {advanceTime, renderScene} from 'test/renderScene';
 import {NewsFeedScene} from '.';
-import {STALE_AGE_MS} from './useStaleRefetch';
 
 const oldArticle = createArticle({id: 'old'});
 const newArticle = createArticle({id: 'new'});

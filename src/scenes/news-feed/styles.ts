@@ -9,19 +9,28 @@ import {
 } from 'theme';
 
 export const LEAD_CARD_HEIGHT = 248;
+const LEAD_PICTURE_HEIGHT = 200;
+const HEADLINE_OVERLAP = 52;
 
 export const styles = StyleSheet.create({
   list: {flex: 1},
   leadCard: {marginHorizontal: SCREEN_MARGIN},
-  leadPicture: {
+  leadContent: {
     minHeight: LEAD_CARD_HEIGHT,
     justifyContent: 'flex-end',
     paddingHorizontal: spacing.lg,
-    // A long headline makes the card taller, so that it stays on the dark part of the scrim.
-    paddingTop: LEAD_CARD_HEIGHT / 2,
+    // A long headline makes the card taller instead of covering the picture's subject.
+    paddingTop: LEAD_PICTURE_HEIGHT - HEADLINE_OVERLAP,
     paddingBottom: TOUCH_TARGET_SIZE,
   },
-  leadVideoBadge: {alignSelf: 'flex-start', marginBottom: spacing.sm},
+  leadPicture: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    height: LEAD_PICTURE_HEIGHT,
+  },
+  leadVideoBadge: {alignSelf: 'flex-start', margin: spacing.lg},
   leadFooter: {right: spacing.lg, bottom: 2, left: spacing.lg},
   newItemsButton: {
     position: 'absolute',

@@ -1,4 +1,9 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
 import {fireEvent, screen} from '@testing-library/react-native';
+import {
+  editPreferences,
+  selectBlockedSourceIds,
+} from 'data/redux/preferences/slice';
 import {selectSavedArticles} from 'data/redux/savedArticles/slice';
 import {createArticle} from 'test/factories/articles';
 import {renderScene} from 'test/renderScene';
@@ -10,10 +15,10 @@ function RowScene() {
   return <ArticleRow item={article} />;
 }
 
-async function openSheet() {
-  const scene = await renderScene(RowScene);
+async function openSheet(actions: UnknownAction[] = []) {
+  const scene = await renderScene(RowScene, {actions});
   await scene.user.press(screen.getByLabelText(/^More options/));
-  await screen.findByLabelText('Block source');
+  await screen.findByLabelText('Story options');
   return scene;
 }
 
@@ -44,6 +49,26 @@ test('"Save for later" stores the article', async () => {
   await user.press(screen.getByLabelText('Save for later'));
 
   expect(selectSavedArticles(store.getState())).toEqual([article]);
+});
+
+test('a double tap acts once', async () => {
+  const {user, store} = await openSheet();
+  const saveButton = screen.getByLabelText('Save for later');
+
+  await user.press(saveButton);
+  await user.press(saveButton);
+
+  expect(selectSavedArticles(store.getState())).toHaveLength(1);
+});
+
+test('an article from a blocked source offers to unblock it', async () => {
+  const {user, store} = await openSheet([
+    editPreferences({type: 'blockSource', sourceId: article.sourceId}),
+  ]);
+
+  await user.press(screen.getByLabelText('Unblock source'));
+
+  expect(selectBlockedSourceIds(store.getState())).toEqual([]);
 });
 
 test('a failed share is reported', async () => {

@@ -3,9 +3,13 @@ import {View} from 'react-native';
 import {MenuRow} from 'components/MenuRow';
 import {Sheet, type SheetProps} from 'components/Sheet';
 import {Text} from 'components/Text';
-import {useAppDispatch} from 'data/redux/hooks';
+import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
+import {selectBlockedSourceIds} from 'data/redux/preferences/slice';
 import {useSavedArticles} from 'features/saved-articles/useSavedArticles';
-import {blockSource} from 'features/source-blocking/sourceActions';
+import {
+  blockSource,
+  unblockSource,
+} from 'features/source-blocking/sourceActions';
 import {translate} from 'i18n';
 import {ArticlePicture} from '../ArticlePicture';
 import {SourceByline} from '../SourceByline';
@@ -23,11 +27,15 @@ export function ArticleActionsSheet({
   const {isSaved, toggleSaved} = useSavedArticles();
   const shareLink = useShareLink();
   const dispatch = useAppDispatch();
+  const blockedSourceIds = useAppSelector(selectBlockedSourceIds);
   const isItemSaved = isSaved(item.id);
 
   function closeAndRun(action: () => void): void {
-    onClose();
-    action();
+    // A second tap can arrive while the sheet closes, and would reverse the first.
+    if (isVisible) {
+      onClose();
+      action();
+    }
   }
 
   return (
@@ -66,15 +74,25 @@ export function ArticleActionsSheet({
         label={translate('news.actions.share')}
         onPress={() => closeAndRun(() => shareLink(item))}
       />
-      <MenuRow
-        isDestructive
-        icon="cancel"
-        label={translate('news.actions.block')}
-        description={translate('news.actions.blockDescription', {
-          source: item.source.name,
-        })}
-        onPress={() => closeAndRun(() => dispatch(blockSource(item.source)))}
-      />
+      {blockedSourceIds.includes(item.sourceId) ? (
+        <MenuRow
+          icon="eye-outline"
+          label={translate('news.actions.unblock')}
+          onPress={() =>
+            closeAndRun(() => dispatch(unblockSource(item.source)))
+          }
+        />
+      ) : (
+        <MenuRow
+          isDestructive
+          icon="cancel"
+          label={translate('news.actions.block')}
+          description={translate('news.actions.blockDescription', {
+            source: item.source.name,
+          })}
+          onPress={() => closeAndRun(() => dispatch(blockSource(item.source)))}
+        />
+      )}
     </Sheet>
   );
 }

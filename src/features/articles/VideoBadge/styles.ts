@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: 3,
     paddingVertical: 2,
     borderRadius: radii.small,
-    backgroundColor: colors.primary,
+    backgroundColor: colors.background,
   },
   duration: {paddingRight: spacing.xs},
 });

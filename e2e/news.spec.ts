@@ -182,7 +182,7 @@ test('a tap on the Home tab scrolls to the top, and another refreshes', async ({
   await phone.launch();
   await expect(leadCard).toBeVisible();
   await scrollFeed(page, 1500);
-  await expect(leadCard).toBeHidden();
+  await expect(leadCard).not.toBeInViewport();
 
   await phone.openTab('Home');
   await expect(page.getByTestId('news-feed')).toHaveJSProperty('scrollTop', 0);

@@ -10,6 +10,7 @@ export const colors = {
 
   border: 'rgba(255, 255, 255, 0.08)',
   controlBorder: 'rgba(255, 255, 255, 0.16)',
+  connector: '#4A4C55',
   liveBorder: 'rgba(255, 52, 52, 0.28)',
   glow: '#FF1414',
 

@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {useGetDigestQuery} from 'data/api/digestApi';
+import {DIGEST_MAX_AGE_SEC, useGetDigestQuery} from 'data/api/digestApi';
 import type {Digest} from 'data/api/generated/client';
 import {useAppSelector} from 'data/redux/hooks';
 import {
@@ -8,13 +8,16 @@ import {
   selectBlocks,
 } from 'data/redux/preferences/blocks';
 
-const MAX_CACHE_AGE_SEC = 300;
+interface DigestOptions {
+  skip?: boolean;
+  refetchOnFocus?: boolean;
+}
 
 /** The card and the scene share one response. Blocks apply to it at once. */
-export function useDigest(since: string | null) {
+export function useDigest(since: string | null, options?: DigestOptions) {
   const query = useGetDigestQuery(
     {since: since ?? undefined},
-    {refetchOnFocus: true, refetchOnMountOrArgChange: MAX_CACHE_AGE_SEC},
+    {...options, refetchOnMountOrArgChange: DIGEST_MAX_AGE_SEC},
   );
   const {data} = query;
   const blocks = useAppSelector(selectBlocks);

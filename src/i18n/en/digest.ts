@@ -1,6 +1,7 @@
 export const digest = {
   title: 'Catch up in 90 seconds',
-  badge: 'Your changeover',
+  shortTitle: 'Catch up',
+  badge: 'In 90 seconds',
   heading: 'Since %{period}',
   periods: {
     thisMorning: 'this morning',
@@ -8,7 +9,6 @@ export const digest = {
     yesterday: 'yesterday',
     lastWeek: 'last week',
   },
-  startTime: '%{day} %{time} until now',
   counts: {
     results: {one: '1 result', other: '%{count} results'},
     articles: {one: '1 story', other: '%{count} stories'},
@@ -41,7 +41,7 @@ export const digest = {
   progress: 'Reading progress',
   empty: {
     title: 'A quiet spell on tour',
-    message: 'No big results or stories since %{period}.',
+    message: 'You haven’t missed any big results or stories.',
     action: 'Find more to follow',
   },
   end: {

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {Digest} from 'data/api/generated/client';
 import {useServerTime} from 'data/redux/device/useServerTime';
 import {selectDigestLastReadAt} from 'data/redux/digest/slice';
@@ -18,7 +19,12 @@ export function useDigestSummary(): string {
   const lastReadAt = useAppSelector(selectDigestLastReadAt);
   const timeZone = useAppSelector(selectTimeZone);
   const now = useServerTime();
-  const {digest} = useDigest(lastReadAt);
+  // A covered card must not refetch the response that the Digest scene is showing.
+  const isFocused = useIsFocused();
+  const {digest} = useDigest(lastReadAt, {
+    skip: !isFocused,
+    refetchOnFocus: true,
+  });
 
   if (!digest) {
     return translate('digest.summary.generic');

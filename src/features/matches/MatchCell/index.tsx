@@ -1,14 +1,10 @@
 import {memo} from 'react';
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {Card} from 'components/Card';
-import {Touchable} from 'components/Touchable';
 import type {Match} from 'data/api/generated/client';
-import {translate} from 'i18n';
-import {formatRound} from '../labels';
+import {MaskedPairing} from '../MaskedPairing';
 import {MatchCaption} from '../MatchCaption';
-import {PlayerPlaceholders} from '../MatchRowSkeleton';
 import {MatchTouchable} from '../MatchTouchable';
-import {RevealBadge} from '../RevealBadge';
 import {Scoreboard} from '../Scoreboard';
 import {useMatchDisplay} from '../useMatchDisplay';
 import {useSpoilerMask} from '../useSpoilerMask';
@@ -28,22 +24,12 @@ export const MatchCell = memo(function MatchCellContent({
   style,
 }: MatchCellProps) {
   const display = useMatchDisplay(match);
-  const {isMasked, revealMatch} = useSpoilerMask(match.id);
+  const {isMasked} = useSpoilerMask(match.id);
 
   return (
     <Card hasGlow={display.status === 'live'} style={[styles.card, style]}>
       {isMasked && isLaterRound ? (
-        <Touchable
-          aria-label={translate('scores.description.maskedPlayers', {
-            round: formatRound(match.round),
-          })}
-          onPress={revealMatch}
-          style={[styles.content, styles.maskedContent]}>
-          <View style={styles.placeholders}>
-            <PlayerPlaceholders />
-          </View>
-          <RevealBadge />
-        </Touchable>
+        <MaskedPairing match={match} style={styles.content} />
       ) : (
         <MatchTouchable display={display} style={styles.content}>
           {display.status !== 'finished' && (

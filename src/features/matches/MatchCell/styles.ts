@@ -9,6 +9,4 @@ export const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
   },
-  maskedContent: {flexDirection: 'row', alignItems: 'center'},
-  placeholders: {flex: 1},
 });

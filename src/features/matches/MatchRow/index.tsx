@@ -4,17 +4,21 @@ import {useAppSelector} from 'data/redux/hooks';
 import {selectFollowedTopicIds} from 'data/redux/preferences/slice';
 import {joinDetails} from 'utils/text';
 import {formatRound, formatShortEventType, formatShortRound} from '../labels';
+import {MaskedPairing} from '../MaskedPairing';
 import {MatchCaption} from '../MatchCaption';
 import {hasFollowedPlayer} from '../matchRules';
 import {MatchTouchable} from '../MatchTouchable';
 import {Scoreboard} from '../Scoreboard';
 import {useMatchDisplay, type MatchDisplay} from '../useMatchDisplay';
+import {useSpoilerMask} from '../useSpoilerMask';
 import {styles} from './styles';
 
 interface MatchRowProps {
   match: Match;
   /** For a list that is not grouped by tournament. */
   hasTournamentName?: boolean;
+  /** The players would reveal a result in the same view, so spoiler-free mode masks them too. */
+  isLaterRound?: boolean;
 }
 
 function formatCaption(
@@ -40,19 +44,25 @@ function formatCaption(
 export const MatchRow = memo(function MatchRowContent({
   match,
   hasTournamentName = false,
+  isLaterRound,
 }: MatchRowProps) {
   const display = useMatchDisplay(match);
+  const {isMasked} = useSpoilerMask(match.id);
   const isFollowed = useAppSelector(state =>
     hasFollowedPlayer(display.match, selectFollowedTopicIds(state)),
   );
+  const caption = formatCaption(display, hasTournamentName);
 
+  if (isMasked && isLaterRound) {
+    return (
+      <MaskedPairing match={match} style={styles.row}>
+        <MatchCaption display={display} text={caption} />
+      </MaskedPairing>
+    );
+  }
   return (
     <MatchTouchable display={display} style={styles.row}>
-      <MatchCaption
-        display={display}
-        text={formatCaption(display, hasTournamentName)}
-        isFollowed={isFollowed}
-      />
+      <MatchCaption display={display} text={caption} isFollowed={isFollowed} />
       <Scoreboard display={display} nameStyle="initial" />
     </MatchTouchable>
   );

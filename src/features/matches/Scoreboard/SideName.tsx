@@ -16,7 +16,7 @@ interface SideNameProps {
   lineCount: number;
 }
 
-function SideFlags({players}: Pick<MatchSide, 'players'>) {
+export function SideFlags({players}: Pick<MatchSide, 'players'>) {
   const [country = null, partnerCountry] = new Set(
     players.map(player => player.country),
   );

@@ -1,0 +1,67 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {SkewedBadge} from 'components/SkewedBadge';
+import {Text} from 'components/Text';
+import type {Digest} from 'data/api/generated/client';
+import {ArticleRows} from 'features/articles/ArticleRows';
+import {MatchRows} from 'features/matches/MatchRows';
+import {VideoCards} from 'features/videos/VideoCards';
+import {translate} from 'i18n';
+import {DigestFooter} from './DigestFooter';
+import {DigestHeader} from './DigestHeader';
+import {
+  followsResult,
+  listSections,
+  type DigestSectionName,
+} from './digestRules';
+import {styles} from './styles';
+
+interface SectionItemsProps {
+  digest: Digest;
+  section: DigestSectionName;
+}
+
+function SectionItems({digest, section}: SectionItemsProps) {
+  switch (section) {
+    case 'articles':
+      return <ArticleRows items={digest.articles} />;
+    case 'videos':
+      return <VideoCards items={digest.videos} />;
+    case 'results':
+    case 'upcomingMatches':
+      return (
+        <MatchRows
+          matches={digest[section]}
+          isLaterRound={match => followsResult(match, digest.results)}
+        />
+      );
+  }
+}
+
+/** Memoized, because the scene renders at each step of the reading progress. */
+export const DigestContent = memo(function DigestSections({
+  digest,
+}: {
+  digest: Digest;
+}) {
+  return (
+    <>
+      <DigestHeader digest={digest} />
+      {listSections(digest).map((section, index) => (
+        <View key={section}>
+          <View style={styles.sectionHeader}>
+            <SkewedBadge label={String(index + 1)} />
+            <Text role="heading" variant="headline" style={styles.sectionTitle}>
+              {translate(`digest.sections.${section}`)}
+            </Text>
+            <Text variant="caption" color="mutedText" isCompact>
+              {translate(`digest.sectionNotes.${section}`)}
+            </Text>
+          </View>
+          <SectionItems digest={digest} section={section} />
+        </View>
+      ))}
+      <DigestFooter />
+    </>
+  );
+});

@@ -1,0 +1,19 @@
+import {StyleSheet} from 'react-native';
+import {SCREEN_MARGIN, spacing} from 'theme';
+
+export const styles = StyleSheet.create({
+  sectionControl: {marginHorizontal: SCREEN_MARGIN, marginBottom: spacing.xs},
+  content: {flexGrow: 1, paddingBottom: spacing.lg},
+  inset: {paddingHorizontal: SCREEN_MARGIN},
+  matchCard: {marginBottom: spacing.sm},
+  headerSkeleton: {
+    gap: spacing.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: spacing.md,
+  },
+  titleSkeleton: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
+  },
+});

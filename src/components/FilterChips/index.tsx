@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 import {Chip} from 'components/Chip';
 import {styles} from './styles';
+import {useScrollToSelection} from './useScrollToSelection';
 
 export interface FilterOption<Value> {
   value: Value;
@@ -21,8 +22,10 @@ export function FilterChips<Value extends string>({
   value,
   onChange,
 }: FilterChipsProps<Value>) {
+  const {scrollViewProps, setChipLayout} = useScrollToSelection(value);
   return (
     <ScrollView
+      {...scrollViewProps}
       horizontal
       role="radiogroup"
       keyboardShouldPersistTaps="handled"
@@ -36,6 +39,7 @@ export function FilterChips<Value extends string>({
           label={option.label}
           leading={option.leading}
           isSelected={option.value === value}
+          onLayout={event => setChipLayout(option.value, event)}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -1,6 +1,7 @@
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {Icon} from 'components/Icon';
 import {IconButton} from 'components/IconButton';
+import {Spinner} from 'components/Spinner';
 import {TextInput, type TextInputProps} from 'components/TextInput';
 import {translate} from 'i18n';
 import {styles} from './styles';
@@ -14,13 +15,19 @@ interface SearchFieldProps extends Pick<
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
+  /** Replaces the icon with a spinner. */
+  isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({style, ...props}: SearchFieldProps) {
+export function SearchField({isLoading, style, ...props}: SearchFieldProps) {
   return (
     <View style={[styles.frame, style]}>
-      <Icon name="magnify" size={20} color="mutedText" />
+      {isLoading ? (
+        <Spinner />
+      ) : (
+        <Icon name="magnify" size={20} color="mutedText" />
+      )}
       <TextInput
         role="searchbox"
         aria-label={props.placeholder}

@@ -16,10 +16,11 @@ interface TopicRowProps {
 
 /** The `AvatarRow` props that show `topic`. */
 export function getTopicRowContent(topic: TopicSummary) {
+  const hasDetail = topic.type === 'player' || topic.type === 'tournament';
   return {
     avatar: <TopicAvatar topic={topic} size={ROW_AVATAR_SIZE} />,
     title: topic.name,
-    detail: describeTopic(topic),
+    detail: hasDetail ? describeTopic(topic) : undefined,
   };
 }
 

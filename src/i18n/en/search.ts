@@ -17,7 +17,7 @@ export const search = {
   },
   noResults: {
     title: 'No results',
-    message: 'Check the spelling, or try a surname on its own.',
+    message: 'Check the spelling, or try fewer words.',
     action: 'Start again',
   },
   emptyFilter: {

@@ -30,6 +30,12 @@ export const topics = {
     blockedSourceIds:
       'You can block up to %{maxItems} sources. Unblock one to make room.',
   },
+  types: {
+    player: 'Player',
+    tournament: 'Tournament',
+    tour: 'Tour',
+    theme: 'Theme',
+  },
   court: '%{surface} court',
   surfaces: {hard: 'Hard', clay: 'Clay', grass: 'Grass', indoor: 'Indoor'},
   groups: {

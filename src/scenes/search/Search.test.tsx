@@ -75,7 +75,7 @@ describe('results', () => {
     ]);
   });
 
-  test('stay while the next search is pending', async () => {
+  test('stay, with a spinner, while the next search is pending', async () => {
     const {dependencies} = await renderSearch();
     await enterText('sin');
     dependencies.server.setPending('GET /search');
@@ -83,6 +83,7 @@ describe('results', () => {
     await enterText('sinn');
 
     expect(screen.getByText(ARTICLE.title)).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
   });
 
   test('do not return after the input was cleared', async () => {

@@ -21,6 +21,7 @@ export function SearchScene() {
         <BackButton />
         <SearchField
           autoFocus
+          isLoading={viewModel.isUpdateSlow}
           placeholder={translate('search.placeholder')}
           value={input}
           onChangeText={setInput}

@@ -7,6 +7,7 @@ import {
   useRetainedResults,
   useSearchArgument,
 } from 'features/query-state/searchHooks';
+import {useDebouncedValue} from 'utils/useDebouncedValue';
 
 /** Searches as the user types. Blocks also apply here, so that they take effect before the refetch. */
 export function useSearchResults(input: string) {
@@ -23,5 +24,9 @@ export function useSearchResults(input: string) {
     articles,
     videos,
   };
-  return {results, query};
+  // The delay keeps a spinner from flashing during a quick request.
+  const isOutdated = response !== query.currentData;
+  const isUpdateSlow = useDebouncedValue(isOutdated) && isOutdated;
+
+  return {results, query, isUpdateSlow};
 }

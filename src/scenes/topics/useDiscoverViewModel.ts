@@ -16,8 +16,8 @@ const CATEGORIES: Category[] = [
   'player',
   'tournament',
   'source',
-  'tour',
   'theme',
+  'tour',
 ];
 
 function useCategoryList(category: Category) {

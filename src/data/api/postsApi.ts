@@ -64,6 +64,8 @@ export const postsApi = accountApi
       },
       editComment: {invalidatesTags: [THREAD_TAG, MEMBER_ACTIVITY_TAG]},
       deleteComment: {invalidatesTags: COMMUNITY_TAGS},
+      addUpvote: {invalidatesTags: [MEMBER_ACTIVITY_TAG]},
+      withdrawUpvote: {invalidatesTags: [MEMBER_ACTIVITY_TAG]},
       // The third report hides its target.
       createReport: {invalidatesTags: COMMUNITY_TAGS},
       hideItem: {invalidatesTags: COMMUNITY_TAGS},

@@ -23,7 +23,7 @@ export function useCommentDraft(key: string, initialBody = '') {
   }
 
   return {
-    id: draft?.id,
+    
     body: draft?.body ?? initialBody,
     setBody,
     deleteDraft,

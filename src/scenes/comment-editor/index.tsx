@@ -1,12 +1,11 @@
-import {ScrollView} from 'react-native';
 import {Button} from 'components/Button';
+import {FormLayout} from 'components/FormLayout';
 import {Screen} from 'components/Screen';
 import {ScreenHeader} from 'components/ScreenHeader';
 import {TextField} from 'components/TextField';
 import {OfflineBanner} from 'features/query-state/OfflineBanner';
 import {translate} from 'i18n';
 import type {SceneProps} from 'types/navigation';
-import {styles} from './styles';
 import {useCommentEditorViewModel} from './useCommentEditorViewModel';
 
 export function CommentEditorScene(props: SceneProps<'CommentEditor'>) {
@@ -18,10 +17,8 @@ export function CommentEditorScene(props: SceneProps<'CommentEditor'>) {
         backAction="close"
       />
       <OfflineBanner detail={translate('community.editor.offlineDetail')} />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}>
-        <TextField
+      <FormLayout footer={<Button label={translate('community.editor.save')} disabled={!viewModel.isOnline} isLoading={viewModel.isSaving} onPress={viewModel.saveComment} />}>
+<TextField
           autoFocus
           multiline
           label={translate('community.comments.field')}
@@ -31,14 +28,7 @@ export function CommentEditorScene(props: SceneProps<'CommentEditor'>) {
           readOnly={viewModel.isSaving}
           onChangeText={viewModel.changeBody}
         />
-      </ScrollView>
-      <Button
-        label={translate('community.editor.save')}
-        disabled={!viewModel.isOnline}
-        isLoading={viewModel.isSaving}
-        style={styles.saveButton}
-        onPress={viewModel.saveComment}
-      />
+</FormLayout>
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {v4 as createUuid} from 'uuid';
-import type {PostType} from 'data/api/generated/client';
+import type {Comment, Post, PostType} from 'data/api/generated/client';
+import {flattenPages} from 'data/api/pagination';
+import {postsApi} from 'data/api/postsApi';
 import type {LocalImage} from 'services/imagePicker';
 import {clearMemberData} from '../session/actions';
 
@@ -31,6 +33,23 @@ interface DraftsState {
 }
 
 const initialState: DraftsState = {posts: {}, comments: {}};
+
+const {listCommentPages, listPostPages} = postsApi.endpoints;
+
+function deletePublishedPostDraft(state: DraftsState, post: Post): void {
+  for (const [key, {idByType, title, body}] of Object.entries(state.posts)) {
+    if (idByType[post.type] === post.id && title.trim() === post.title && body.trim() === post.body) {
+      delete state.posts[key];
+    }
+  }
+}
+
+function deletePublishedCommentDraft(state: DraftsState, comment: Comment): void {
+  const draft = state.comments[comment.postId];
+  if (draft?.id === comment.id && draft.body.trim() === comment.body) {
+    delete state.comments[comment.postId];
+  }
+}
 
 /** Unsent text and picked images. They outlive a restart and a 401. */
 export const draftsSlice = createSlice({
@@ -63,7 +82,14 @@ export const draftsSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(clearMemberData, () => initialState);
+    builder.addCase(clearMemberData, () => initialState)
+    // A draft can be published although its response is lost. Reusing its id would edit that item.
+    .addMatcher(listPostPages.matchFulfilled, (state, {payload}) => {
+      flattenPages(payload.pages).forEach(post => deletePublishedPostDraft(state, post));
+    })
+    .addMatcher(listCommentPages.matchFulfilled, (state, {payload}) => {
+      flattenPages(payload.pages).forEach(comment => deletePublishedCommentDraft(state, comment));
+    });
   },
   selectors: {
     selectPostDraft: (state, key: string) => state.posts[key],

@@ -1,15 +1,18 @@
 import type {Comment, Post} from 'data/api/generated/client';
 import {postsApi} from 'data/api/postsApi';
 import type {AppThunk} from '../types';
+import {updateCachedPost} from './slice';
 
 const {selectCachedArgsForQuery, updateQueryData} = postsApi.util;
 
-/** Applies `changes` to the post in each loaded page of the feed, which keeps its order. */
-export function updateListedPost(
+/** Applies `changes` to the post wherever it is loaded or stored. The feed keeps its order. */
+export function updatePost(
   postId: string,
   changes: Partial<Post>,
 ): AppThunk {
   return (dispatch, getState) => {
+    dispatch(updateCachedPost({postId, changes}));
+    dispatch(updateQueryData('getPost', {postId}, post => {Object.assign(post, changes);}));
     for (const sort of selectCachedArgsForQuery(getState(), 'listPostPages')) {
       dispatch(
         updateQueryData('listPostPages', sort, ({pages}) => {

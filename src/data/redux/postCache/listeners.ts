@@ -1,0 +1,32 @@
+import {isNotFoundError} from 'data/api/errors';
+import {postsApi} from 'data/api/postsApi';
+import type {StartListening} from '../types';
+import {removeListedContent, updatePost} from './queryUpdates';
+
+const {getPost} = postsApi.endpoints;
+
+/** Copies what Post detail learns about a post to the feed, which then needs no refetch. */
+export function addPostCacheListeners(startListening: StartListening): void {
+  startListening({
+    matcher: getPost.matchFulfilled,
+    effect: ({payload: {id: postId}}, {dispatch, getState}) => {
+      // Unlike the payload, the stored response keeps the references of its unchanged fields.
+      const {data: post} = getPost.select({postId})(getState());
+      if (post?.status === 'hidden') {
+        dispatch(removeListedContent(item => item.id === postId));
+      } else if (post) {
+        dispatch(updatePost(postId, post));
+      }
+    },
+  });
+
+  startListening({
+    matcher: getPost.matchRejected,
+    effect: ({meta, payload}, {dispatch}) => {
+      const {postId} = meta.arg.originalArgs;
+      if (isNotFoundError(payload)) {
+        dispatch(removeListedContent(item => item.id === postId));
+      }
+    },
+  });
+}

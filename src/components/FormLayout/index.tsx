@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode, Ref} from 'react';
 import {ScrollView, View} from 'react-native';
 import {FieldError} from 'components/FieldError';
 import {styles} from './styles';
@@ -7,13 +7,20 @@ interface FormLayoutProps extends PropsWithChildren {
   /** An error that belongs to no field. */
   error?: string;
   footer: ReactNode;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** Scrolling fields above a fixed `footer`, so that the submit button stays above the keyboard. */
-export function FormLayout({error, footer, children}: FormLayoutProps) {
+export function FormLayout({
+  error,
+  footer,
+  scrollRef,
+  children,
+}: FormLayoutProps) {
   return (
     <>
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
         {children}

@@ -1,5 +1,6 @@
 import {addArticleCacheListeners} from './articleCache/listeners';
 import {addRealtimeListener} from './device/realtimeListener';
+import {addPostCacheListeners} from './postCache/listeners';
 import {addContentRefetchListener} from './preferences/refetchListener';
 import {addPreferenceSyncListeners} from './preferenceSync/listeners';
 import {addVerificationListeners} from './purchase/verificationListeners';
@@ -18,6 +19,7 @@ export function addListeners(startListening: StartListening): void {
   addLocationListener(startListening);
   addPermissionListener(startListening);
   addPreferenceSyncListeners(startListening);
+  addPostCacheListeners(startListening);
   addRegistrationListener(startListening);
   addVerificationListeners(startListening);
   addRealtimeListener(startListening);

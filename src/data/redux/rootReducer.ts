@@ -1,6 +1,6 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import type {Storage} from 'redux-persist';
-import {baseApi} from 'data/api/baseApi';
+import {postsApi} from 'data/api/postsApi';
 import {accountSlice} from './account/slice';
 import {articleCacheSlice} from './articleCache/slice';
 import {deviceSlice} from './device/slice';
@@ -8,7 +8,9 @@ import {digestSlice} from './digest/slice';
 import {feedbackDraftSlice} from './feedbackDraft/slice';
 import {matchesSlice} from './matches/slice';
 import {draftsSlice} from './drafts/slice';
+import {pendingVotesSlice} from './pendingVotes/slice';
 import {persistSlice} from './persistence';
+import {postCacheSlice} from './postCache/slice';
 import {playbackSlice} from './playback/slice';
 import {preferencesSlice} from './preferences/slice';
 import {preferenceSyncSlice} from './preferenceSync/slice';
@@ -29,11 +31,13 @@ const DRAFT_OPTIONS = {writeIntervalMs: 300};
 
 export function createRootReducer(storage: Storage) {
   return combineReducers({
-    api: baseApi.reducer,
+    // The reducer of `baseApi`, typed with the tags that the post endpoints' selectors require.
+    api: postsApi.reducer,
     device: deviceSlice.reducer,
     pushToken: pushTokenSlice.reducer,
     matches: matchesSlice.reducer,
     playback: playbackSlice.reducer,
+    pendingVotes: pendingVotesSlice.reducer,
     session: sessionSlice.reducer,
 
     account: persistSlice(accountSlice, storage),
@@ -41,6 +45,8 @@ export function createRootReducer(storage: Storage) {
     digest: persistSlice(digestSlice, storage),
     drafts: persistSlice(draftsSlice, storage, DRAFT_OPTIONS),
     feedbackDraft: persistSlice(feedbackDraftSlice, storage, DRAFT_OPTIONS),
+    drafts: persistSlice(draftsSlice, storage, DRAFT_WRITE_INTERVAL_MS),
+    postCache: persistSlice(postCacheSlice, storage),
     preferences: persistSlice(preferencesSlice, storage),
     preferenceSync: persistSlice(preferenceSyncSlice, storage),
     recentSearches: persistSlice(recentSearchesSlice, storage),

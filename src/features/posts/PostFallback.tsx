@@ -7,7 +7,9 @@ import {PostSkeleton} from './PostSkeleton';
 import {styles} from './PostSkeleton/styles';
 
 /** What a scene about one post shows while it has no post. */
-export function PostFallback({query}: Pick<ComponentProps<typeof QueryFallback>, 'query'>) {
+export function PostFallback({
+  query,
+}: Pick<ComponentProps<typeof QueryFallback>, 'query'>) {
   return (
     <QueryFallback
       query={query}

@@ -23,7 +23,6 @@ export function useCommentDraft(key: string, initialBody = '') {
   }
 
   return {
-    
     body: draft?.body ?? initialBody,
     setBody,
     deleteDraft,

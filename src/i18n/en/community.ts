@@ -60,8 +60,14 @@ export const community = {
     sorts: {oldest: 'Oldest first', newest: 'Newest first'},
     more: 'More about this comment',
     hidden: 'Hidden · only you and moderators see it',
-    empty: {title: 'No comments yet', message: 'Start the rally with the first one.'},
-    emptyClosed: {title: 'No comments', message: 'Comments reopen if the post is restored.'},
+    empty: {
+      title: 'No comments yet',
+      message: 'Start the rally with the first one.',
+    },
+    emptyClosed: {
+      title: 'No comments',
+      message: 'Comments reopen if the post is restored.',
+    },
     field: 'Comment',
     placeholder: 'Add a comment',
     send: 'Send comment',
@@ -112,9 +118,18 @@ export const community = {
     title: 'Community rules',
     summary:
       'Argue about the tennis as much as you like. Treat fans, players and officials with respect.',
-    respect: {title: 'Keep it civil', detail: 'No abuse or hate, and nothing sexual, violent or illegal'},
-    spam: {title: 'No spam', detail: 'No ads, betting tips, ticket resale or pirate streams'},
-    honesty: {title: 'Play fair', detail: 'Be yourself, use one account and share only what’s yours'},
+    respect: {
+      title: 'Keep it civil',
+      detail: 'No abuse or hate, and nothing sexual, violent or illegal',
+    },
+    spam: {
+      title: 'No spam',
+      detail: 'No ads, betting tips, ticket resale or pirate streams',
+    },
+    honesty: {
+      title: 'Play fair',
+      detail: 'Be yourself, use one account and share only what’s yours',
+    },
     readAll: 'Read the full rules',
     accept: 'Agree and post',
   },

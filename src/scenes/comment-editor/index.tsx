@@ -17,8 +17,16 @@ export function CommentEditorScene(props: SceneProps<'CommentEditor'>) {
         backAction="close"
       />
       <OfflineBanner detail={translate('community.editor.offlineDetail')} />
-      <FormLayout footer={<Button label={translate('community.editor.save')} disabled={!viewModel.isOnline} isLoading={viewModel.isSaving} onPress={viewModel.saveComment} />}>
-<TextField
+      <FormLayout
+        footer={
+          <Button
+            label={translate('community.editor.save')}
+            disabled={!viewModel.isOnline}
+            isLoading={viewModel.isSaving}
+            onPress={viewModel.saveComment}
+          />
+        }>
+        <TextField
           autoFocus
           multiline
           label={translate('community.comments.field')}
@@ -28,7 +36,7 @@ export function CommentEditorScene(props: SceneProps<'CommentEditor'>) {
           readOnly={viewModel.isSaving}
           onChangeText={viewModel.changeBody}
         />
-</FormLayout>
+      </FormLayout>
     </Screen>
   );
 }

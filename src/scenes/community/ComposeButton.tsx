@@ -7,7 +7,10 @@ import {translate} from 'i18n';
 import {radii} from 'theme';
 import {styles} from './styles';
 
-export function ComposeButton({disabled, onPress}: Pick<TouchableProps, 'disabled' | 'onPress'>) {
+export function ComposeButton({
+  disabled,
+  onPress,
+}: Pick<TouchableProps, 'disabled' | 'onPress'>) {
   return (
     <View style={styles.composeFrame}>
       <Touchable

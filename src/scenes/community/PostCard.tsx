@@ -10,13 +10,18 @@ interface PostCardProps {
   onMore: (post: Post) => void;
 }
 
-export const PostCard = memo(function PostCardView({post, onMore}: PostCardProps) {
+export const PostCard = memo(function PostCardView({
+  post,
+  onMore,
+}: PostCardProps) {
   const navigation = useNavigation();
   return (
     <Card style={styles.card}>
       <PostContent
         post={post}
-        onOpenThread={() => navigation.navigate('PostDetail', {postId: post.id})}
+        onOpenThread={() =>
+          navigation.navigate('PostDetail', {postId: post.id})
+        }
         onMore={onMore}
       />
     </Card>

@@ -41,14 +41,20 @@ export function CommunityScene() {
     ({item}) => <PostCard post={item} onMore={openPostActions} />,
     [openPostActions],
   );
-  const composeAction = {label: translate('community.empty.action'), onPress: composePost};
+  const composeAction = {
+    label: translate('community.empty.action'),
+    onPress: composePost,
+  };
 
   return (
     <Screen hasTabBar>
       <TabHeader title={translate('common.tabs.Community')} />
       <OfflineBanner detail={translate('community.offlineDetail')} />
       <SegmentedControl
-        options={SORTS.map(value => ({value, label: translate(`community.sorts.${value}`)}))}
+        options={SORTS.map(value => ({
+          value,
+          label: translate(`community.sorts.${value}`),
+        }))}
         value={sort}
         style={[styles.sorts, !isOnline && styles.sortsBelowBanner]}
         onChange={viewModel.setSort}
@@ -74,9 +80,14 @@ export function CommunityScene() {
           }
         />
       ) : (
-        <QueryFallback query={viewModel.query} skeleton={<CommunitySkeleton />} />
+        <QueryFallback
+          query={viewModel.query}
+          skeleton={<CommunitySkeleton />}
+        />
       )}
-      {posts?.length !== 0 && <ComposeButton disabled={!isOnline} onPress={composePost} />}
+      {posts?.length !== 0 && (
+        <ComposeButton disabled={!isOnline} onPress={composePost} />
+      )}
       <ContentActionSheets actions={viewModel.actions} />
     </Screen>
   );

@@ -12,10 +12,16 @@ interface ImagePagerProps {
 }
 
 export function ImagePager({urls, initialIndex}: ImagePagerProps) {
-  const {index, pageSize, scrollToPage, scrollViewProps} = usePager(urls.length, initialIndex);
+  const {index, pageSize, scrollToPage, scrollViewProps} = usePager(
+    urls.length,
+    initialIndex,
+  );
 
   function describeImage(imageIndex: number): string {
-    return translate('community.photos.label', {number: imageIndex + 1, total: urls.length});
+    return translate('community.photos.label', {
+      number: imageIndex + 1,
+      total: urls.length,
+    });
   }
 
   return (

@@ -16,7 +16,9 @@ export function ImageViewerScene({route}: SceneProps<'ImageViewer'>) {
     <Screen>
       <ScreenHeader title={post?.title} backAction="close" />
       {!post && <PostFallback query={query} />}
-      {post && hasImages && <ImagePager urls={post.imageUrls} initialIndex={initialIndex} />}
+      {post && hasImages && (
+        <ImagePager urls={post.imageUrls} initialIndex={initialIndex} />
+      )}
       {post && !hasImages && (
         <NotFoundState
           title={translate('community.photos.missingTitle')}

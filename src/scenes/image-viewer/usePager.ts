@@ -1,5 +1,10 @@
 import {useRef, useState} from 'react';
-import type {LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent, ScrollView} from 'react-native';
+import type {
+  LayoutChangeEvent,
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+  ScrollView,
+} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
 /** The state of a horizontal `ScrollView` whose pages are as large as itself. */
@@ -11,7 +16,10 @@ export function usePager(pageCount: number, initialIndex: number) {
   const index = Math.max(0, Math.min(scrolledIndex, pageCount - 1));
 
   function scrollToPage(pageIndex: number, isAnimated = !isMotionReduced) {
-    scrollRef.current?.scrollTo({x: pageIndex * pageSize.width, animated: isAnimated});
+    scrollRef.current?.scrollTo({
+      x: pageIndex * pageSize.width,
+      animated: isAnimated,
+    });
   }
 
   return {
@@ -26,7 +34,9 @@ export function usePager(pageCount: number, initialIndex: number) {
       onContentSizeChange: () => scrollToPage(index, false),
       onScroll({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) {
         if (pageSize.width > 0) {
-          setScrolledIndex(Math.round(nativeEvent.contentOffset.x / pageSize.width));
+          setScrolledIndex(
+            Math.round(nativeEvent.contentOffset.x / pageSize.width),
+          );
         }
       },
     },

@@ -28,7 +28,11 @@ export function CommentBox({postId, inputRef, onSent}: CommentBoxProps) {
   return (
     <View style={styles.commentBox}>
       {!isOnline && (
-        <Notice icon="cloud-off-outline" color="warning" message={translate('community.comments.offline')} />
+        <Notice
+          icon="cloud-off-outline"
+          color="warning"
+          message={translate('community.comments.offline')}
+        />
       )}
       <FieldError message={form.errorMessage} />
       <View style={styles.inputRow}>
@@ -49,15 +53,25 @@ export function CommentBox({postId, inputRef, onSent}: CommentBoxProps) {
           disabled={!canSend}
           style={[styles.sendButton, canSend && styles.enabledSendButton]}
           onPress={form.isSending ? undefined : form.sendComment}>
-          {form.isSending ? <Spinner color="text" /> : <Icon name="send" size={20} />}
+          {form.isSending ? (
+            <Spinner color="text" />
+          ) : (
+            <Icon name="send" size={20} />
+          )}
         </Touchable>
       </View>
       {form.counter ? (
-        <Text variant="caption" color={form.isValid ? 'mutedText' : 'primaryText'}>
+        <Text
+          variant="caption"
+          color={form.isValid ? 'mutedText' : 'primaryText'}>
           {form.counter}
         </Text>
       ) : null}
-      <RulesSheet isVisible={form.isRulesVisible} onClose={form.closeRules} onAccepted={form.sendComment} />
+      <RulesSheet
+        isVisible={form.isRulesVisible}
+        onClose={form.closeRules}
+        onAccepted={form.sendComment}
+      />
     </View>
   );
 }

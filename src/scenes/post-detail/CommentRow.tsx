@@ -13,7 +13,11 @@ interface CommentRowProps {
   onMore: (comment: Comment) => void;
 }
 
-export const CommentRow = memo(function CommentRowView({comment, isPostAuthor, onMore}: CommentRowProps) {
+export const CommentRow = memo(function CommentRowView({
+  comment,
+  isPostAuthor,
+  onMore,
+}: CommentRowProps) {
   const isHidden = comment.status === 'hidden';
   return (
     <View style={styles.comment}>
@@ -26,7 +30,11 @@ export const CommentRow = memo(function CommentRowView({comment, isPostAuthor, o
       <View style={styles.commentBody}>
         <Text color={isHidden ? 'mutedText' : 'bodyText'}>{comment.body}</Text>
         {isHidden && (
-          <Notice icon="eye-off-outline" color="warning" message={translate('community.comments.hidden')} />
+          <Notice
+            icon="eye-off-outline"
+            color="warning"
+            message={translate('community.comments.hidden')}
+          />
         )}
       </View>
     </View>

@@ -7,13 +7,20 @@ import {QueryFallback} from 'features/query-state/QueryFallback';
 import {translate} from 'i18n';
 import {styles} from './styles';
 
-interface CommentsFallbackProps extends Pick<ComponentProps<typeof QueryFallback>, 'query'> {
+interface CommentsFallbackProps extends Pick<
+  ComponentProps<typeof QueryFallback>,
+  'query'
+> {
   post: Post;
   isLoaded: boolean;
 }
 
 /** What appears under the post while the list has no comment. */
-export function CommentsFallback({post, query, isLoaded}: CommentsFallbackProps) {
+export function CommentsFallback({
+  post,
+  query,
+  isLoaded,
+}: CommentsFallbackProps) {
   if (isLoaded || post.commentCount === 0) {
     const state = post.status === 'visible' ? 'empty' : 'emptyClosed';
     return (

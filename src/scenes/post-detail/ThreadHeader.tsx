@@ -32,13 +32,27 @@ function HiddenPostNotice() {
   );
 }
 
-export function ThreadHeader({post, sort, onToggleSort, onComment, onMore}: ThreadHeaderProps) {
-  const sortAction = {label: translate(`community.comments.sorts.${sort}`), onPress: onToggleSort};
+export function ThreadHeader({
+  post,
+  sort,
+  onToggleSort,
+  onComment,
+  onMore,
+}: ThreadHeaderProps) {
+  const sortAction = {
+    label: translate(`community.comments.sorts.${sort}`),
+    onPress: onToggleSort,
+  };
   return (
     <>
       <View style={styles.post}>
         {post.status === 'hidden' && <HiddenPostNotice />}
-        <PostContent post={post} isExpanded onOpenThread={onComment} onMore={onMore} />
+        <PostContent
+          post={post}
+          isExpanded
+          onOpenThread={onComment}
+          onMore={onMore}
+        />
       </View>
       <Divider />
       <View style={styles.section}>

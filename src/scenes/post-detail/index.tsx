@@ -26,7 +26,11 @@ export function PostDetailScene(props: SceneProps<'PostDetail'>) {
   const postAuthorId = post?.authorId;
   const renderComment = useCallback<ListRenderItem<Comment>>(
     ({item}) => (
-      <CommentRow comment={item} isPostAuthor={item.authorId === postAuthorId} onMore={openCommentActions} />
+      <CommentRow
+        comment={item}
+        isPostAuthor={item.authorId === postAuthorId}
+        onMore={openCommentActions}
+      />
     ),
     [openCommentActions, postAuthorId],
   );
@@ -55,21 +59,35 @@ export function PostDetailScene(props: SceneProps<'PostDetail'>) {
               />
             }
             ListEmptyComponent={
-              <CommentsFallback post={post} query={comments.query} isLoaded={comments.query.currentData !== undefined} />
+              <CommentsFallback
+                post={post}
+                query={comments.query}
+                isLoaded={comments.query.currentData !== undefined}
+              />
             }
           />
           {post.status === 'visible' ? (
-            <CommentBox postId={post.id} inputRef={viewModel.inputRef} onSent={viewModel.revealComment} />
+            <CommentBox
+              postId={post.id}
+              inputRef={viewModel.inputRef}
+              onSent={viewModel.revealComment}
+            />
           ) : (
             <View style={[styles.commentBox, styles.closedCommentBox]}>
-              <Notice icon="lock-outline" message={translate('community.comments.closed')} />
+              <Notice
+                icon="lock-outline"
+                message={translate('community.comments.closed')}
+              />
             </View>
           )}
         </>
       ) : (
         <PostFallback query={viewModel.postQuery} />
       )}
-      <ContentActionSheets actions={actions} onPostRemoved={viewModel.closeScene} />
+      <ContentActionSheets
+        actions={actions}
+        onPostRemoved={viewModel.closeScene}
+      />
     </Screen>
   );
 }

@@ -1,9 +1,20 @@
 import {StyleSheet} from 'react-native';
 import {AVATAR_SIZE} from 'features/posts/AuthorByline/styles';
-import {colors, opacities, radii, SCREEN_MARGIN, spacing, TOUCH_TARGET_SIZE} from 'theme';
+import {
+  colors,
+  opacities,
+  radii,
+  SCREEN_MARGIN,
+  spacing,
+  TOUCH_TARGET_SIZE,
+} from 'theme';
 
 export const styles = StyleSheet.create({
-  post: {gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm},
+  post: {
+    gap: spacing.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: spacing.sm,
+  },
   section: {gap: spacing.md, paddingHorizontal: SCREEN_MARGIN},
   hiddenNotice: {
     flexDirection: 'row',

@@ -2,7 +2,10 @@ import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {getErrorMessage} from 'data/api/errors';
 import {inputLimits} from 'data/api/generated/inputLimits';
-import {useCreateCommentMutation, useEditCommentMutation} from 'data/api/postsApi';
+import {
+  useCreateCommentMutation,
+  useEditCommentMutation,
+} from 'data/api/postsApi';
 import {selectCommentDraft, type CommentDraft} from 'data/redux/drafts/slice';
 import {useAppStore} from 'data/redux/hooks';
 import {isRulesError} from 'features/posts/permissions';
@@ -15,7 +18,10 @@ import {validateLength} from 'utils/validation';
 const BODY_LIMITS = inputLimits.CreateCommentRequest.body;
 const COUNTER_MIN_LENGTH = BODY_LIMITS.maxLength * 0.8;
 
-export function useCommentForm(postId: string, onSent: (commentId: string) => void) {
+export function useCommentForm(
+  postId: string,
+  onSent: (commentId: string) => void,
+) {
   const store = useAppStore();
   const requireSignIn = useRequireSignIn();
   const {body, setBody, deleteDraft} = useCommentDraft(postId);
@@ -28,10 +34,15 @@ export function useCommentForm(postId: string, onSent: (commentId: string) => vo
   const lengthError = validateLength(body, BODY_LIMITS);
 
   async function publishDraft(draft: CommentDraft) {
-    const comment = await createComment({createCommentRequest: {...draft, postId}}).unwrap();
+    const comment = await createComment({
+      createCommentRequest: {...draft, postId},
+    }).unwrap();
     // A retry returns the first attempt's comment, whose text the member may have changed since.
     if (comment.body !== draft.body.trim()) {
-      await editComment({commentId: comment.id, editCommentRequest: {body: draft.body}}).unwrap();
+      await editComment({
+        commentId: comment.id,
+        editCommentRequest: {body: draft.body},
+      }).unwrap();
     }
   }
 

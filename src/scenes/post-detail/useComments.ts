@@ -9,7 +9,10 @@ import {cacheThread, selectCachedComments} from 'data/redux/postCache/slice';
 export function useComments(postId: string, post: Post | undefined) {
   const dispatch = useAppDispatch();
   const [sort, setSort] = useState<CommentSort>('oldest');
-  const query = useListCommentPagesInfiniteQuery({postId, sort}, {refetchOnMountOrArgChange: true});
+  const query = useListCommentPagesInfiniteQuery(
+    {postId, sort},
+    {refetchOnMountOrArgChange: true},
+  );
   const isCachedSort = sort === 'oldest';
   const cachedComments = useAppSelector(state =>
     isCachedSort ? selectCachedComments(state, postId) : undefined,

@@ -13,7 +13,10 @@ import {useRealtimeSubscription} from 'features/realtime/useRealtimeSubscription
 import type {SceneProps} from 'types/navigation';
 import {useComments} from './useComments';
 
-export function usePostDetailViewModel({navigation, route}: SceneProps<'PostDetail'>) {
+export function usePostDetailViewModel({
+  navigation,
+  route,
+}: SceneProps<'PostDetail'>) {
   const {postId} = route.params;
   const dispatch = useAppDispatch();
   const {post, query: postQuery} = usePost(postId);
@@ -36,14 +39,23 @@ export function usePostDetailViewModel({navigation, route}: SceneProps<'PostDeta
   });
 
   const refresh = useRefresh(async () => {
-    const results = await Promise.all([postQuery.refetch(), comments.query.refetch()]);
+    const results = await Promise.all([
+      postQuery.refetch(),
+      comments.query.refetch(),
+    ]);
     return {error: results.find(result => result.error)?.error};
   });
 
   useEffect(() => {
-    const index = (comments.items ?? []).findIndex(({id}) => id === sentCommentId);
+    const index = (comments.items ?? []).findIndex(
+      ({id}) => id === sentCommentId,
+    );
     if (index >= 0) {
-      listRef.current?.scrollToIndex({index, viewPosition: 0.5, animated: !isMotionReduced});
+      listRef.current?.scrollToIndex({
+        index,
+        viewPosition: 0.5,
+        animated: !isMotionReduced,
+      });
       setSentCommentId(undefined);
     }
   }, [comments.items, isMotionReduced, sentCommentId]);
@@ -58,7 +70,8 @@ export function usePostDetailViewModel({navigation, route}: SceneProps<'PostDeta
     listRef,
     inputRef,
     focusCommentBox: () => inputRef.current?.focus(),
-    toggleSort: () => comments.setSort(comments.sort === 'oldest' ? 'newest' : 'oldest'),
+    toggleSort: () =>
+      comments.setSort(comments.sort === 'oldest' ? 'newest' : 'oldest'),
     revealComment(commentId: string) {
       // Oldest first, the comment would be on a page that is not loaded.
       if (comments.query.hasNextPage) {

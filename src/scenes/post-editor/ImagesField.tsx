@@ -19,7 +19,12 @@ interface ImagesFieldProps extends DraftFieldProps {
   onRetry: () => void;
 }
 
-export function ImagesField({control, isReadOnly, progressByFileName, onRetry}: ImagesFieldProps) {
+export function ImagesField({
+  control,
+  isReadOnly,
+  progressByFileName,
+  onRetry,
+}: ImagesFieldProps) {
   const {pickImages, getImageUri, deleteImages} = useImagePicker();
   const attached = useController({control, name: 'imageUrls'});
   const picked = useController({control, name: 'pickedImages'});
@@ -29,14 +34,19 @@ export function ImagesField({control, isReadOnly, progressByFileName, onRetry}: 
     ...attached.field.value.map(url => ({
       id: url,
       url,
-      onRemove: () => attached.field.onChange(attached.field.value.filter(other => other !== url)),
+      onRemove: () =>
+        attached.field.onChange(
+          attached.field.value.filter(other => other !== url),
+        ),
     })),
     ...picked.field.value.map(image => ({
       id: image.fileName,
       url: getImageUri(image),
       progress: progressByFileName[image.fileName],
       onRemove() {
-        picked.field.onChange(picked.field.value.filter(other => other !== image));
+        picked.field.onChange(
+          picked.field.value.filter(other => other !== image),
+        );
         deleteImages([image]);
       },
     })),
@@ -54,7 +64,10 @@ export function ImagesField({control, isReadOnly, progressByFileName, onRetry}: 
           {translate('community.editor.photos')}
         </Text>
         <Text variant="caption" color="mutedText">
-          {translate('community.editor.photoCount', {number: images.length, total: MAX_IMAGE_COUNT})}
+          {translate('community.editor.photoCount', {
+            number: images.length,
+            total: MAX_IMAGE_COUNT,
+          })}
         </Text>
       </View>
       <FieldError message={attached.fieldState.error?.message} />
@@ -63,14 +76,20 @@ export function ImagesField({control, isReadOnly, progressByFileName, onRetry}: 
           <View style={styles.uploadErrorText}>
             <FieldError message={uploadError} />
           </View>
-          <TextButton label={translate('common.retry')} color="text" onPress={onRetry} />
+          <TextButton
+            label={translate('common.retry')}
+            color="text"
+            onPress={onRetry}
+          />
         </View>
       ) : null}
       <View style={styles.images}>
         {images.map(({id, onRemove, ...image}, index) => (
           <ImageAttachment
             key={id}
-            removeLabel={translate('community.editor.removePhoto', {number: index + 1})}
+            removeLabel={translate('community.editor.removePhoto', {
+              number: index + 1,
+            })}
             style={styles.imageTile}
             onRemove={() => !isReadOnly && onRemove()}
             {...image}

@@ -13,7 +13,9 @@ import type {DraftFieldProps} from './types';
 export function LinkedArticleField({control, isReadOnly}: DraftFieldProps) {
   const {field, fieldState} = useController({control, name: 'linkedArticleId'});
   const articleId = field.value;
-  const {currentData: article} = useGetArticleQuery(articleId ? {articleId} : skipToken);
+  const {currentData: article} = useGetArticleQuery(
+    articleId ? {articleId} : skipToken,
+  );
 
   return articleId ? (
     <View style={styles.field}>

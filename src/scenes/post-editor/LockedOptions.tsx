@@ -15,7 +15,10 @@ export function LockedOptions({options}: {options: string[]}) {
           <Text color="mutedText">{option}</Text>
         </View>
       ))}
-      <Notice icon="lock-outline" message={translate('community.editor.optionsLocked')} />
+      <Notice
+        icon="lock-outline"
+        message={translate('community.editor.optionsLocked')}
+      />
     </View>
   );
 }

@@ -23,7 +23,9 @@ export function PollOptionsField({control, isReadOnly}: DraftFieldProps) {
   const firstErrorIndex = errors.findIndex(Boolean);
 
   function changeOption(changedIndex: number, text: string) {
-    field.onChange(options.map((option, index) => (index === changedIndex ? text : option)));
+    field.onChange(
+      options.map((option, index) => (index === changedIndex ? text : option)),
+    );
   }
 
   function removeOption(removedIndex: number) {
@@ -48,7 +50,9 @@ export function PollOptionsField({control, isReadOnly}: DraftFieldProps) {
                 icon="close"
                 size={20}
                 color="mutedText"
-                label={translate('community.editor.removeOption', {number: index + 1})}
+                label={translate('community.editor.removeOption', {
+                  number: index + 1,
+                })}
                 disabled={isReadOnly}
                 onPress={() => removeOption(index)}
               />
@@ -67,7 +71,13 @@ export function PollOptionsField({control, isReadOnly}: DraftFieldProps) {
           onPress={() => field.onChange([...options, ''])}
         />
       )}
-      <Notice icon="clock-outline" message={translate('community.editor.optionsHint', {minItems, maxItems})} />
+      <Notice
+        icon="clock-outline"
+        message={translate('community.editor.optionsHint', {
+          minItems,
+          maxItems,
+        })}
+      />
     </View>
   );
 }

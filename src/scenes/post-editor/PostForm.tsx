@@ -33,7 +33,9 @@ export function PostForm(subject: EditorSubject) {
   return (
     <>
       <ScreenHeader
-        title={translate(`community.editor.${editedPost ? 'editTitle' : 'createTitle'}`)}
+        title={translate(
+          `community.editor.${editedPost ? 'editTitle' : 'createTitle'}`,
+        )}
         backAction="close"
         actions={
           viewModel.hasDraft && (
@@ -53,14 +55,20 @@ export function PostForm(subject: EditorSubject) {
         error={viewModel.formError}
         footer={
           <Button
-            label={translate(`community.editor.${editedPost ? 'save' : 'publish'}`)}
+            label={translate(
+              `community.editor.${editedPost ? 'save' : 'publish'}`,
+            )}
             disabled={!viewModel.isOnline}
             isLoading={isSubmitting}
             onPress={submitPost}
           />
         }>
         {viewModel.isRestored && (
-          <Notice icon="history" color="highlight" message={translate('community.editor.draftRestored')} />
+          <Notice
+            icon="history"
+            color="highlight"
+            message={translate('community.editor.draftRestored')}
+          />
         )}
         {!editedPost && (
           <Controller
@@ -68,7 +76,10 @@ export function PostForm(subject: EditorSubject) {
             name="type"
             render={({field}) => (
               <SegmentedControl
-                options={POST_TYPES.map(value => ({value, label: translate(`community.types.${value}`)}))}
+                options={POST_TYPES.map(value => ({
+                  value,
+                  label: translate(`community.types.${value}`),
+                }))}
                 value={field.value}
                 onChange={field.onChange}
               />
@@ -79,7 +90,10 @@ export function PostForm(subject: EditorSubject) {
         <FormField
           control={control}
           name="title"
-          rules={{validate: (_title, draft) => validateLength(draft.title, LIMITS.title)}}
+          rules={{
+            validate: (_title, draft) =>
+              validateLength(draft.title, LIMITS.title),
+          }}
           label={translate(`community.editor.titleLabels.${type}`)}
           placeholder={translate(`community.editor.titlePlaceholders.${type}`)}
           characterLimit={LIMITS.title.maxLength}
@@ -91,11 +105,15 @@ export function PostForm(subject: EditorSubject) {
           style={styles.compactInput}
         />
         {type === 'poll' && !isLocked && <PollOptionsField {...fieldProps} />}
-        {isLocked && <LockedOptions options={getPostFields(editedPost).pollOptions} />}
+        {isLocked && (
+          <LockedOptions options={getPostFields(editedPost).pollOptions} />
+        )}
         <FormField
           control={control}
           name="body"
-          rules={{validate: (_body, draft) => validateLength(draft.body, LIMITS.body)}}
+          rules={{
+            validate: (_body, draft) => validateLength(draft.body, LIMITS.body),
+          }}
           label={translate('community.editor.bodyLabel')}
           placeholder={translate(`community.editor.bodyPlaceholders.${type}`)}
           characterLimit={LIMITS.body.maxLength}
@@ -103,7 +121,11 @@ export function PostForm(subject: EditorSubject) {
           multiline
           style={[styles.bodyInput, type === 'poll' && styles.compactInput]}
         />
-        <ImagesField {...fieldProps} progressByFileName={viewModel.progressByFileName} onRetry={submitPost} />
+        <ImagesField
+          {...fieldProps}
+          progressByFileName={viewModel.progressByFileName}
+          onRetry={submitPost}
+        />
       </FormLayout>
       <RulesSheet
         isVisible={viewModel.openSheet === 'rules'}

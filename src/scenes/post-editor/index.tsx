@@ -25,7 +25,10 @@ function ExistingPostEditor({postId}: {postId: string}) {
   }
   return (
     <>
-      <ScreenHeader title={translate('community.editor.editTitle')} backAction="close" />
+      <ScreenHeader
+        title={translate('community.editor.editTitle')}
+        backAction="close"
+      />
       {post ? (
         <NotFoundState
           title={translate('community.editor.lockedTitle')}
@@ -42,7 +45,11 @@ export function PostEditorScene({route}: SceneProps<'PostEditor'>) {
   const {postId, linkedArticleId} = route.params ?? {};
   return (
     <Screen>
-      {postId ? <ExistingPostEditor postId={postId} /> : <PostForm linkedArticleId={linkedArticleId} />}
+      {postId ? (
+        <ExistingPostEditor postId={postId} />
+      ) : (
+        <PostForm linkedArticleId={linkedArticleId} />
+      )}
     </Screen>
   );
 }

@@ -10,9 +10,15 @@ export interface EditorSubject {
   linkedArticleId?: string;
 }
 
-export type PostFields = Pick<PostDraft, 'title' | 'body' | 'imageUrls' | 'pollOptions'>;
+export type PostFields = Pick<
+  PostDraft,
+  'title' | 'body' | 'imageUrls' | 'pollOptions'
+>;
 
-export function getDraftKey({editedPost, linkedArticleId}: EditorSubject): string {
+export function getDraftKey({
+  editedPost,
+  linkedArticleId,
+}: EditorSubject): string {
   return editedPost?.id ?? linkedArticleId ?? 'new';
 }
 
@@ -27,12 +33,16 @@ export function getPostFields(post?: Post): PostFields {
 }
 
 /** Returns the fields as the server would store them. */
-export function getDraftFields(draft: PostDraft, uploadedUrls: string[] = []): PostFields {
+export function getDraftFields(
+  draft: PostDraft,
+  uploadedUrls: string[] = [],
+): PostFields {
   return {
     title: draft.title.trim(),
     body: draft.body.trim(),
     imageUrls: [...draft.imageUrls, ...uploadedUrls],
-    pollOptions: draft.type === 'poll' ? getFilledOptions(draft.pollOptions) : [],
+    pollOptions:
+      draft.type === 'poll' ? getFilledOptions(draft.pollOptions) : [],
   };
 }
 
@@ -45,7 +55,10 @@ export function areFieldsEqual(first: PostFields, second: PostFields): boolean {
   );
 }
 
-export function hasUnsavedChanges(draft: PostDraft, editedPost?: Post): boolean {
+export function hasUnsavedChanges(
+  draft: PostDraft,
+  editedPost?: Post,
+): boolean {
   return (
     draft.pickedImages.length > 0 ||
     !areFieldsEqual(getDraftFields(draft), getPostFields(editedPost))
@@ -56,13 +69,18 @@ export function areOptionsLocked(editedPost?: Post): boolean {
   return Boolean(editedPost?.poll?.voteCount);
 }
 
-export function createPostDraft({editedPost, linkedArticleId}: EditorSubject): PostDraft {
+export function createPostDraft({
+  editedPost,
+  linkedArticleId,
+}: EditorSubject): PostDraft {
   const fields = getPostFields(editedPost);
   return {
     ...fields,
     idByType: {story: createUuid(), poll: createUuid()},
     type: editedPost?.type ?? 'story',
-    pollOptions: editedPost?.poll ? fields.pollOptions : Array(OPTION_LIMITS.minItems).fill(''),
+    pollOptions: editedPost?.poll
+      ? fields.pollOptions
+      : Array(OPTION_LIMITS.minItems).fill(''),
     pickedImages: [],
     linkedArticleId: linkedArticleId ?? null,
   };

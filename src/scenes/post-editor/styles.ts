@@ -3,7 +3,11 @@ import {colors, radii, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
   field: {gap: spacing.sm},
-  labelRow: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  labelRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   compactInput: {minHeight: 48},
   // Longer text scrolls inside the field, which keeps the caret above the keyboard.
   bodyInput: {maxHeight: 200},

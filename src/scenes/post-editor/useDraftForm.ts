@@ -1,10 +1,20 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {selectStoredMember} from 'data/redux/account/slice';
-import {deletePostDraft, savePostDraft, selectPostDraft, type PostDraft} from 'data/redux/drafts/slice';
+import {
+  deletePostDraft,
+  savePostDraft,
+  selectPostDraft,
+  type PostDraft,
+} from 'data/redux/drafts/slice';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {useImagePicker} from 'features/media/useImagePicker';
-import {createPostDraft, getDraftKey, hasUnsavedChanges, type EditorSubject} from './postDraft';
+import {
+  createPostDraft,
+  getDraftKey,
+  hasUnsavedChanges,
+  type EditorSubject,
+} from './postDraft';
 
 /** A form that starts from the stored draft of `subject`, and stores every change. */
 export function useDraftForm(subject: EditorSubject) {
@@ -14,7 +24,9 @@ export function useDraftForm(subject: EditorSubject) {
   const storedDraft = useAppSelector(state => selectPostDraft(state, key));
   const memberId = useAppSelector(state => selectStoredMember(state)?.id);
   const authorIdRef = useRef(memberId);
-  const [defaultValues] = useState(() => storedDraft ?? createPostDraft(subject));
+  const [defaultValues] = useState(
+    () => storedDraft ?? createPostDraft(subject),
+  );
   const [isRestored, setRestored] = useState(storedDraft !== undefined);
   const form = useForm<PostDraft>({defaultValues});
 
@@ -59,5 +71,11 @@ export function useDraftForm(subject: EditorSubject) {
     authorIdRef.current = memberId;
   }, [memberId]);
 
-  return {form, hasDraft: storedDraft !== undefined, isRestored, resetForm, deleteDraft};
+  return {
+    form,
+    hasDraft: storedDraft !== undefined,
+    isRestored,
+    resetForm,
+    deleteDraft,
+  };
 }

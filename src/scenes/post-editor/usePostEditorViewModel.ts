@@ -22,14 +22,17 @@ export function usePostEditorViewModel(subject: EditorSubject) {
   const {editedPost} = subject;
   const navigation = useNavigation<SceneProps<'PostEditor'>['navigation']>();
   const requireSignIn = useRequireSignIn();
-  const {form, hasDraft, isRestored, resetForm, deleteDraft} = useDraftForm(subject);
+  const {form, hasDraft, isRestored, resetForm, deleteDraft} =
+    useDraftForm(subject);
   const {uploadImages, progressByFileName} = useImageUpload();
   const savePost = useSavePost(editedPost);
   const scrollRef = useRef<ScrollView>(null);
   const [openSheet, setOpenSheet] = useState<'rules' | 'discard' | null>(null);
 
   /** Returns null after a failure, which it shows beside the images. */
-  async function uploadPickedImages({pickedImages}: PostDraft): Promise<string[] | null> {
+  async function uploadPickedImages({
+    pickedImages,
+  }: PostDraft): Promise<string[] | null> {
     if (pickedImages.length > 0) {
       // The images, and therefore their progress, are at the end of the form.
       scrollRef.current?.scrollToEnd({animated: false});
@@ -38,7 +41,9 @@ export function usePostEditorViewModel(subject: EditorSubject) {
       return await uploadImages(pickedImages);
     } catch (error) {
       form.setError('pickedImages', {
-        message: translate('community.editor.uploadFailed', {reason: getErrorMessage(error)}),
+        message: translate('community.editor.uploadFailed', {
+          reason: getErrorMessage(error),
+        }),
       });
       return null;
     }
@@ -61,7 +66,9 @@ export function usePostEditorViewModel(subject: EditorSubject) {
     try {
       const post = await savePost(draft, uploadedUrls);
       deleteDraft();
-      showToast(translate(`community.editor.${editedPost ? 'saved' : 'published'}`));
+      showToast(
+        translate(`community.editor.${editedPost ? 'saved' : 'published'}`),
+      );
       if (navigation.isFocused()) {
         closeEditor(post);
       }

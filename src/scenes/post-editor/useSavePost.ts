@@ -1,7 +1,12 @@
 import type {EditPostRequest, Post} from 'data/api/generated/client';
 import {useCreatePostMutation, useEditPostMutation} from 'data/api/postsApi';
 import type {PostDraft} from 'data/redux/drafts/slice';
-import {areFieldsEqual, areOptionsLocked, getDraftFields, getPostFields} from './postDraft';
+import {
+  areFieldsEqual,
+  areOptionsLocked,
+  getDraftFields,
+  getPostFields,
+} from './postDraft';
 
 type SavePost = (draft: PostDraft, uploadedUrls: string[]) => Promise<Post>;
 
@@ -23,7 +28,12 @@ export function useSavePost(editedPost?: Post): SavePost {
       return editPost({postId: editedPost.id, editPostRequest}).unwrap();
     }
     const post = await createPost({
-      createPostRequest: {...editPostRequest, id: idByType[type], type, linkedArticleId},
+      createPostRequest: {
+        ...editPostRequest,
+        id: idByType[type],
+        type,
+        linkedArticleId,
+      },
     }).unwrap();
     // A retry returns the first attempt's post, whose draft the member may have changed since.
     return areFieldsEqual(getPostFields(post), fields)

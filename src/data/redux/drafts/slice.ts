@@ -38,13 +38,20 @@ const {listCommentPages, listPostPages} = postsApi.endpoints;
 
 function deletePublishedPostDraft(state: DraftsState, post: Post): void {
   for (const [key, {idByType, title, body}] of Object.entries(state.posts)) {
-    if (idByType[post.type] === post.id && title.trim() === post.title && body.trim() === post.body) {
+    if (
+      idByType[post.type] === post.id &&
+      title.trim() === post.title &&
+      body.trim() === post.body
+    ) {
       delete state.posts[key];
     }
   }
 }
 
-function deletePublishedCommentDraft(state: DraftsState, comment: Comment): void {
+function deletePublishedCommentDraft(
+  state: DraftsState,
+  comment: Comment,
+): void {
   const draft = state.comments[comment.postId];
   if (draft?.id === comment.id && draft.body.trim() === comment.body) {
     delete state.comments[comment.postId];
@@ -82,14 +89,19 @@ export const draftsSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(clearMemberData, () => initialState)
-    // A draft can be published although its response is lost. Reusing its id would edit that item.
-    .addMatcher(listPostPages.matchFulfilled, (state, {payload}) => {
-      flattenPages(payload.pages).forEach(post => deletePublishedPostDraft(state, post));
-    })
-    .addMatcher(listCommentPages.matchFulfilled, (state, {payload}) => {
-      flattenPages(payload.pages).forEach(comment => deletePublishedCommentDraft(state, comment));
-    });
+    builder
+      .addCase(clearMemberData, () => initialState)
+      // A draft can be published although its response is lost. Reusing its id would edit that item.
+      .addMatcher(listPostPages.matchFulfilled, (state, {payload}) => {
+        flattenPages(payload.pages).forEach(post =>
+          deletePublishedPostDraft(state, post),
+        );
+      })
+      .addMatcher(listCommentPages.matchFulfilled, (state, {payload}) => {
+        flattenPages(payload.pages).forEach(comment =>
+          deletePublishedCommentDraft(state, comment),
+        );
+      });
   },
   selectors: {
     selectPostDraft: (state, key: string) => state.posts[key],

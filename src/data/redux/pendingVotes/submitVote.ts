@@ -10,7 +10,10 @@ import type {Vote} from './votes';
 
 const {addUpvote, castVote, getPost, withdrawUpvote} = postsApi.endpoints;
 
-function sendVote(postId: string, vote: Vote): AppThunk<Promise<Partial<Post>>> {
+function sendVote(
+  postId: string,
+  vote: Vote,
+): AppThunk<Promise<Partial<Post>>> {
   return async dispatch => {
     if (vote.type === 'upvote') {
       const endpoint = vote.hasUpvoted ? addUpvote : withdrawUpvote;
@@ -40,7 +43,9 @@ function sendPendingVotes(postId: string): AppThunk<Promise<void>> {
         translate('community.voteFailed', {reason: getErrorMessage(error)}),
       );
       // The poll may have closed, or the post may be gone.
-      dispatch(getPost.initiate({postId}, {subscribe: false, forceRefetch: true}));
+      dispatch(
+        getPost.initiate({postId}, {subscribe: false, forceRefetch: true}),
+      );
     }
     dispatch(dequeueVote(postId));
     await dispatch(sendPendingVotes(postId));

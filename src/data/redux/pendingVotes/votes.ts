@@ -19,7 +19,10 @@ function applyPollVote(poll: Poll, optionId: string): Poll {
 /** Predicts the server's result. A vote that `post` already includes changes no count. */
 export function applyVote(post: Post, vote: Vote): Post {
   if (vote.type === 'poll') {
-    return {...post, poll: post.poll && applyPollVote(post.poll, vote.optionId)};
+    return {
+      ...post,
+      poll: post.poll && applyPollVote(post.poll, vote.optionId),
+    };
   }
   const {hasUpvoted} = vote;
   const score = post.score + Number(hasUpvoted) - Number(post.hasUpvoted);

@@ -6,13 +6,14 @@ import {updateCachedPost} from './slice';
 const {selectCachedArgsForQuery, updateQueryData} = postsApi.util;
 
 /** Applies `changes` to the post wherever it is loaded or stored. The feed keeps its order. */
-export function updatePost(
-  postId: string,
-  changes: Partial<Post>,
-): AppThunk {
+export function updatePost(postId: string, changes: Partial<Post>): AppThunk {
   return (dispatch, getState) => {
     dispatch(updateCachedPost({postId, changes}));
-    dispatch(updateQueryData('getPost', {postId}, post => {Object.assign(post, changes);}));
+    dispatch(
+      updateQueryData('getPost', {postId}, post => {
+        Object.assign(post, changes);
+      }),
+    );
     for (const sort of selectCachedArgsForQuery(getState(), 'listPostPages')) {
       dispatch(
         updateQueryData('listPostPages', sort, ({pages}) => {

@@ -47,7 +47,10 @@ export const postCacheSlice = createSlice({
   name: 'postCache',
   initialState,
   reducers: {
-    cacheFeed(state, {payload}: PayloadAction<{sort: PostSort; posts: Post[]}>) {
+    cacheFeed(
+      state,
+      {payload}: PayloadAction<{sort: PostSort; posts: Post[]}>,
+    ) {
       state.feeds[payload.sort] = payload.posts;
     },
     cacheThread(state, {payload: {post, comments}}: PayloadAction<Thread>) {

@@ -20,7 +20,15 @@ interface AuthorBylineProps {
   onMore: () => void;
 }
 
-function NameLine({name, detail, isMuted}: {name: string; detail: string; isMuted?: boolean}) {
+function NameLine({
+  name,
+  detail,
+  isMuted,
+}: {
+  name: string;
+  detail: string;
+  isMuted?: boolean;
+}) {
   return (
     <View style={styles.line}>
       <Text
@@ -38,7 +46,13 @@ function NameLine({name, detail, isMuted}: {name: string; detail: string; isMute
   );
 }
 
-function ReputationLine({author, isPostAuthor}: {author: MemberSummary; isPostAuthor?: boolean}) {
+function ReputationLine({
+  author,
+  isPostAuthor,
+}: {
+  author: MemberSummary;
+  isPostAuthor?: boolean;
+}) {
   const roles = joinDetails([
     isPostAuthor && translate('community.byline.postAuthor'),
     author.role === 'moderator' && translate('community.byline.moderator'),
@@ -59,7 +73,12 @@ function ReputationLine({author, isPostAuthor}: {author: MemberSummary; isPostAu
 }
 
 /** The top row of a post or comment: its author, age and "more" button. */
-export function AuthorByline({item, isPostAuthor, moreLabel, onMore}: AuthorBylineProps) {
+export function AuthorByline({
+  item,
+  isPostAuthor,
+  moreLabel,
+  onMore,
+}: AuthorBylineProps) {
   const navigation = useNavigation();
   const now = useServerTime();
   const {author} = item;
@@ -83,10 +102,17 @@ export function AuthorByline({item, isPostAuthor, moreLabel, onMore}: AuthorByli
             name: author.displayName,
             reputation: formatNumber(author.reputation),
           })}
-          accessibilityHint={joinDetails([formatTimeAgo(item.createdAt, now), editedLabel])}
+          accessibilityHint={joinDetails([
+            formatTimeAgo(item.createdAt, now),
+            editedLabel,
+          ])}
           style={styles.author}
           onPress={() => openProfile(author.id)}>
-          <Avatar name={author.displayName} imageUrl={author.avatarUrl} size={AVATAR_SIZE} />
+          <Avatar
+            name={author.displayName}
+            imageUrl={author.avatarUrl}
+            size={AVATAR_SIZE}
+          />
           <View style={styles.shrinkable}>
             <NameLine name={author.displayName} detail={detail} />
             <ReputationLine author={author} isPostAuthor={isPostAuthor} />
@@ -102,7 +128,9 @@ export function AuthorByline({item, isPostAuthor, moreLabel, onMore}: AuthorByli
             />
           </View>
           <NameLine
-            name={translate(`community.byline.${isDeleted ? 'removed' : 'deletedUser'}`)}
+            name={translate(
+              `community.byline.${isDeleted ? 'removed' : 'deletedUser'}`,
+            )}
             detail={detail}
             isMuted
           />

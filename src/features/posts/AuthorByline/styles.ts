@@ -4,7 +4,11 @@ import {colors, radii, spacing, TOUCH_TARGET_SIZE} from 'theme';
 export const AVATAR_SIZE = 34;
 
 export const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   author: {
     flexShrink: 1,
     minHeight: TOUCH_TARGET_SIZE,

@@ -9,7 +9,10 @@ const COLUMNS_BY_COUNT: Record<number, number[][]> = {
   1: [[0]],
   2: [[0], [1]],
   3: [[0], [1, 2]],
-  4: [[0, 2], [1, 3]],
+  4: [
+    [0, 2],
+    [1, 3],
+  ],
 };
 
 interface ImageGridProps {
@@ -21,7 +24,10 @@ export function ImageGrid({urls, onPressImage}: ImageGridProps) {
   const cells = urls.map((url, index) => (
     <Touchable
       key={index}
-      aria-label={translate('community.photos.label', {number: index + 1, total: urls.length})}
+      aria-label={translate('community.photos.label', {
+        number: index + 1,
+        total: urls.length,
+      })}
       style={styles.cell}
       onPress={() => onPressImage(index)}>
       <MediaImage url={url} style={styles.cell} />

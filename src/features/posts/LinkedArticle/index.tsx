@@ -16,7 +16,11 @@ interface LinkedArticleProps {
   trailing?: ReactNode;
 }
 
-export function LinkedArticle({articleId, article, trailing}: LinkedArticleProps) {
+export function LinkedArticle({
+  articleId,
+  article,
+  trailing,
+}: LinkedArticleProps) {
   const {openArticle} = useArticleNavigation();
   const label = translate('community.post.linkedArticle');
 

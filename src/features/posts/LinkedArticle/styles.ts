@@ -20,6 +20,10 @@ export const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.sm,
   },
-  picture: {width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radii.small},
+  picture: {
+    width: PICTURE_SIZE,
+    height: PICTURE_SIZE,
+    borderRadius: radii.small,
+  },
   texts: {flex: 1, gap: 2},
 });

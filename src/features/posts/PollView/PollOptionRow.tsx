@@ -24,7 +24,11 @@ export function PollOptionRow({
     // `Touchable` would dim the results of a closed poll.
     <Pressable
       role="radio"
-      aria-label={hasResult ? translate('community.poll.resultLabel', {text, percentage}) : text}
+      aria-label={
+        hasResult
+          ? translate('community.poll.resultLabel', {text, percentage})
+          : text
+      }
       aria-checked={isSelected}
       disabled={isDisabled}
       style={({pressed}) => [
@@ -36,10 +40,18 @@ export function PollOptionRow({
       ]}
       onPress={isSelected ? undefined : onPress}>
       {hasResult && (
-        <View style={[styles.bar, isSelected && styles.selectedBar, {width: `${percentage}%`}]} />
+        <View
+          style={[
+            styles.bar,
+            isSelected && styles.selectedBar,
+            {width: `${percentage}%`},
+          ]}
+        />
       )}
       <View style={styles.optionContent}>
-        {!hasResult && <Icon name="radiobox-blank" size={18} color="mutedText" />}
+        {!hasResult && (
+          <Icon name="radiobox-blank" size={18} color="mutedText" />
+        )}
         <Text variant="label" style={styles.optionText}>
           {text}
         </Text>

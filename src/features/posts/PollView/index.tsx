@@ -18,7 +18,13 @@ interface PollViewProps {
 }
 
 /** Results show after a vote, once the poll has closed, or on "See results". */
-export function PollView({poll, now, canVote, hasChangeHint, onVote}: PollViewProps) {
+export function PollView({
+  poll,
+  now,
+  canVote,
+  hasChangeHint,
+  onVote,
+}: PollViewProps) {
   const [isRevealed, setRevealed] = useState(false);
   const isClosed = isPollClosed(poll, now);
   const hasVoted = poll.votedOptionId !== null;
@@ -38,13 +44,23 @@ export function PollView({poll, now, canVote, hasChangeHint, onVote}: PollViewPr
           />
         ))}
       </View>
-      {isClosed && <Notice icon="lock-outline" message={translate('community.poll.closed')} />}
+      {isClosed && (
+        <Notice
+          icon="lock-outline"
+          message={translate('community.poll.closed')}
+        />
+      )}
       {hasVoted && hasChangeHint && !isDisabled && (
-        <Notice icon="swap-vertical" message={translate('community.poll.changeHint')} />
+        <Notice
+          icon="swap-vertical"
+          message={translate('community.poll.changeHint')}
+        />
       )}
       {!hasVoted && !isClosed && (
         <TextButton
-          label={translate(`community.poll.${isRevealed ? 'hideResults' : 'showResults'}`)}
+          label={translate(
+            `community.poll.${isRevealed ? 'hideResults' : 'showResults'}`,
+          )}
           style={styles.resultsButton}
           onPress={() => setRevealed(!isRevealed)}
         />

@@ -12,7 +12,8 @@ export function isPollClosed(poll: Poll, now: number): boolean {
 
 function formatTimeLeft({closesAt}: Poll, now: number): string {
   const duration = moment.duration(Date.parse(closesAt) - now);
-  const unit = TIME_UNITS.find(candidate => duration.as(candidate) >= 1) ?? 'minutes';
+  const unit =
+    TIME_UNITS.find(candidate => duration.as(candidate) >= 1) ?? 'minutes';
   return translate(`community.poll.timeLeft.${unit}`, {
     count: Math.max(1, Math.round(duration.as(unit))),
   });

@@ -9,11 +9,20 @@ export const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  unanswered: {borderColor: colors.controlBorder, backgroundColor: colors.sheet},
+  unanswered: {
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.sheet,
+  },
   selected: {borderColor: colors.selectedBorder},
   pressed: {opacity: opacities.pressed},
   disabled: {opacity: opacities.disabled},
-  bar: {position: 'absolute', top: 0, bottom: 0, left: 0, backgroundColor: colors.control},
+  bar: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.control,
+  },
   selectedBar: {backgroundColor: colors.primary, opacity: 0.45},
   optionContent: {
     minHeight: TOUCH_TARGET_SIZE,
@@ -26,5 +35,9 @@ export const styles = StyleSheet.create({
   optionText: {flexShrink: 1},
   percentage: {marginLeft: 'auto'},
   // The touch target is taller than its label, and provides the spacing itself.
-  resultsButton: {alignSelf: 'flex-start', marginTop: -spacing.sm, marginBottom: -spacing.sm},
+  resultsButton: {
+    alignSelf: 'flex-start',
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.sm,
+  },
 });

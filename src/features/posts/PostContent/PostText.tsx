@@ -13,7 +13,11 @@ interface PostTextProps {
   onPress: () => void;
 }
 
-export function PostText({post: {title, body, status}, isExpanded, onPress}: PostTextProps) {
+export function PostText({
+  post: {title, body, status},
+  isExpanded,
+  onPress,
+}: PostTextProps) {
   if (status === 'deleted') {
     return (
       <Text variant="bodySmall" color="mutedText">
@@ -39,7 +43,10 @@ export function PostText({post: {title, body, status}, isExpanded, onPress}: Pos
     <Touchable aria-label={title} style={styles.excerpt} onPress={onPress}>
       <Text variant="heading">{title}</Text>
       {body ? (
-        <Text variant="bodySmall" color="bodyText" numberOfLines={EXCERPT_LINE_COUNT}>
+        <Text
+          variant="bodySmall"
+          color="bodyText"
+          numberOfLines={EXCERPT_LINE_COUNT}>
           {body.replace(/\s+/g, ' ')}
         </Text>
       ) : null}

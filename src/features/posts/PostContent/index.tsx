@@ -34,8 +34,11 @@ export function PostContent({
 }: PostContentProps) {
   const navigation = useNavigation();
   const now = useServerTime();
-  const {post, canVote, voteForOption, toggleUpvote} = usePostVoting(confirmedPost);
-  const [article] = useUnblockedItems(post.linkedArticle ? [post.linkedArticle] : undefined);
+  const {post, canVote, voteForOption, toggleUpvote} =
+    usePostVoting(confirmedPost);
+  const [article] = useUnblockedItems(
+    post.linkedArticle ? [post.linkedArticle] : undefined,
+  );
 
   return (
     <View
@@ -74,16 +77,28 @@ export function PostContent({
         {post.status !== 'deleted' && (
           <Chip
             role="checkbox"
-            aria-label={translate('community.post.upvoteLabel', {count: post.score})}
+            aria-label={translate('community.post.upvoteLabel', {
+              count: post.score,
+            })}
             label={formatNumber(post.score)}
-            leading={<Icon name={post.hasUpvoted ? 'arrow-up-bold' : 'arrow-up-bold-outline'} size={18} color={post.hasUpvoted ? 'text' : 'bodyText'} />}
+            leading={
+              <Icon
+                name={
+                  post.hasUpvoted ? 'arrow-up-bold' : 'arrow-up-bold-outline'
+                }
+                size={18}
+                color={post.hasUpvoted ? 'text' : 'bodyText'}
+              />
+            }
             isSelected={post.hasUpvoted}
             disabled={!canVote}
             onPress={toggleUpvote}
           />
         )}
         <Chip
-          aria-label={translate('community.post.commentCount', {count: post.commentCount})}
+          aria-label={translate('community.post.commentCount', {
+            count: post.commentCount,
+          })}
           label={formatNumber(post.commentCount)}
           leading={<Icon name="comment-outline" size={18} color="bodyText" />}
           onPress={onOpenThread}

@@ -9,7 +9,11 @@ export const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingTop: spacing.xs,
   },
-  fullText: {gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs},
+  fullText: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   footer: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   pollSummary: {flex: 1, textAlign: 'right'},
 });

@@ -13,11 +13,15 @@ export function usePostVoting(confirmedPost: Post) {
   const dispatch = useAppDispatch();
   const requireSignIn = useRequireSignIn();
   const isOnline = useAppSelector(selectIsOnline);
-  const pendingVotes = useAppSelector(state => selectPendingVotes(state, confirmedPost.id));
+  const pendingVotes = useAppSelector(state =>
+    selectPendingVotes(state, confirmedPost.id),
+  );
   const post = (pendingVotes ?? []).reduce(applyVote, confirmedPost);
 
   function voteForOption(optionId: string) {
-    requireSignIn(() => dispatch(submitVote(post.id, {type: 'poll', optionId})));
+    requireSignIn(() =>
+      dispatch(submitVote(post.id, {type: 'poll', optionId})),
+    );
   }
 
   function toggleUpvote() {
@@ -25,10 +29,17 @@ export function usePostVoting(confirmedPost: Post) {
       if (member.id === post.authorId) {
         showToast(translate('community.post.ownUpvote'));
       } else {
-        dispatch(submitVote(post.id, {type: 'upvote', hasUpvoted: !post.hasUpvoted}));
+        dispatch(
+          submitVote(post.id, {type: 'upvote', hasUpvoted: !post.hasUpvoted}),
+        );
       }
     });
   }
 
-  return {post, canVote: isOnline && post.status === 'visible', voteForOption, toggleUpvote};
+  return {
+    post,
+    canVote: isOnline && post.status === 'visible',
+    voteForOption,
+    toggleUpvote,
+  };
 }

@@ -9,7 +9,11 @@ export function CommentSkeleton() {
   return (
     <View style={styles.column}>
       <View style={styles.row}>
-        <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={radii.full} />
+        <SkeletonBlock
+          width={AVATAR_SIZE}
+          height={AVATAR_SIZE}
+          borderRadius={radii.full}
+        />
         <SkeletonBlock width="40%" height={14} />
       </View>
       <SkeletonBlock height={16} />

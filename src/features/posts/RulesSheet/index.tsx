@@ -31,7 +31,9 @@ export function RulesSheet({isVisible, onClose, onAccepted}: RulesSheetProps) {
   const title = translate('community.rules.title');
 
   async function acceptRules() {
-    const result = await updateProfile({profileUpdateRequest: {acceptRules: true}});
+    const result = await updateProfile({
+      profileUpdateRequest: {acceptRules: true},
+    });
     if (!result.error) {
       onClose();
       onAccepted();
@@ -57,7 +59,11 @@ export function RulesSheet({isVisible, onClose, onAccepted}: RulesSheetProps) {
         />
         <FieldError message={error && getErrorMessage(error)} />
         <View>
-          <Button label={translate('community.rules.accept')} isLoading={isLoading} onPress={acceptRules} />
+          <Button
+            label={translate('community.rules.accept')}
+            isLoading={isLoading}
+            onPress={acceptRules}
+          />
           <Button
             variant="plain"
             label={translate('community.rules.readAll')}

@@ -1,5 +1,6 @@
 import {randomInt} from 'node:crypto';
-import type {APIRequestContext, Page} from '@playwright/test';
+import {createReadStream} from 'node:fs';
+import {expect, type APIRequestContext, type Page} from '@playwright/test';
 import type {
   Comment,
   CreatePostRequest,
@@ -7,6 +8,7 @@ import type {
   TargetRequest,
 } from '../../src/data/api/generated/client';
 import type {TestMember} from './members';
+import type {Phone} from './Phone';
 
 export function createPostTitle() {
   return `Notes from court ${randomInt(10_000_000)}`;
@@ -79,4 +81,58 @@ export async function selectPostAction(
 export async function submitReport(page: Page, reason = 'Spam or advertising') {
   await page.getByRole('radio', {name: reason}).click();
   await page.getByRole('button', {name: 'Send report'}).click();
+}
+
+/** Uploads the app's illustrations with `names`, such as `clay-ball`, and returns their URLs. */
+export function uploadArtwork(
+  api: APIRequestContext,
+  uploader: TestMember,
+  names: string[],
+): Promise<string[]> {
+  return Promise.all(
+    names.map(async name => {
+      const response = await api.post('/media', {
+        headers: uploader.headers,
+        multipart: {file: createReadStream(`src/assets/artwork/${name}.webp`)},
+      });
+      return (await response.json()).url;
+    }),
+  );
+}
+
+/** Scrolls Community down to a card, which the posts of other tests can push out of view. */
+export async function scrollToPost(page: Page, title: string) {
+  await expect(async () => {
+    if (!(await findPost(page, title).isVisible())) {
+      await page.getByRole('article').first().waitFor();
+      await page.mouse.move(195, 400);
+      await page.mouse.wheel(0, 200);
+    }
+    await expect(findPost(page, title)).toBeVisible({timeout: 300});
+  }).toPass({intervals: [0]});
+}
+
+export async function openEditor(phone: Phone) {
+  await phone.openTab('Community');
+  await phone.page.getByRole('button', {name: 'Compose a post'}).click();
+}
+
+export async function submitPost(page: Page) {
+  await page.getByRole('button', {name: 'Post', exact: true}).click();
+}
+
+/** Waits until the persisted slice `sliceName` contains `text`, so that a restart keeps it. */
+export async function waitForStoredText(
+  page: Page,
+  sliceName: string,
+  text: string,
+) {
+  await expect
+    .poll(() =>
+      page.evaluate(
+        key => localStorage.getItem(key) ?? '',
+        `persist:${sliceName}`,
+      ),
+    )
+    .toContain(text);
 }

@@ -10,6 +10,7 @@ import {
   submitReport,
   uploadArtwork,
   waitForStoredText,
+  voteForFirstOption,
 } from './support/posts';
 import {expect, test} from './support/test';
 
@@ -42,10 +43,7 @@ test('acceptance 8: a changed vote moves one count, and the poll locks after 7 d
   const post = await createPost(api, author, {
     pollOptions: ['Sinner', 'Alcaraz'],
   });
-  await api.post('/votes', {
-    headers: author.headers,
-    data: {postId: post.id, optionId: post.poll!.options[0]!.id},
-  });
+  await voteForFirstOption(api, author, post);
   await launchSignedIn(phone, await createMember(devServices), {
     link: createPostLink(post),
   });

@@ -136,3 +136,14 @@ export async function waitForStoredText(
     )
     .toContain(text);
 }
+
+export async function voteForFirstOption(
+  api: APIRequestContext,
+  voter: TestMember,
+  post: Post,
+) {
+  await api.post('/votes', {
+    headers: voter.headers,
+    data: {postId: post.id, optionId: post.poll!.options[0]!.id},
+  });
+}

@@ -1,6 +1,6 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import type {Storage} from 'redux-persist';
-import {postsApi} from 'data/api/postsApi';
+import {baseApi} from 'data/api/baseApi';
 import {accountSlice} from './account/slice';
 import {articleCacheSlice} from './articleCache/slice';
 import {deviceSlice} from './device/slice';
@@ -31,8 +31,7 @@ const DRAFT_OPTIONS = {writeIntervalMs: 300};
 
 export function createRootReducer(storage: Storage) {
   return combineReducers({
-    // The reducer of `baseApi`, typed with the tags that the post endpoints' selectors require.
-    api: postsApi.reducer,
+    api: baseApi.reducer,
     device: deviceSlice.reducer,
     pushToken: pushTokenSlice.reducer,
     matches: matchesSlice.reducer,
@@ -45,7 +44,6 @@ export function createRootReducer(storage: Storage) {
     digest: persistSlice(digestSlice, storage),
     drafts: persistSlice(draftsSlice, storage, DRAFT_OPTIONS),
     feedbackDraft: persistSlice(feedbackDraftSlice, storage, DRAFT_OPTIONS),
-    drafts: persistSlice(draftsSlice, storage, DRAFT_WRITE_INTERVAL_MS),
     postCache: persistSlice(postCacheSlice, storage),
     preferences: persistSlice(preferencesSlice, storage),
     preferenceSync: persistSlice(preferenceSyncSlice, storage),

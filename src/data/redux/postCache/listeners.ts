@@ -2,6 +2,7 @@ import {isNotFoundError} from 'data/api/errors';
 import {postsApi} from 'data/api/postsApi';
 import type {StartListening} from '../types';
 import {removeListedContent, updatePost} from './queryUpdates';
+import {selectFetchedPost} from './selectors';
 
 const {getPost} = postsApi.endpoints;
 
@@ -11,7 +12,7 @@ export function addPostCacheListeners(startListening: StartListening): void {
     matcher: getPost.matchFulfilled,
     effect: ({payload: {id: postId}}, {dispatch, getState}) => {
       // Unlike the payload, the stored response keeps the references of its unchanged fields.
-      const {data: post} = getPost.select({postId})(getState());
+      const post = selectFetchedPost(getState(), postId);
       if (post?.status === 'hidden') {
         dispatch(removeListedContent(item => item.id === postId));
       } else if (post) {

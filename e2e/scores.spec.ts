@@ -11,8 +11,8 @@ import {interceptSocket} from './support/socket';
 import {expect, test} from './support/test';
 
 const NEW_SCORE = {sets: [{a: 5, b: 2}]};
-// One 15 s poll interval, plus the time of its request.
-const POLL_TIMEOUT_MS = 18_000;
+// The 15 s of a poll interval or a missed heartbeat, plus a request and a render.
+const LIVENESS_TIMEOUT_MS = 18_000;
 
 test('acceptance 4: a changed set score arrives by socket', async ({
   phone,
@@ -47,7 +47,7 @@ test('acceptance 4: a changed set score arrives by polling', async ({
   await updateMatch(devServices, match, NEW_SCORE);
 
   await expect(getMatchRow(page, match)).toHaveAccessibleName(/5–2/, {
-    timeout: POLL_TIMEOUT_MS,
+    timeout: LIVENESS_TIMEOUT_MS,
   });
 });
 
@@ -85,6 +85,23 @@ test('scores recover after a dropped socket', async ({
   await expect(row).toHaveAccessibleName(/5–2/);
   await updateMatch(devServices, match, {sets: [{a: 5, b: 3}]});
   await expect(row).toHaveAccessibleName(/5–3/);
+});
+
+test('a socket that stops answering shows as Reconnecting', async ({
+  phone,
+  page,
+  devServices,
+}) => {
+  const match = await createMatch(devServices);
+  const socket = await interceptSocket(page);
+  await openFollowedScores(phone, [match]);
+  await expect(getMatchRow(page, match)).toBeVisible();
+
+  socket.stallConnections();
+
+  await expect(page.getByRole('status')).toContainText('Reconnecting', {
+    timeout: LIVENESS_TIMEOUT_MS,
+  });
 });
 
 test('a match joins Live when it starts and leaves when it ends', async ({

@@ -111,6 +111,16 @@ test('long names, five sets and rare statuses', async ({phone, page}) => {
   }
 });
 
+test('Home’s strip', async ({phone, page}) => {
+  const {'five-sets': fiveSets, 'not-before': notBefore} =
+    createExtremeMatches();
+  await phone.setResponse('/scores/featured', {items: [notBefore, fiveSets]});
+  await phone.launch();
+  await captureWithText(phone, 'All scores', 'match-strip-scheduled');
+  await page.getByText('Match point', {exact: true}).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'match-strip-five-sets');
+});
+
 test('Scores without content', async ({phone, page}) => {
   await phone.setPending('/scores');
   await openScores(phone);
@@ -127,6 +137,7 @@ test('Scores with a bad connection', async ({phone, page}) => {
   const socket = await interceptSocket(page);
   await socket.blockConnections();
   await openScores(phone);
+  await expect(page.getByRole('status')).toContainText('Reconnecting');
   await captureWithText(phone, 'Draw, news and videos', 'scores-reconnecting');
   await phone.setOffline(true);
   await captureWithText(phone, 'last updated', 'scores-offline');

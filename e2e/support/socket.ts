@@ -1,15 +1,20 @@
 import type {Page, WebSocketRoute} from '@playwright/test';
 
-/** Puts a switch between the app and its socket. Call it before the app launches. */
+/** Routes the app's socket through the test. Call it before the app launches. */
 export async function interceptSocket(page: Page) {
   const connections = new Set<WebSocketRoute>();
   let isBlocked = false;
 
-  await page.routeWebSocket(/\/socket\.io\//, async connection => {
+  await page.routeWebSocket(/\/socket\.io\//, connection => {
     if (isBlocked) {
-      await connection.close();
+      // A routed socket cannot be refused, so an invalid handshake makes the attempt fail.
+      connection.send('invalid');
     } else {
-      connection.connectToServer();
+      const server = connection.connectToServer();
+      server.onMessage(
+        message => connections.has(connection) && connection.send(message),
+      );
+      server.onClose(() => connections.has(connection) && connection.close());
       connections.add(connection);
     }
   });
@@ -20,6 +25,11 @@ export async function interceptSocket(page: Page) {
       isBlocked = true;
       await Promise.all([...connections].map(connection => connection.close()));
       connections.clear();
+    },
+    /** Discards the server's messages to the open socket, without closing it. */
+    stallConnections() {
+      connections.clear();
+      isBlocked = true;
     },
     allowConnections() {
       isBlocked = false;

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {Touchable, type TouchableProps} from 'components/Touchable';
 import {translate} from 'i18n';
-import {describeMatch} from './describeMatch';
 import type {MatchDisplay} from './useMatchDisplay';
 import {useSpoilerMask} from './useSpoilerMask';
 
@@ -11,10 +10,9 @@ interface MatchTouchableProps extends TouchableProps {
 
 /** Reads as one sentence. A tap reveals a masked score, and otherwise opens Match detail. */
 export function MatchTouchable({display, ...props}: MatchTouchableProps) {
-  const {match, isScoreMasked, statusText} = display;
+  const {match, isScoreMasked, description} = display;
   const navigation = useNavigation();
   const {revealMatch} = useSpoilerMask(match.id);
-  const description = describeMatch(match, statusText);
 
   function openMatch() {
     navigation.navigate('MatchDetail', {matchId: match.id});

@@ -40,7 +40,7 @@ function describeCurrentGame(match: Match): (string | false | null)[] {
   ];
 }
 
-/** One sentence, for screen readers and for sharing. A result reads from the winner's side. */
+/** One sentence. A result reads from the winner's side. */
 export function describeMatch(match: Match, statusText: string): string {
   const firstSide = match.winner === 'b' ? 'b' : 'a';
   const players = translate(

@@ -41,9 +41,13 @@ export function formatSurface(surface: Surface): string {
   return translate(`topics.surfaces.${surface}`);
 }
 
-function abbreviateName({name, shortName}: MatchPlayer): string {
-  const [initial] = name.replace(shortName, '').trim();
-  return initial ? `${initial}. ${shortName}` : shortName;
+export function getGivenName({name, shortName}: MatchPlayer): string {
+  return name.replace(shortName, '').trim();
+}
+
+function abbreviateName(player: MatchPlayer): string {
+  const [initial] = getGivenName(player);
+  return initial ? `${initial}. ${player.shortName}` : player.shortName;
 }
 
 export function formatSideName({players}: MatchSide, style: NameStyle): string {

@@ -1,19 +1,13 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useEffect, useRef} from 'react';
+import {useEffect} from 'react';
 import {useStore} from 'react-redux';
 import type {Match} from 'data/api/generated/client';
-import {selectIsForeground} from 'data/redux/device/slice';
 import {receiveMatches, selectMatchById} from 'data/redux/matches/slice';
 import type {RootState} from 'data/redux/types';
-import {
-  useRealtimeSubscription,
-  type Refetch,
-} from 'features/realtime/useRealtimeSubscription';
+import type {Refetch} from 'features/realtime/ResyncScheduler';
+import {useRealtimeSubscription} from 'features/realtime/useRealtimeSubscription';
 
 // The server's limit for one socket.
 const MAX_ROOM_COUNT = 100;
-// Every phone receives an event at the same moment, so their refetches are spread out.
-const MAX_REFETCH_DELAY_MS = 3000;
 
 interface LiveMatchesOptions {
   /** Tournaments to watch besides those of `matches`, to see a match start. */
@@ -50,22 +44,6 @@ export function useLiveMatches(
   {tournamentIds = [], hasAllLiveMatches = false}: LiveMatchesOptions = {},
 ): void {
   const store = useStore<RootState>();
-  const refetchTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
-
-  const cancelRefetch = useCallback(() => {
-    clearTimeout(refetchTimerRef.current);
-    refetchTimerRef.current = undefined;
-  }, []);
-  useFocusEffect(useCallback(() => cancelRefetch, [cancelRefetch]));
-
-  function scheduleRefetch() {
-    refetchTimerRef.current ??= setTimeout(() => {
-      cancelRefetch();
-      if (selectIsForeground(store.getState())) {
-        refetch();
-      }
-    }, Math.random() * MAX_REFETCH_DELAY_MS);
-  }
 
   useEffect(() => {
     if (matches?.length) {
@@ -81,7 +59,7 @@ export function useLiveMatches(
   useRealtimeSubscription({
     rooms: [...watchedIds].slice(0, MAX_ROOM_COUNT).map(id => `scores:${id}`),
     event: 'match.updated',
-    onEvent: match => {
+    onEvent: (match, scheduleRefetch) => {
       const previous = selectMatchById(store.getState(), match.id);
       store.dispatch(receiveMatches([match]));
       if (canChangeLists(match, previous, hasAllLiveMatches)) {

@@ -4,7 +4,8 @@ import {useAppSelector} from 'data/redux/hooks';
 import {selectLatestMatch} from 'data/redux/matches/slice';
 import {selectTimeFormat} from 'data/redux/settings/localeSelectors';
 import {translate} from 'i18n';
-import {formatTimeAgo} from 'utils/dates';
+import {formatClockTime, formatTimeAgo} from 'utils/dates';
+import {describeMatch} from './describeMatch';
 import {formatStartDay, formatStartTime} from './labels';
 import {getDelayDeadline, hasResult, maskMatch} from './matchRules';
 import {useIsMatchDelayed} from './useIsMatchDelayed';
@@ -15,10 +16,14 @@ export interface MatchDisplay {
   match: Match;
   isScoreMasked: boolean;
   status: MatchStatus | 'delayed';
-  /** The status as a word, or the start time of a scheduled match. */
+  /** The status as a word, or the day of a scheduled match. */
   statusText: string;
   /** The age of delayed data, the operator's note, or the day of a result. */
   statusDetail: string | null;
+  /** The local time of a scheduled match, unless only its date is known. */
+  startClockTime: string | null;
+  /** Everything above as one sentence, for screen readers and for sharing. */
+  description: string;
 }
 
 export function useMatchDisplay(listedMatch: Match): MatchDisplay {
@@ -33,6 +38,11 @@ export function useMatchDisplay(listedMatch: Match): MatchDisplay {
   const isScoreMasked = isMasked && latestMatch.status !== 'scheduled';
   const match = isScoreMasked ? maskMatch(latestMatch) : latestMatch;
   const status = isDelayed ? 'delayed' : match.status;
+  const isScheduled = status === 'scheduled';
+  const startDay = formatStartDay(match, now, timeFormat.timeZone);
+  const statusText = isScheduled
+    ? startDay
+    : translate(`scores.statuses.${status}`);
 
   function getStatusDetail(): string | null {
     if (isDelayed) {
@@ -42,19 +52,22 @@ export function useMatchDisplay(listedMatch: Match): MatchDisplay {
         timeAgo: formatTimeAgo(match.updatedAt, time),
       });
     }
-    return hasResult(match) && !match.statusNote
-      ? formatStartDay(match, now, timeFormat.timeZone)
-      : match.statusNote;
+    return match.statusNote ?? (hasResult(match) ? startDay : null);
   }
 
   return {
     match,
     isScoreMasked,
     status,
-    statusText:
-      status === 'scheduled'
-        ? formatStartTime(match, now, timeFormat)
-        : translate(`scores.statuses.${status}`),
+    statusText,
     statusDetail: getStatusDetail(),
+    startClockTime:
+      isScheduled && match.startTimeType !== 'date_only'
+        ? formatClockTime(match.startTime, timeFormat)
+        : null,
+    description: describeMatch(
+      match,
+      isScheduled ? formatStartTime(match, now, timeFormat) : statusText,
+    ),
   };
 }

@@ -1,9 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import type {Match} from 'data/api/generated/client';
-import {selectIsForeground} from 'data/redux/device/slice';
+import {selectIsForeground, selectIsOnline} from 'data/redux/device/slice';
 import {useAppSelector} from 'data/redux/hooks';
 import {useDependencies} from 'services/DependenciesContext';
+import {ResyncScheduler, type Refetch} from './ResyncScheduler';
 import {useIsReconnecting} from './useIsReconnecting';
 
 const POLL_INTERVAL_MS = 15_000;
@@ -13,19 +14,17 @@ interface EventPayloads {
   'post.comment': {postId: string; commentId: string};
 }
 
-/** The `refetch` of an RTK Query hook, or any function that reloads the view. */
-export type Refetch = () => PromiseLike<{startedTimeStamp?: number}> | void;
-
 interface SubscriptionOptions<Event extends keyof EventPayloads> {
   rooms: string[];
   event: Event;
-  onEvent: (payload: EventPayloads[Event]) => void;
+  /** `scheduleRefetch` calls `refetch` within 3 s, once for a burst of events. */
+  onEvent: (payload: EventPayloads[Event], scheduleRefetch: () => void) => void;
   refetch: Refetch;
 }
 
 /**
- * Keeps a view current while it is visible. It calls `refetch` whenever events may have been
- * missed, and every 15 s while the socket is down. No option needs a stable identity.
+ * Keeps a view current while it is visible and online. It calls `refetch` whenever events may
+ * have been missed, and every 15 s while the socket is down. No option needs a stable identity.
  */
 export function useRealtimeSubscription<Event extends keyof EventPayloads>({
   rooms,
@@ -35,54 +34,46 @@ export function useRealtimeSubscription<Event extends keyof EventPayloads>({
 }: SubscriptionOptions<Event>): void {
   const {realtimeClient} = useDependencies();
   const isForeground = useAppSelector(selectIsForeground);
-  const isVisible = useIsFocused() && isForeground;
+  const isOnline = useAppSelector(selectIsOnline);
+  const isActive = useIsFocused() && isForeground && isOnline;
   const isReconnecting = useIsReconnecting();
-  const isVisibleRef = useRef<boolean>(undefined);
-  const serializedRooms = JSON.stringify([...new Set(rooms)].sort());
+  const wasActiveRef = useRef(isActive);
+  const serializedRooms = JSON.stringify([...rooms].sort());
 
   const handleEvent = useEffectEvent(onEvent);
   const requestData = useEffectEvent(refetch);
-  const resyncData = useEffectEvent(async () => {
-    const requestTime = Date.now();
-    const startTime = (await requestData())?.startedTimeStamp ?? requestTime;
-    // RTK Query reuses a request in flight, whose response can predate a missed event.
-    if (startTime < requestTime && isVisibleRef.current) {
-      requestData();
-    }
-  });
 
   useEffect(() => {
-    if (!isVisible) {
-      return undefined;
-    }
-    const wasHidden = isVisibleRef.current === false;
-    isVisibleRef.current = true;
-    if (wasHidden) {
+    if (isActive && !wasActiveRef.current) {
       requestData();
     }
-    return () => {
-      isVisibleRef.current = false;
-    };
-  }, [isVisible]);
+    wasActiveRef.current = isActive;
+  }, [isActive]);
 
   useEffect(() => {
-    if (!isVisible) {
+    if (!isActive) {
       return undefined;
     }
-    return realtimeClient.addSubscription({
+    const scheduler = new ResyncScheduler(() => requestData());
+    const removeSubscription = realtimeClient.addSubscription({
       rooms: JSON.parse(serializedRooms),
       event,
-      onEvent: (payload: EventPayloads[Event]) => handleEvent(payload),
-      onResync: () => resyncData(),
+      onEvent: (payload: EventPayloads[Event]) =>
+        handleEvent(payload, () => scheduler.scheduleResync()),
+      onResync: () => scheduler.runResync(),
     });
-  }, [event, isVisible, realtimeClient, serializedRooms]);
+    return () => {
+      removeSubscription();
+      scheduler.stopResyncs();
+    };
+  }, [event, isActive, realtimeClient, serializedRooms]);
 
   useEffect(() => {
-    if (!isVisible || !isReconnecting) {
+    if (!isActive || !isReconnecting) {
       return undefined;
     }
     requestData();
     const timer = setInterval(() => requestData(), POLL_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isReconnecting, isVisible]);
+  }, [isActive, isReconnecting]);
 }

@@ -62,6 +62,7 @@ export const scores = {
     walkover: 'Walkover',
   },
   updated: 'Updated %{timeAgo}',
+  notBefore: 'Not before',
   startTimes: {
     exact: '%{day} %{time}',
     not_before: '%{day}, not before %{time}',

@@ -1,7 +1,6 @@
 import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {Text} from 'components/Text';
-import {describeMatch} from 'features/matches/describeMatch';
 import {Scoreboard} from 'features/matches/Scoreboard';
 import {
   GAME_POINTS_WIDTH,
@@ -33,13 +32,13 @@ function ColumnLabel({text, ...size}: ColumnLabelProps) {
 }
 
 export function SetBySetCard({display}: {display: MatchDisplay}) {
-  const {match, status, statusText} = display;
+  const {match, status, description} = display;
   const hasSets = match.sets.length > 0;
   return (
     <Card
       accessible
       role="group"
-      aria-label={describeMatch(match, statusText)}
+      aria-label={description}
       hasGlow={status === 'live'}
       style={styles.card}>
       <View style={styles.cardHeader}>

@@ -1,6 +1,5 @@
 import {IconButton} from 'components/IconButton';
 import type {Match} from 'data/api/generated/client';
-import {describeMatch} from 'features/matches/describeMatch';
 import {useMatchDisplay} from 'features/matches/useMatchDisplay';
 import {translate} from 'i18n';
 import {useDependencies} from 'services/DependenciesContext';
@@ -9,11 +8,11 @@ import {showToast} from 'utils/toast';
 /** Shares the score as text, which works without the app. A masked score is left out. */
 export function ShareMatchButton({match}: {match: Match}) {
   const {sharing} = useDependencies();
-  const display = useMatchDisplay(match);
+  const {description} = useMatchDisplay(match);
 
   function shareMatch() {
     sharing
-      .shareText(describeMatch(display.match, display.statusText))
+      .shareText(description)
       .catch(() => showToast(translate('news.actions.shareFailed')));
   }
 

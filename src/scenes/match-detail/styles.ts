@@ -4,7 +4,14 @@ import {SCREEN_MARGIN, spacing} from 'theme';
 const cardMargins = {marginHorizontal: SCREEN_MARGIN, marginVertical: 6};
 
 export const styles = StyleSheet.create({
-  background: {position: 'absolute', top: 0, right: 0, left: 0, height: 300},
+  background: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    height: 300,
+    opacity: 0.7,
+  },
   content: {paddingBottom: spacing.xl},
   card: {
     ...cardMargins,

@@ -194,6 +194,7 @@ describe('connection', () => {
 describe('cache', () => {
   test('a point writes nothing to storage', async () => {
     const {dependencies, publishMatch} = await renderLiveView();
+    await advanceTime(5000);
     const setItem = jest.spyOn(dependencies.stateStorage, 'setItem');
 
     await publishMatch(NEXT_POINT);

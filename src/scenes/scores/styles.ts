@@ -14,7 +14,7 @@ const row = {
 export const styles = StyleSheet.create({
   banner: {marginBottom: spacing.sm},
   views: {marginHorizontal: SCREEN_MARGIN},
-  list: {paddingBottom: spacing.xs},
+  list: {flexGrow: 1, paddingBottom: spacing.xs},
   // A tournament's card spans several list items, and each draws its own part.
   cardSection: {
     marginHorizontal: SCREEN_MARGIN,

@@ -22,7 +22,7 @@ interface MatchRowProps {
 }
 
 function formatCaption(
-  {match, statusDetail}: MatchDisplay,
+  {match, status, statusDetail}: MatchDisplay,
   hasTournamentName: boolean,
 ): string {
   if (hasTournamentName) {
@@ -35,7 +35,7 @@ function formatCaption(
   return joinDetails([
     statusDetail,
     formatShortEventType(match.eventType),
-    formatRound(match.round),
+    status !== 'delayed' && formatRound(match.round),
     !statusDetail && !match.pointLabel && match.court,
   ]);
 }

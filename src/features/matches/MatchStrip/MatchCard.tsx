@@ -6,6 +6,7 @@ import {formatShortRound} from '../labels';
 import {MatchCaption} from '../MatchCaption';
 import {MatchTouchable} from '../MatchTouchable';
 import {Scoreboard} from '../Scoreboard';
+import {isDense} from '../Scoreboard/columns';
 import {useMatchDisplay} from '../useMatchDisplay';
 import {styles} from './styles';
 
@@ -15,8 +16,11 @@ export const MatchCard = memo(function MatchCardContent({
   match: Match;
 }) {
   const display = useMatchDisplay(match);
+  const isWide = isDense(display.match) || match.sideA.players.length > 1;
   return (
-    <Card hasGlow={display.status === 'live'} style={styles.card}>
+    <Card
+      hasGlow={display.status === 'live'}
+      style={[styles.card, isWide && styles.wideCard]}>
       <MatchTouchable display={display} style={styles.cardContent}>
         <MatchCaption
           display={display}

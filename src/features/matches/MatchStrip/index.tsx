@@ -9,7 +9,7 @@ import {translate} from 'i18n';
 import {MatchRowSkeleton} from '../MatchRowSkeleton';
 import {ReconnectingBanner} from '../ReconnectingBanner';
 import {MatchCard} from './MatchCard';
-import {CARD_INTERVAL, styles} from './styles';
+import {styles} from './styles';
 import {useFeaturedMatches} from './useFeaturedMatches';
 
 function CardSkeleton() {
@@ -44,8 +44,6 @@ export function MatchStrip() {
         role="group"
         aria-label={translate('scores.strip.label')}
         showsHorizontalScrollIndicator={false}
-        snapToInterval={CARD_INTERVAL}
-        decelerationRate="fast"
         style={styles.strip}
         contentContainerStyle={styles.content}>
         {matches.map(match => (

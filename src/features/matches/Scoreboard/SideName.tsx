@@ -4,6 +4,7 @@ import {Text} from 'components/Text';
 import type {Match, MatchSide} from 'data/api/generated/client';
 import {formatSideName, type NameStyle} from '../labels';
 import {getMatchSide, getOpponent, type PlayingSide} from '../matchRules';
+import {isDense} from './columns';
 import {styles} from './styles';
 
 const PAIR_FLAG_WIDTH = 16;
@@ -35,16 +36,17 @@ export function SideFlags({players}: Pick<MatchSide, 'players'>) {
 
 export function SideName({match, side, nameStyle, lineCount}: SideNameProps) {
   const matchSide = getMatchSide(match, side);
+  const isPair = matchSide.players.length > 1;
   const hasLost = match.winner === getOpponent(side);
   return (
     <>
       <SideFlags players={matchSide.players} />
       <Text
-        variant="subheading"
+        variant={isDense(match) || isPair ? 'label' : 'subheading'}
         numberOfLines={lineCount}
         style={[styles.name, hasLost && styles.lost]}
         isCompact>
-        {formatSideName(matchSide, nameStyle)}
+        {formatSideName(matchSide, isDense(match) ? 'surname' : nameStyle)}
         {matchSide.seed !== null && (
           <Text
             variant="caption"

@@ -32,6 +32,7 @@ export function measureSetColumns({sets, gamePoints}: Match): SetColumn[] {
   });
 }
 
+/** Four or five sets with game points leave little room for a name. */
 export function isDense(match: Match): boolean {
   return match.sets.length > MAX_REGULAR_SET_COUNT && match.gamePoints !== null;
 }

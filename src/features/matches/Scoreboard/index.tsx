@@ -3,9 +3,9 @@ import type {NameStyle} from '../labels';
 import {PLAYING_SIDES} from '../matchRules';
 import {RevealBadge} from '../RevealBadge';
 import type {MatchDisplay} from '../useMatchDisplay';
-import {isDense} from './columns';
 import {SideName} from './SideName';
 import {SideScore} from './SideScore';
+import {StartTime} from './StartTime';
 import {styles} from './styles';
 
 interface ScoreboardProps {
@@ -30,13 +30,14 @@ export function Scoreboard({
             <SideName
               match={match}
               side={side}
-              nameStyle={isDense(match) ? 'surname' : nameStyle}
+              nameStyle={nameStyle}
               lineCount={nameLineCount}
             />
             <SideScore match={match} side={side} isLive={status === 'live'} />
           </View>
         ))}
       </View>
+      {display.startClockTime !== null && <StartTime display={display} />}
       {isScoreMasked && <RevealBadge />}
     </View>
   );

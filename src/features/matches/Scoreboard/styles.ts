@@ -3,7 +3,7 @@ import {colors, fonts, radii, spacing} from 'theme';
 import {GAME_POINTS_WIDTH} from './columns';
 
 export const SCORE_LINE_HEIGHT = 29;
-const NAME_LINE_HEIGHT = 20;
+const NAME_LINE_HEIGHT = 19;
 
 export const styles = StyleSheet.create({
   scoreboard: {flexDirection: 'row', alignItems: 'center'},
@@ -15,7 +15,12 @@ export const styles = StyleSheet.create({
   },
   flagPair: {width: 21},
   partnerFlag: {alignSelf: 'flex-end', marginTop: -2},
-  name: {flex: 1, marginLeft: spacing.sm, lineHeight: NAME_LINE_HEIGHT},
+  name: {
+    flex: 1,
+    marginVertical: 2,
+    marginLeft: spacing.sm,
+    lineHeight: NAME_LINE_HEIGHT,
+  },
   // Android applies a nested text's line height to the whole line.
   seed: {lineHeight: NAME_LINE_HEIGHT},
   lost: {fontFamily: fonts.semiBold, color: colors.mutedText},
@@ -26,9 +31,15 @@ export const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.success,
   },
+  startTime: {alignItems: 'flex-end'},
   set: {flexDirection: 'row'},
   digits: {fontFamily: fonts.black, textAlign: 'center'},
-  tiebreak: {top: -2, fontFamily: fonts.semiBold, color: colors.mutedText},
+  tiebreak: {
+    top: -2,
+    left: -1,
+    fontFamily: fonts.semiBold,
+    color: colors.mutedText,
+  },
   gamePoints: {
     width: GAME_POINTS_WIDTH,
     marginVertical: 2,

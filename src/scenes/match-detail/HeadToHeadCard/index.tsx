@@ -29,20 +29,8 @@ function WinCounts({
       style={styles.row}>
       <Text variant="headline">{winCountA}</Text>
       <View style={styles.bar}>
-        {[winCountA, winCountB].map(
-          (winCount, index) =>
-            winCount > 0 && (
-              <View
-                key={index}
-                style={[
-                  styles.barSegment,
-                  winCount === Math.max(winCountA, winCountB) &&
-                    styles.leadingSegment,
-                  {flex: winCount},
-                ]}
-              />
-            ),
-        )}
+        {winCountA > 0 && <View style={[styles.segmentA, {flex: winCountA}]} />}
+        {winCountB > 0 && <View style={[styles.segmentB, {flex: winCountB}]} />}
       </View>
       <Text variant="headline">{winCountB}</Text>
     </View>

@@ -1,16 +1,14 @@
 import {StyleSheet} from 'react-native';
 import {colors, spacing} from 'theme';
 
+const segment = {height: 10, borderRadius: 4};
+
 export const styles = StyleSheet.create({
   card: {gap: 6, paddingBottom: 14},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   bar: {flex: 1, flexDirection: 'row', gap: 3},
-  barSegment: {
-    height: 10,
-    borderRadius: 4,
-    backgroundColor: colors.controlBorder,
-  },
-  leadingSegment: {backgroundColor: colors.selectedBorder},
+  segmentA: {...segment, backgroundColor: colors.selectedBorder},
+  segmentB: {...segment, backgroundColor: colors.mutedText, opacity: 0.5},
   results: {flex: 1, flexDirection: 'row', gap: 3},
   endResults: {justifyContent: 'flex-end'},
   result: {

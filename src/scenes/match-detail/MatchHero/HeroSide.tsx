@@ -4,10 +4,13 @@ import {PlayerAvatar} from 'components/PlayerAvatar';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import type {MatchPlayer} from 'data/api/generated/client';
+import {getGivenName} from 'features/matches/labels';
 import {useTopicPreference} from 'features/topics/useTopicPreference';
 import {translate} from 'i18n';
 import {AVATAR_SIZE, DOUBLES_AVATAR_SIZE, styles} from './styles';
 import {TopicLink} from './TopicLink';
+
+const MAX_REGULAR_SURNAME_LENGTH = 10;
 
 interface PlayerProps {
   player: MatchPlayer;
@@ -42,18 +45,47 @@ function FollowToggle({player, hasText}: PlayerProps & {hasText?: boolean}) {
   );
 }
 
+/** A long surname gets smaller type, so that it never breaks inside a word. */
+function Surname({
+  player: {shortName},
+  isSmall,
+}: PlayerProps & {isSmall?: boolean}) {
+  const isLong = shortName.length > MAX_REGULAR_SURNAME_LENGTH;
+  return (
+    <Text
+      variant={isSmall || isLong ? 'label' : 'heading'}
+      numberOfLines={/[ -]/.test(shortName) ? 2 : 1}
+      adjustsFontSizeToFit
+      style={styles.text}
+      isCompact>
+      {shortName}
+    </Text>
+  );
+}
+
 function SinglesPlayer({player}: PlayerProps) {
   return (
     <>
-      <TopicLink topicId={player.topicId} style={styles.player}>
+      <TopicLink
+        topicId={player.topicId}
+        aria-label={player.name}
+        style={styles.player}>
         <PlayerAvatar
           name={player.name}
           country={player.country}
           size={AVATAR_SIZE}
         />
-        <Text variant="subheading" style={styles.name} isCompact>
-          {player.name}
-        </Text>
+        <View style={styles.name}>
+          <Text
+            variant="caption"
+            color="bodyText"
+            numberOfLines={1}
+            style={styles.text}
+            isCompact>
+            {getGivenName(player)}
+          </Text>
+          <Surname player={player} />
+        </View>
       </TopicLink>
       <FollowToggle player={player} hasText />
     </>
@@ -72,9 +104,9 @@ function DoublesPlayer({player}: PlayerProps) {
           country={player.country}
           size={DOUBLES_AVATAR_SIZE}
         />
-        <Text variant="label" style={styles.name} isCompact>
-          {player.shortName}
-        </Text>
+        <View style={styles.name}>
+          <Surname player={player} isSmall />
+        </View>
       </TopicLink>
       <View style={styles.doublesFollow}>
         <FollowToggle player={player} />

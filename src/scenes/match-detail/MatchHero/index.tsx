@@ -1,21 +1,16 @@
 import {View} from 'react-native';
 import {Text} from 'components/Text';
-import {useServerTime} from 'data/redux/device/useServerTime';
-import {useAppSelector} from 'data/redux/hooks';
-import {selectTimeFormat} from 'data/redux/settings/localeSelectors';
 import {formatEventType} from 'features/matches/labels';
 import {MatchStatusLabel} from 'features/matches/MatchStatusLabel';
 import type {MatchDisplay} from 'features/matches/useMatchDisplay';
 import {joinDetails} from 'utils/text';
 import {HeroSide} from './HeroSide';
+import {formatHeadline, formatNote} from './labels';
 import {styles} from './styles';
-import {summarizeMatch} from './summarizeMatch';
 import {TopicLink} from './TopicLink';
 
 export function MatchHero({display}: {display: MatchDisplay}) {
-  const {match, status} = display;
-  const timeFormat = useAppSelector(selectTimeFormat);
-  const summary = summarizeMatch(display, useServerTime(), timeFormat);
+  const {match, status, statusText} = display;
   const hasPointLabel = status === 'live' && match.pointLabel !== null;
 
   return (
@@ -31,19 +26,19 @@ export function MatchHero({display}: {display: MatchDisplay}) {
       <View style={styles.sides}>
         <HeroSide players={match.sideA.players} />
         <View accessible style={styles.summary}>
-          <MatchStatusLabel status={status} statusText={summary.statusText} />
+          <MatchStatusLabel status={status} statusText={statusText} />
           <Text
-            variant="title"
+            variant="display"
             allowFontScaling={false}
-            style={[styles.text, summary.isScore && styles.score]}>
-            {summary.headline}
+            style={[styles.text, match.sets.length > 0 && styles.score]}>
+            {formatHeadline(display)}
           </Text>
           <Text
             variant={hasPointLabel ? 'captionBold' : 'caption'}
             color={hasPointLabel ? 'primaryText' : 'bodyText'}
             style={styles.note}
             isCompact>
-            {summary.note}
+            {formatNote(display)}
           </Text>
         </View>
         <HeroSide players={match.sideB.players} />

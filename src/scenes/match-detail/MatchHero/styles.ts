@@ -3,28 +3,29 @@ import {SCREEN_MARGIN, spacing, TOUCH_TARGET_SIZE} from 'theme';
 
 export const AVATAR_SIZE = 66;
 export const DOUBLES_AVATAR_SIZE = 44;
-const SUMMARY_WIDTH = 104;
+const SUMMARY_WIDTH = 108;
 
 export const styles = StyleSheet.create({
   tournament: {
     minHeight: TOUCH_TARGET_SIZE,
     alignSelf: 'center',
+    paddingTop: spacing.xs,
     paddingHorizontal: SCREEN_MARGIN,
   },
   text: {textAlign: 'center'},
   sides: {
     flexDirection: 'row',
     paddingHorizontal: spacing.sm,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
   },
-  side: {flex: 1},
+  side: {flex: 1, justifyContent: 'space-between'},
   summary: {
     minWidth: SUMMARY_WIDTH,
     alignItems: 'center',
     paddingTop: spacing.sm,
   },
   score: {fontSize: 40, lineHeight: 52},
-  note: {maxWidth: SUMMARY_WIDTH, textAlign: 'center'},
+  note: {maxWidth: SUMMARY_WIDTH - spacing.md, textAlign: 'center'},
   player: {alignItems: 'center', gap: 6},
   name: {alignSelf: 'stretch', textAlign: 'center'},
   follow: {

@@ -20,5 +20,9 @@ export function createContentRestoreAction(state: RootState): UnknownAction {
     }))
     .filter(entry => entry.value !== undefined);
   // `selectInvalidatedBy` drops the types that relate an endpoint to its argument and data.
-  return upsertQueryEntries(entries as QueryEntries);
+  return upsertQueryEntries(entries as QueryEntries, {
+    // A request that is still running was sent with the block.
+    ignoreEarlierFetches: true,
+    keepRequestState: true,
+  });
 }

@@ -8,7 +8,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap(directory =>
+    .flatMap((directory: string) =>
       EXECUTABLE_NAMES.map(name => path.join(directory, name)),
     );
   const executablePath = CHROMIUM_PATH || candidates.find(existsSync);

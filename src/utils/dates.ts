@@ -14,6 +14,10 @@ const AGE_UNITS = ['days', 'hours', 'minutes'] as const;
 const MAX_RELATIVE_DAYS = 6;
 const DAY_NAMES = ['yesterday', 'today', 'tomorrow'] as const;
 
+export function getLocalTime(time: Timestamp, timeZone: string): moment.Moment {
+  return moment(time).tz(timeZone);
+}
+
 function formatDate(date: moment.Moment, now: moment.Moment): string {
   const pattern = date.year() === now.year() ? 'date' : 'dateWithYear';
   return date.format(translate(`common.dateFormats.${pattern}`));
@@ -61,8 +65,8 @@ export function formatDay(
   now: Timestamp,
   timeZone: string,
 ): string {
-  const day = moment(time).tz(timeZone).startOf('day');
-  const today = moment(now).tz(timeZone).startOf('day');
+  const day = getLocalTime(time, timeZone).startOf('day');
+  const today = getLocalTime(now, timeZone).startOf('day');
   const dayName = DAY_NAMES[day.diff(today, 'days') + 1];
   return dayName ? translate(`common.day.${dayName}`) : formatDate(day, today);
 }

@@ -1,6 +1,6 @@
-import moment from 'moment';
 import type {Digest} from 'data/api/generated/client';
 import {translate} from 'i18n';
+import {getLocalTime} from 'utils/dates';
 
 const MORNING_START_HOUR = 5;
 const EVENING_START_HOUR = 18;
@@ -12,8 +12,8 @@ export function formatPeriod(
   now: number,
   timeZone: string,
 ): string {
-  const start = moment(since).tz(timeZone);
-  const today = moment(now).tz(timeZone).startOf('day');
+  const start = getLocalTime(since, timeZone);
+  const today = getLocalTime(now, timeZone).startOf('day');
   const dayCount = today.diff(start.clone().startOf('day'), 'days');
 
   // A period lasts at least 12 hours, so one that started today started before noon.

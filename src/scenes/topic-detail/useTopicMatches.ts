@@ -37,5 +37,5 @@ export function useTournamentMatches(topicId: string): TopicMatches {
     tournamentIds: tournament ? [tournament.id] : [],
     hasAllLiveMatches: true,
   });
-  return {matches: tournament?.matches, query};
+  return {matches: tournament === null ? [] : tournament?.matches, query};
 }

@@ -18,4 +18,6 @@ ignorePlaybackRejections();
 const dependencies = createPreviewDependencies();
 
 createRoot(getElement('phone')).render(<App dependencies={dependencies} />);
-createRoot(getElement('panel')).render(<DevPanel />);
+createRoot(getElement('panel')).render(
+  <DevPanel dependencies={dependencies} />,
+);

@@ -54,10 +54,6 @@ body {
   visibility: hidden;
 }
 
-#panel {
-  display: none;
-}
-
 @media (min-width: 600px) {
   body {
     display: grid;
@@ -67,7 +63,7 @@ body {
     background: #1d1e24;
   }
   #phone {
-    grid-column: 2;
+    grid-area: 1 / 2;
     box-sizing: border-box;
     width: 390px;
     height: min(844px, 100vh - 32px);
@@ -76,14 +72,5 @@ body {
     box-shadow:
       0 0 0 6px #34363f,
       0 24px 80px #000a;
-  }
-}
-
-@media (min-width: 1040px) {
-  #panel {
-    display: block;
-    width: min(300px, 100% - 16px);
-    max-height: min(844px, 100vh - 32px);
-    overflow-y: auto;
   }
 }

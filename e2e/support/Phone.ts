@@ -62,6 +62,12 @@ export class Phone {
     await this.page.reload();
   }
 
+  /** Erases the app's data and launches it. The store account keeps its purchase. */
+  async reinstall() {
+    await this.page.evaluate(() => localStorage.clear());
+    await this.restart();
+  }
+
   async openLink(url: string) {
     await this.page.goto(`/#${url}`);
   }

@@ -1,6 +1,7 @@
-import type {Locator, Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import type {FakeStoreOutcome} from '../../dev/fakes/FakeBilling';
 import {PREVIEW_URL} from './environment';
+import {scrollFeed} from './newsFeed';
 import {expect} from './test';
 
 const SCROLL_DISTANCE = 400;
@@ -21,16 +22,17 @@ export function getPurchaseButton(page: Page) {
   return page.getByRole('button', {name: 'Remove ads for £3.99'});
 }
 
-/** Scrolls the current list, which mounts only the rows near the screen. */
-export async function scrollUntilVisible(page: Page, locator: Locator) {
-  await page.mouse.move(180, 480);
+/** Scrolls Home, which mounts only the rows near the screen, to its first ad. */
+export async function scrollToAd(page: Page) {
+  const adCard = getAdCards(page).first();
   await expect(async () => {
-    await page.mouse.wheel(0, SCROLL_DISTANCE);
-    await locator.scrollIntoViewIfNeeded({timeout: 500});
-  }).toPass({intervals: [0]});
+    await scrollFeed(page, SCROLL_DISTANCE);
+    expect(await adCard.isVisible()).toBe(true);
+  }).toPass({intervals: [50]});
+  await adCard.evaluate(card => card.scrollIntoView({block: 'center'}));
 }
 
 export async function openPaywallFromAd(page: Page) {
-  await scrollUntilVisible(page, getAdCards(page).first());
+  await scrollToAd(page);
   await getAdCards(page).first().click();
 }

@@ -79,7 +79,7 @@ export const ads = {
     },
     offline: {
       title: 'You’re offline',
-      message: 'Connect to the internet to buy or restore.',
+      message: 'Reconnect to buy or restore.',
     },
   },
 };

@@ -1,12 +1,12 @@
 import {View} from 'react-native';
-import {artwork} from 'assets';
 import {Card} from 'components/Card';
 import {Gradient} from 'components/Gradient';
 import {Icon} from 'components/Icon';
-import {Picture} from 'components/Picture';
 import {SkewedBadge} from 'components/SkewedBadge';
 import {Text} from 'components/Text';
 import {translate} from 'i18n';
+import {colors} from 'theme';
+import {BallIllustration} from './BallIllustration';
 import {styles} from './styles';
 
 const BENEFITS = ['noAds', 'oneTime', 'restore', 'support'] as const;
@@ -15,14 +15,16 @@ export function OfferCard({isOwned}: {isOwned: boolean}) {
   const variant = isOwned ? 'owned' : 'offer';
   return (
     <Card hasGlow style={styles.card}>
-      <Picture artwork={artwork.clay.ball} style={styles.hero}>
-        <Gradient name="headerScrim" direction="vertical" />
-        <Gradient name="glow" direction="fromTopRight" />
+      <Gradient name="glow" direction="fromTopRight" />
+      <View style={styles.hero}>
+        <BallIllustration
+          trailColor={isOwned ? colors.highlight : colors.selectedBorder}
+        />
         <SkewedBadge label={translate('ads.supporter')} tone="highlight" />
         <Text role="heading" variant="display">
           {translate(`ads.${variant}.title`)}
         </Text>
-      </Picture>
+      </View>
       <View style={styles.details}>
         <Text color="bodyText">{translate(`ads.${variant}.message`)}</Text>
         {BENEFITS.map(benefit => (

@@ -13,16 +13,15 @@ export const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     borderRadius: radii.sheet,
-    backgroundColor: colors.background,
   },
   hero: {
+    minHeight: 150,
     flexGrow: 1,
     alignItems: 'flex-start',
     justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingTop: CARD_PADDING,
     paddingHorizontal: CARD_PADDING,
-    backgroundColor: colors.background,
   },
   details: {gap: spacing.md, padding: CARD_PADDING, paddingTop: spacing.xs},
   benefit: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},

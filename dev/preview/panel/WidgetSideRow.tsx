@@ -33,7 +33,7 @@ export function WidgetSideRow({side}: {side: WidgetSide}) {
           <Text variant="subheading" color={isLost ? 'mutedText' : 'text'}>
             {games}
           </Text>
-          <Text variant="tabLabel" color="mutedText">
+          <Text variant="tabLabel" color="mutedText" style={styles.tiebreak}>
             {tiebreak}
           </Text>
         </View>

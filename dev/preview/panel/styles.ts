@@ -34,6 +34,7 @@ export const styles = StyleSheet.create({
   widgetRow: {gap: spacing.xs, paddingVertical: 10},
   side: {minHeight: 28},
   set: {width: 18, flexDirection: 'row'},
+  tiebreak: {marginTop: -3},
   headline: {
     paddingVertical: spacing.sm,
     borderTopWidth: 1,

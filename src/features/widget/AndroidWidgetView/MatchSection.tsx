@@ -39,7 +39,7 @@ export function MatchSection({
           ))}
         </FlexWidget>
         {startLabel !== null && (
-          <WidgetText text={startLabel} style={styles.startTime} />
+          <WidgetText text={startLabel} maxLines={2} style={styles.startTime} />
         )}
       </FlexWidget>
     </FlexWidget>

@@ -11,7 +11,10 @@ function SetCell({set}: {set: WidgetSet}) {
         style={set.isLost ? styles.lostGames : styles.games}
       />
       {set.tiebreak !== null && (
-        <WidgetText text={String(set.tiebreak)} style={styles.tiebreak} />
+        // Without the wrapper, Android would align the superscript's baseline with the games.
+        <FlexWidget>
+          <WidgetText text={String(set.tiebreak)} style={styles.tiebreak} />
+        </FlexWidget>
       )}
     </FlexWidget>
   );

@@ -56,6 +56,7 @@ export const styles = {
   entrant: {
     width: 0,
     flex: 1,
+    marginRight: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     flexGap: spacing.xs,
@@ -75,6 +76,8 @@ export const styles = {
   flag: {width: 26, fontSize: 15, color: colors.text},
   name: {fontFamily: fonts.extraBold, fontSize: 15, color: colors.text},
   startTime: {
+    width: 110,
+    textAlign: 'right',
     fontFamily: fonts.extraBold,
     fontSize: 12,
     color: colors.highlight,
@@ -86,7 +89,7 @@ export const styles = {
     borderRadius: SERVE_MARKER_SIZE / 2,
     backgroundColor: colors.success,
   },
-  set: {width: 24, flexDirection: 'row'},
+  set: {width: 22, flexDirection: 'row'},
   games: {fontFamily: fonts.black, fontSize: 15, color: colors.text},
   lostGames: {...mutedText, fontSize: 15},
   tiebreak: {...mutedText, fontSize: 9},

@@ -1,5 +1,6 @@
 import type {Comment, Poll, Post} from 'data/api/generated/client';
-import {createMemberSummary} from './members';
+import {createTestDependencies} from '../createTestDependencies';
+import {createMemberSummary, createSignInAction} from './members';
 
 /** The default author, who is not the member of `createSignInAction`. */
 export const OTHER_MEMBER = createMemberSummary({
@@ -73,4 +74,22 @@ export function createPage<Item>(
   nextCursor: string | null = null,
 ) {
   return {items, nextCursor};
+}
+
+/** The `renderScene` options of a signed-in scene about `post`, which the server returns. */
+export function createThreadOptions(
+  post = createPost(),
+  comments: Comment[] = [],
+) {
+  const dependencies = createTestDependencies();
+  dependencies.server.setResponse(`GET /posts/${post.id}`, post);
+  dependencies.server.setResponse(
+    `GET /posts/${post.id}/comments`,
+    createPage(comments),
+  );
+  return {
+    dependencies,
+    params: {postId: post.id},
+    actions: [createSignInAction()],
+  };
 }

@@ -1,0 +1,121 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import type {CreateCommentRequest} from 'data/api/generated/client';
+import {completeSignIn, createOwnProfile} from 'test/factories/members';
+import {
+  createComment,
+  createPage,
+  createThreadOptions,
+} from 'test/factories/posts';
+import {HttpError} from 'test/FakeServer';
+import {advanceTime, renderScene} from 'test/renderScene';
+import {PostDetailScene} from '.';
+
+const BODY = 'What a tiebreak!';
+
+function getField() {
+  return screen.getByLabelText('Comment');
+}
+
+async function renderWithDraft(body = BODY) {
+  const options = createThreadOptions();
+  const rendered = await renderScene(PostDetailScene, options);
+  await rendered.user.paste(await screen.findByLabelText('Comment'), body);
+
+  async function sendComment() {
+    await rendered.user.press(screen.getByLabelText('Send comment'));
+    await advanceTime(100);
+  }
+
+  return {
+    ...rendered,
+    options,
+    server: options.dependencies.server,
+    sendComment,
+  };
+}
+
+test('a sent comment joins the thread and empties the box', async () => {
+  const {sendComment, server} = await renderWithDraft();
+  const comment = createComment({body: BODY});
+  server.setResponse('POST /comments', comment);
+  server.setResponse('GET /posts/post-1/comments', createPage([comment]));
+
+  await sendComment();
+
+  expect(await screen.findByText(BODY)).toBeOnTheScreen();
+  expect(getField()).toHaveDisplayValue('');
+});
+
+test('a comment over the limit is kept and cannot be sent', async () => {
+  await renderWithDraft('a'.repeat(1001));
+
+  expect(screen.getByText('1,001 / 1,000')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Send comment')).toBeDisabled();
+});
+
+test('a refused comment stays in the box, with the reason', async () => {
+  const {sendComment, server} = await renderWithDraft();
+  server.setError('POST /comments', 429, 'Try again in 2 hours.');
+
+  await sendComment();
+
+  expect(screen.getByText('Try again in 2 hours.')).toBeOnTheScreen();
+  expect(getField()).toHaveDisplayValue(BODY);
+});
+
+test('a retry after a restart repeats the id and the text', async () => {
+  const {options, sendComment, server} = await renderWithDraft();
+  server.setError('POST /comments');
+  await sendComment();
+  await advanceTime(5000);
+  screen.unmount();
+  await renderScene(PostDetailScene, options);
+
+  await sendComment();
+
+  const [first, second] = server.getRequests('POST /comments');
+  expect(first?.body).toMatchObject({id: expect.any(String), body: BODY});
+  expect(second?.body).toEqual(first?.body);
+});
+
+test('the box empties when the thread shows a comment whose response was lost', async () => {
+  const {sendComment, server} = await renderWithDraft();
+  server.setHandler('POST /comments', ({body}) => {
+    server.setResponse(
+      'GET /posts/post-1/comments',
+      createPage([createComment(body as CreateCommentRequest)]),
+    );
+    throw new HttpError(504, 'Timed out.');
+  });
+
+  await sendComment();
+
+  await waitFor(() => expect(getField()).toHaveDisplayValue(''));
+  expect(screen.queryByText('Timed out.')).toBeNull();
+});
+
+test('the draft survives a 401 and the next sign-in', async () => {
+  const rendered = await renderWithDraft();
+  rendered.server.setError('POST /comments', 401);
+  await rendered.sendComment();
+  rendered.server.setPending('POST /comments');
+
+  await rendered.sendComment();
+  await completeSignIn(rendered);
+
+  expect(rendered.server.getRequests('POST /comments')[1]?.body).toMatchObject({
+    body: BODY,
+  });
+});
+
+test('accepting the community rules sends the comment', async () => {
+  const {sendComment, server, user} = await renderWithDraft();
+  server.setError('POST /comments', 403, 'Accept first.', 'rulesAccepted');
+  await sendComment();
+  server.setResponse('PATCH /me', createOwnProfile());
+  server.setResponse('POST /comments', createComment({body: BODY}));
+
+  await user.press(await screen.findByText('Agree and post'));
+
+  await waitFor(() => expect(getField()).toHaveDisplayValue(''));
+});

@@ -42,6 +42,11 @@ body {
   outline: none;
 }
 
+/* A multiline input grows with its text, as on a phone. */
+#phone textarea {
+  field-sizing: content;
+}
+
 /* The navigators hide a covered screen with `display: none`. FlashList would then measure a
    height of zero, mount every row and lose its scroll offset. */
 #phone [aria-hidden='true'][style*='display: none'] {

@@ -15,7 +15,7 @@ export const styles = StyleSheet.create({
   },
   content: {
     flex: 1,
-    minWidth: 168,
+    minWidth: 156,
     minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',

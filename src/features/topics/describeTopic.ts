@@ -3,18 +3,18 @@ import type {TopicSummary} from 'types/topic';
 import {joinDetails} from 'utils/text';
 import {MAIN_TOURS} from './mainTours';
 
-/** "Women’s tour" or "Clay court · Men’s tour", or else the topic's type. */
+/** "Women’s tour", "Clay · Men’s tour" or "Clay court", or else the topic's type. */
 export function describeTopic({
   type,
   surface,
   tourTopicId,
 }: TopicSummary): string {
-  const details = joinDetails([
-    surface &&
-      translate('topics.court', {
-        surface: translate(`topics.surfaces.${surface}`),
-      }),
-    MAIN_TOURS.find(tour => tour.id === tourTopicId)?.name,
-  ]);
-  return details || translate(`topics.types.${type}`);
+  const surfaceName = surface && translate(`topics.surfaces.${surface}`);
+  const tour = MAIN_TOURS.find(({id}) => id === tourTopicId);
+  if (tour) {
+    return joinDetails([surfaceName, tour.name]);
+  }
+  return surfaceName
+    ? translate('topics.court', {surface: surfaceName})
+    : translate(`topics.types.${type}`);
 }

@@ -48,6 +48,12 @@ export const gradients = {
     {offset: 0.6, color: colors.background, opacity: 0.76},
     {offset: 1, color: colors.background},
   ],
+  /** Dims a picture at the foot of a screen and blends its upper edge into it. */
+  footerScrim: [
+    {offset: 0, color: colors.background},
+    {offset: 0.5, color: colors.background, opacity: 0.76},
+    {offset: 1, color: colors.background, opacity: 0.55},
+  ],
 } satisfies Record<string, GradientStop[]>;
 
 export type GradientName = keyof typeof gradients;

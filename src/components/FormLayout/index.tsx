@@ -1,13 +1,19 @@
-import type {PropsWithChildren, ReactNode, Ref} from 'react';
+import {
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {ScrollView, View} from 'react-native';
 import {FieldError} from 'components/FieldError';
 import {styles} from './styles';
+import {useScrollToFocusedInput} from './useScrollToFocusedInput';
 
 interface FormLayoutProps extends PropsWithChildren {
   /** An error that belongs to no field. */
   error?: string;
   footer: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** Scrolling fields above a fixed `footer`, so that the submit button stays above the keyboard. */
@@ -17,13 +23,19 @@ export function FormLayout({
   scrollRef,
   children,
 }: FormLayoutProps) {
+  const defaultScrollRef = useRef<ScrollView>(null);
+  const scrollViewRef = scrollRef ?? defaultScrollRef;
+  const {contentRef, handleLayout} = useScrollToFocusedInput(scrollViewRef);
+
   return (
     <>
       <ScrollView
-        ref={scrollRef}
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}>
-        {children}
+        onLayout={handleLayout}>
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {children}
+        </View>
       </ScrollView>
       <View style={styles.footer}>
         <FieldError message={error} />

@@ -7,7 +7,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: spacing.md,
   },
-  heading: {gap: spacing.xs},
+  title: {marginBottom: spacing.xs},
   footer: {
     gap: spacing.sm,
     paddingHorizontal: SCREEN_MARGIN,

@@ -26,7 +26,7 @@ export const account = {
     addPhoto: 'Add photo',
     changePhoto: 'Change photo',
     removePhoto: 'Remove photo',
-    emailNote: 'You sign in with this email. Only you can see it.',
+    emailNote: 'Only you can see your email.',
     submit: 'Save',
     saved: 'Profile updated',
     discard: {

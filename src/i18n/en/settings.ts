@@ -30,7 +30,7 @@ export const settings = {
   location: {
     label: 'Use my location',
     description:
-      'Shows local times and nearby tournaments first. Your position stays on this phone.',
+      'For local times and tournaments. Your position stays on this phone.',
     current: 'Showing %{city} time. Your position stays on this phone.',
     denied: 'Location is off for Changeover. We’ll use this phone’s time zone.',
     unavailable: 'We couldn’t find you. We’ll use this phone’s time zone.',
@@ -57,7 +57,7 @@ export const settings = {
     title: 'Credits',
     content: {
       title: 'Stories and videos',
-      detail: 'They belong to the publishers named beside them.',
+      detail: 'They belong to their publishers',
     },
     font: {
       title: 'Nunito',
@@ -79,11 +79,11 @@ export const settings = {
   feedback: {
     title: 'Send feedback',
     description: 'Report a problem or suggest an idea',
-    offline: 'your message is saved for later',
+    offline: 'your draft is safe',
     heading: 'How can we do better?',
     intro: 'A bug, a missing source or a bright idea: we want to hear it.',
     message: 'Your message',
-    placeholder: 'What happened, or what would you like to see?',
+    placeholder: 'Tell us what’s on your mind',
     addScreenshot: 'Add a screenshot',
     screenshot: 'Screenshot',
     optional: 'Optional',
@@ -95,7 +95,7 @@ export const settings = {
     sent: {
       title: 'Thank you!',
       message: 'Your feedback has reached the team.',
-      action: 'Done',
+      action: 'Back to Settings',
     },
   },
 };

@@ -5,7 +5,8 @@ export const signIn = {
   email: {
     welcome: {
       title: 'Join the conversation',
-      message: 'Sign in or sign up with a code by email. No password needed.',
+      message:
+        'New here or coming back, we’ll email you a code. No password needed.',
     },
     expired: {
       title: 'Please sign in again',
@@ -33,7 +34,7 @@ export const signIn = {
   },
   code: {
     title: 'Check your email',
-    message: 'We sent a six-digit code to %{email}.',
+    message: 'We sent a six-digit code to',
     label: 'Six-digit code',
     incomplete: 'Enter all six digits.',
     expired: 'That code has expired. Ask for a new one.',

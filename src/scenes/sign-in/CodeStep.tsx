@@ -3,6 +3,7 @@ import {Button} from 'components/Button';
 import {FieldError} from 'components/FieldError';
 import {FormLayout} from 'components/FormLayout';
 import {FormHeading} from 'components/FormLayout/FormHeading';
+import {Text} from 'components/Text';
 import {TextButton} from 'components/TextButton';
 import {FactList} from 'features/account/FactList';
 import {translate} from 'i18n';
@@ -16,7 +17,6 @@ interface CodeStepProps extends CodeFormOptions {
 
 export function CodeStep({onChangeEmail, ...options}: CodeStepProps) {
   const form = useCodeForm(options);
-  const {email} = options.challenge;
 
   return (
     <FormLayout
@@ -38,8 +38,9 @@ export function CodeStep({onChangeEmail, ...options}: CodeStepProps) {
       }>
       <FormHeading
         title={translate('signIn.code.title')}
-        message={translate('signIn.code.message', {email})}
-      />
+        message={translate('signIn.code.message')}>
+        <Text variant="subheading">{options.challenge.email}</Text>
+      </FormHeading>
       <View style={styles.codeField}>
         <CodeInput
           code={form.code}

@@ -3,6 +3,7 @@ import {persistStore} from 'redux-persist';
 import {createTestDependencies} from 'test/createTestDependencies';
 import {createTestStore} from 'test/createTestStore';
 import {flushListeners} from 'test/launchApp';
+import {setForeground} from './device/slice';
 import {feedbackDraftSlice, updateFeedbackDraft} from './feedbackDraft/slice';
 import {persistSlice, STATE_VERSION} from './persistence';
 import {editPreferences} from './preferences/slice';
@@ -28,6 +29,18 @@ test('a slow rehydration keeps stored preferences and drafts', async () => {
     preferences: {followedTopicIds: ['clay']},
     feedbackDraft: {message: 'Unsent'},
   });
+});
+
+test('leaving the foreground writes pending changes without a timer', async () => {
+  const dependencies = createTestDependencies();
+  const {store} = await createTestStore(dependencies);
+  store.dispatch(updateFeedbackDraft({message: 'Unsent'}));
+
+  store.dispatch(setForeground(false));
+
+  expect(
+    await dependencies.stateStorage.getItem('persist:feedbackDraft'),
+  ).toContain('Unsent');
 });
 
 test('a migration converts the state of an earlier version', async () => {

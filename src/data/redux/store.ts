@@ -2,6 +2,7 @@ import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
 import {baseApi} from 'data/api/baseApi';
 import type {AppDependencies} from 'services/dependencies';
+import {setForeground} from './device/slice';
 import {addListeners} from './listeners';
 import {createRootReducer} from './rootReducer';
 import type {AppDispatch, RootState} from './types';
@@ -28,7 +29,15 @@ export function createAppStore(dependencies: AppDependencies) {
         .concat(baseApi.middleware),
   });
 
-  return {store, persistor: persistStore(store)};
+  const persistor = persistStore(store);
+  // redux-persist writes from a timer, and timers stop in the background. This listener is the
+  // last, so it includes what the others have just saved.
+  listeners.startListening({
+    predicate: action => setForeground.match(action) && !action.payload,
+    effect: () => persistor.flush(),
+  });
+
+  return {store, persistor};
 }
 
 export type AppStore = ReturnType<typeof createAppStore>;

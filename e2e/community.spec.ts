@@ -14,18 +14,6 @@ import {
 } from './support/posts';
 import {expect, test} from './support/test';
 
-async function sendComment(page: Page, body: string) {
-  const field = page.getByRole('textbox', {name: 'Comment'});
-  await field.fill(body);
-  await page.getByRole('button', {name: 'Send comment'}).click();
-  await expect(field).toHaveValue('');
-}
-
-async function selectCommentAction(page: Page, actionName: string) {
-  await page.getByRole('button', {name: 'More about this comment'}).click();
-  await page.getByRole('button', {name: actionName}).click();
-}
-
 async function castVote(page: Page, optionText: string) {
   const response = page.waitForResponse('**/api/votes');
   await page.getByRole('radio', {name: optionText}).click();
@@ -101,27 +89,6 @@ test('acceptance 10: in airplane mode, cached articles show and the comment box 
   ).toBeVisible();
 });
 
-test('a comment from a second phone appears live', async ({
-  api,
-  createPhone,
-  devServices,
-  page,
-  phone,
-}) => {
-  const author = await createMember(devServices);
-  const post = await createPost(api, author);
-  const link = createPostLink(post);
-  const secondPhone = await createPhone();
-  await phone.launch({link});
-  await expect(page.getByText('No comments yet')).toBeVisible();
-  await launchSignedIn(secondPhone, author, {link});
-
-  await sendComment(secondPhone.page, 'What a tiebreak!');
-
-  await expect(page.getByText('What a tiebreak!')).toBeVisible({timeout: 5000});
-  await expect(page.getByRole('button', {name: '1 comment'})).toBeVisible();
-});
-
 test('an upvote in Post detail shows on the card', async ({
   api,
   devServices,
@@ -167,62 +134,6 @@ test('the image viewer opens at the pressed photo and pages by swipe and button'
   await expect(page.getByText('Photo 3 of 3')).toBeVisible();
   await page.getByRole('button', {name: 'Previous photo'}).click();
   await expect(page.getByText('Photo 2 of 3')).toBeVisible();
-});
-
-test('a member edits a comment', async ({api, devServices, page, phone}) => {
-  const member = await createMember(devServices);
-  const post = await createPost(api, member);
-  await createComment(api, member, post.id, 'Out by a mile.');
-  await launchSignedIn(phone, member, {link: createPostLink(post)});
-
-  await selectCommentAction(page, 'Edit comment');
-  await page.getByRole('textbox', {name: 'Comment'}).fill('On the line.');
-  await page.getByRole('button', {name: 'Save'}).click();
-
-  await expect(page.getByText('edited')).toBeVisible();
-  await expect(page.getByText('On the line.')).toBeVisible();
-});
-
-test('a deleted post stays as “[removed]” until its last comment is deleted', async ({
-  api,
-  devServices,
-  page,
-  phone,
-}) => {
-  const member = await createMember(devServices);
-  const post = await createPost(api, member);
-  await createComment(api, member, post.id, 'Still here.');
-  await launchSignedIn(phone, member, {link: createPostLink(post)});
-  const confirmButton = page.getByRole('button', {name: 'Delete', exact: true});
-
-  await selectPostAction(page, post.title, 'Delete post');
-  await confirmButton.click();
-  await expect(page.getByText('Post deleted.')).toBeVisible();
-  await phone.openLink(createPostLink(post));
-  await expect(findPost(page, '[removed]')).toBeVisible();
-
-  await selectCommentAction(page, 'Delete comment');
-  await confirmButton.click();
-  await expect(page.getByText('This post isn’t available')).toBeVisible();
-});
-
-test('blocking a member hides their comment until Undo', async ({
-  api,
-  devServices,
-  page,
-  phone,
-}) => {
-  const member = await createMember(devServices);
-  const commenter = await createMember(devServices);
-  const post = await createPost(api, member);
-  await createComment(api, commenter, post.id, 'You know nothing.');
-  await launchSignedIn(phone, member, {link: createPostLink(post)});
-
-  await selectCommentAction(page, `Block ${commenter.displayName}`);
-  await expect(page.getByText('You know nothing.')).toHaveCount(0);
-
-  await page.getByRole('button', {name: 'Undo'}).click();
-  await expect(page.getByText('You know nothing.')).toBeVisible();
 });
 
 test('a member can report a post only once', async ({

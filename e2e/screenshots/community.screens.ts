@@ -177,7 +177,7 @@ test('Post detail without a post', async ({page, phone}) => {
   await captureScreen(page, 'post-detail-error');
 
   await phone.restoreRequests();
-  await page.getByRole('button', {name: 'Retry'}).click();
+  await phone.openLink(createPostLink({id: crypto.randomUUID()}));
   await page.getByText('This post isn’t available').waitFor();
   await captureScreen(page, 'post-detail-not-found');
 });

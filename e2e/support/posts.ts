@@ -102,13 +102,14 @@ export function uploadArtwork(
 
 /** Scrolls Community down to a card, which the posts of other tests can push out of view. */
 export async function scrollToPost(page: Page, title: string) {
+  const card = findPost(page, title);
+  await page.getByRole('article').first().waitFor();
+  await page.mouse.move(195, 400);
   await expect(async () => {
-    if (!(await findPost(page, title).isVisible())) {
-      await page.getByRole('article').first().waitFor();
-      await page.mouse.move(195, 400);
+    if (!(await card.isVisible())) {
       await page.mouse.wheel(0, 200);
     }
-    await expect(findPost(page, title)).toBeVisible({timeout: 300});
+    await expect(card).toBeVisible({timeout: 300});
   }).toPass({intervals: [0]});
 }
 

@@ -44,6 +44,7 @@ function Background() {
 export function Sheet({label, isVisible, onClose, children}: SheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  const isClosingRef = useRef(false);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -51,6 +52,7 @@ export function Sheet({label, isVisible, onClose, children}: SheetProps) {
       Keyboard.dismiss();
       modalRef.current?.present();
     } else if (isPresentedRef.current) {
+      isClosingRef.current = true;
       modalRef.current?.dismiss();
     }
     isPresentedRef.current = isVisible;
@@ -59,7 +61,12 @@ export function Sheet({label, isVisible, onClose, children}: SheetProps) {
   useHardwareBack(isVisible, onClose);
 
   function handleDismiss() {
-    if (isPresentedRef.current) {
+    const wasReopened = isClosingRef.current && isPresentedRef.current;
+    isClosingRef.current = false;
+    if (wasReopened) {
+      // The library ignores `present` during the closing animation.
+      modalRef.current?.present();
+    } else if (isPresentedRef.current) {
       isPresentedRef.current = false;
       onClose();
     }

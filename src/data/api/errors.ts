@@ -68,3 +68,7 @@ export function isInvalidInputError(error: unknown): boolean {
     isRequestError(error) && error.status === HttpStatusCode.UnprocessableEntity
   );
 }
+
+export function isUnauthorizedError(error: unknown): boolean {
+  return isRequestError(error) && error.status === HttpStatusCode.Unauthorized;
+}

@@ -176,7 +176,7 @@ export const community = {
       comment: 'Report comment',
       profile: 'Report profile',
     },
-    message: 'What’s wrong with it? They won’t know who reported it.',
+    message: 'What’s wrong? Reports are anonymous.',
     reasons: {
       spam: 'Spam or advertising',
       abuse: 'Harassment or abuse',

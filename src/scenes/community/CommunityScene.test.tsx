@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {editPreferences} from 'data/redux/preferences/slice';
 import {createTestDependencies} from 'test/createTestDependencies';
 import {createArticle} from 'test/factories/articles';
@@ -70,8 +70,9 @@ test('the end of the list loads the next page, without repeating a post', async 
   dependencies.server.setHandler('GET /posts', ({params}) =>
     params.cursor ? createPage([POST, olderPost]) : createPage([POST], 'next'),
   );
-
   await renderScene(CommunityScene, {dependencies});
+
+  fireEvent(await screen.findByText(POST.title), 'endReached');
 
   await screen.findByText(olderPost.title);
   expect(screen.getAllByText(POST.title)).toHaveLength(1);

@@ -59,7 +59,7 @@ export function CommunityScene() {
         style={[styles.sorts, !isOnline && styles.sortsBelowBanner]}
         onChange={viewModel.setSort}
       />
-      {posts ? (
+      {posts?.length ? (
         <PagedList
           key={sort}
           ref={viewModel.listRef}
@@ -70,16 +70,17 @@ export function CommunityScene() {
           refresh={viewModel.refresh}
           pagination={viewModel.pagination}
           contentContainerStyle={styles.list}
-          ListEmptyComponent={
-            <EmptyState
-              icon="forum-outline"
-              title={translate('community.empty.title')}
-              message={translate('community.empty.message')}
-              action={isOnline ? composeAction : undefined}
-            />
-          }
         />
-      ) : (
+      ) : null}
+      {posts?.length === 0 && (
+        <EmptyState
+          icon="forum-outline"
+          title={translate('community.empty.title')}
+          message={translate('community.empty.message')}
+          action={isOnline ? composeAction : undefined}
+        />
+      )}
+      {!posts && (
         <QueryFallback
           query={viewModel.query}
           skeleton={<CommunitySkeleton />}

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
-import {getErrorMessage} from 'data/api/errors';
+import {getErrorMessage, isUnauthorizedError} from 'data/api/errors';
 import {inputLimits} from 'data/api/generated/inputLimits';
 import {
   useCreateCommentMutation,
@@ -62,6 +62,8 @@ export function useCommentForm(
     } catch (error) {
       if (isRulesError(error)) {
         setRulesVisible(true);
+      } else if (isUnauthorizedError(error)) {
+        requireSignIn(sendDraft);
       } else {
         setRequestError(getErrorMessage(error));
       }

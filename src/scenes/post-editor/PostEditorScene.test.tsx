@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {signIn} from 'data/redux/session/thunks';
 import {
+  completeSignIn,
   createAccount,
   createOwnProfile,
   createSignInAction,
@@ -180,6 +181,20 @@ test('the text, photos and id survive a 401 and a restart', async () => {
     imageUrls: [IMAGE_URL],
   });
   expect(secondBody).toEqual(firstBody);
+});
+
+test('after a 401, signing in publishes the post', async () => {
+  const rendered = await renderEditor();
+  rendered.server.setError('POST /posts', 401);
+  await rendered.pressButton('Post');
+  rendered.server.setResponse(
+    'POST /posts',
+    createPost({title: TITLE, body: ''}),
+  );
+
+  await completeSignIn(rendered);
+
+  expect(await screen.findByText('Your post is up.')).toBeOnTheScreen();
 });
 
 test('sign-in by a different member empties the open form', async () => {

@@ -3,9 +3,9 @@ import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {FormField} from 'components/FormField';
 import {FormLayout} from 'components/FormLayout';
-import {IconButton} from 'components/IconButton';
 import {ScreenHeader} from 'components/ScreenHeader';
 import {SegmentedControl} from 'components/SegmentedControl';
+import {TextButton} from 'components/TextButton';
 import {inputLimits} from 'data/api/generated/inputLimits';
 import {Notice} from 'features/posts/Notice';
 import {RulesSheet} from 'features/posts/RulesSheet';
@@ -39,9 +39,7 @@ export function PostForm(subject: EditorSubject) {
         backAction="close"
         actions={
           viewModel.hasDraft && (
-            <IconButton
-              icon="trash-can-outline"
-              color="bodyText"
+            <TextButton
               label={translate('community.editor.discard')}
               disabled={isSubmitting}
               onPress={viewModel.confirmDiscard}

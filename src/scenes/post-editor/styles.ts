@@ -19,7 +19,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   images: {flexDirection: 'row', gap: spacing.sm},
-  imageTile: {width: '23%', flexShrink: 1, aspectRatio: 1},
+  imageTile: {width: '23.5%', flexShrink: 1, aspectRatio: 1},
   addImageTile: {
     alignItems: 'center',
     justifyContent: 'center',

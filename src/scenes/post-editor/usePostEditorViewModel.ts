@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {Keyboard, type ScrollView} from 'react-native';
-import {getErrorMessage} from 'data/api/errors';
+import {getErrorMessage, isUnauthorizedError} from 'data/api/errors';
 import {setRequestError} from 'data/api/formErrors';
 import type {Post} from 'data/api/generated/client';
 import {selectIsOnline} from 'data/redux/device/slice';
@@ -29,27 +29,15 @@ export function usePostEditorViewModel(subject: EditorSubject) {
   const scrollRef = useRef<ScrollView>(null);
   const [openSheet, setOpenSheet] = useState<'rules' | 'discard' | null>(null);
 
-  /** Returns null after a failure, which it shows beside the images. */
-  async function uploadPickedImages({
-    pickedImages,
-  }: PostDraft): Promise<string[] | null> {
-    if (pickedImages.length > 0) {
-      // The images, and therefore their progress, are at the end of the form.
-      scrollRef.current?.scrollToEnd({animated: false});
-    }
-    try {
-      return await uploadImages(pickedImages);
-    } catch (error) {
-      form.setError('pickedImages', {
-        message: translate('community.editor.uploadFailed', {
-          reason: getErrorMessage(error),
-        }),
-      });
-      return null;
-    }
-  }
-
   function closeEditor(post: Post) {
+    deleteDraft();
+    showToast(
+      translate(`community.editor.${editedPost ? 'saved' : 'published'}`),
+    );
+    // The member can leave while the request is in flight.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (editedPost) {
       navigation.goBack();
     } else {
@@ -57,28 +45,43 @@ export function usePostEditorViewModel(subject: EditorSubject) {
     }
   }
 
+  function handleFailure(error: unknown, isUploadError: boolean) {
+    if (isUnauthorizedError(error)) {
+      submitPost();
+    } else if (isRulesError(error)) {
+      setOpenSheet('rules');
+    } else if (isUploadError) {
+      form.setError('pickedImages', {
+        message: translate('community.editor.uploadFailed', {
+          reason: getErrorMessage(error),
+        }),
+      });
+    } else {
+      setRequestError(form, error);
+      if (form.getFieldState('linkedArticleId').invalid) {
+        scrollRef.current?.scrollTo({y: 0, animated: false});
+      }
+    }
+  }
+
   async function publishDraft(draft: PostDraft) {
     Keyboard.dismiss();
-    const uploadedUrls = await uploadPickedImages(draft);
-    if (!uploadedUrls) {
-      return;
+    if (draft.pickedImages.length > 0) {
+      // The images, and therefore their progress, are at the end of the form.
+      scrollRef.current?.scrollToEnd({animated: false});
     }
+    let uploadedUrls: string[] | undefined;
     try {
-      const post = await savePost(draft, uploadedUrls);
-      deleteDraft();
-      showToast(
-        translate(`community.editor.${editedPost ? 'saved' : 'published'}`),
-      );
-      if (navigation.isFocused()) {
-        closeEditor(post);
-      }
+      uploadedUrls = await uploadImages(draft.pickedImages);
+      closeEditor(await savePost(draft, uploadedUrls));
     } catch (error) {
-      if (isRulesError(error)) {
-        setOpenSheet('rules');
-      } else {
-        setRequestError(form, error);
-      }
+      handleFailure(error, uploadedUrls === undefined);
     }
+  }
+
+  /** While signed out, as after a 401, the submit waits for the sign-in prompt. */
+  function submitPost() {
+    requireSignIn(() => form.handleSubmit(publishDraft)());
   }
 
   return {
@@ -99,6 +102,6 @@ export function usePostEditorViewModel(subject: EditorSubject) {
       resetForm();
       setOpenSheet(null);
     },
-    submitPost: () => requireSignIn(() => form.handleSubmit(publishDraft)()),
+    submitPost,
   };
 }

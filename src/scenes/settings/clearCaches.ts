@@ -1,5 +1,6 @@
 import {baseApi} from 'data/api/baseApi';
 import {clearArticleCache} from 'data/redux/articleCache/slice';
+import {clearPostCache} from 'data/redux/postCache/slice';
 import {clearScoreCache} from 'data/redux/scoreCache/slice';
 import type {AppThunk} from 'data/redux/types';
 import {translate} from 'i18n';
@@ -9,6 +10,7 @@ import {showToast} from 'utils/toast';
 export function clearCaches(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {fileExporter, imageCache}) => {
     dispatch(clearArticleCache());
+    dispatch(clearPostCache());
     dispatch(clearScoreCache());
     dispatch(baseApi.util.resetApiState());
     try {

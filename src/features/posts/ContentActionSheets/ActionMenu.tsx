@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
 import {Divider} from 'components/Divider';
 import {MenuRow} from 'components/MenuRow';
 import {Text} from 'components/Text';
@@ -109,7 +110,13 @@ export function ActionMenu(props: ActionMenuProps) {
         {type === 'post' ? item.title : item.body}
       </Text>
       <Divider />
-      {item.isOwn ? <AuthorActions {...props} /> : <ReaderActions {...props} />}
+      <View style={styles.rows}>
+        {item.isOwn ? (
+          <AuthorActions {...props} />
+        ) : (
+          <ReaderActions {...props} />
+        )}
+      </View>
     </>
   );
 }

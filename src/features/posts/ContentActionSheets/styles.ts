@@ -7,4 +7,5 @@ export const styles = StyleSheet.create({
     marginTop: spacing.xs,
     marginBottom: spacing.lg,
   },
+  rows: {paddingTop: spacing.sm},
 });

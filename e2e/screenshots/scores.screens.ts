@@ -158,9 +158,9 @@ test('Match detail', async ({phone, page}) => {
     scheduled: {playerA: 'Carlos Alcaraz', playerB: 'Alexander Zverev'},
   };
   await openScores(phone);
-  await page.getByRole('tab', {name: 'Today'}).click();
-  await page.getByRole('radio', {name: 'Men', exact: true}).click();
   for (const [name, match] of Object.entries(matches)) {
+    const view = name === 'scheduled' ? 'Upcoming' : 'Today';
+    await page.getByRole('tab', {name: view}).click();
     await getMatchRow(page, match).click();
     await captureWithText(phone, 'Related stories', `match-detail-${name}`);
     await page.getByRole('button', {name: 'Back'}).click();

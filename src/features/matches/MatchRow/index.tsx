@@ -56,7 +56,10 @@ export const MatchRow = memo(function MatchRowContent({
   if (isMasked && isLaterRound) {
     return (
       <MaskedPairing match={match} style={styles.row}>
-        <MatchCaption display={display} text={caption} />
+        <MatchCaption
+          display={display}
+          text={joinDetails([display.startClockTime, caption])}
+        />
       </MaskedPairing>
     );
   }

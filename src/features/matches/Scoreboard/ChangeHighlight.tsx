@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {styles} from './styles';
 
-const INITIAL_OPACITY = 0.7;
+const INITIAL_OPACITY = 0.55;
 const FADE_DURATION_MS = 1400;
 
 interface ChangeHighlightProps {

@@ -36,7 +36,7 @@ test('digest in spoiler-free mode', async ({page, phone}) => {
   await captureScreen(page, 'digest-spoiler-free');
 });
 
-test('digest states', async ({api, page, phone}) => {
+test('digest states', async ({page, phone}) => {
   await phone.setError('/digest');
   await phone.launch();
   await getDigestCard(page).click();
@@ -51,7 +51,9 @@ test('digest states', async ({api, page, phone}) => {
   await phone.setOffline(false);
   await expect(page.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
   await captureScreen(page, 'digest-loading');
+});
 
+test('digest of an empty period', async ({api, page, phone}) => {
   const digest = await (await api.get('/digest')).json();
   await phone.setResponse('/digest', {
     ...digest,
@@ -59,7 +61,7 @@ test('digest states', async ({api, page, phone}) => {
     articles: [],
     videos: [],
   });
-  await phone.restart();
+  await phone.launch();
   await getDigestCard(page).click();
   await expect(page.getByText('A quiet spell on tour')).toBeVisible();
   await captureScreen(page, 'digest-empty');

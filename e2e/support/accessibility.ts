@@ -10,7 +10,8 @@ export async function findAccessibilityViolations(page: Page) {
   const {violations} = await new AxeBuilder({page})
     .include('#phone')
     .exclude('iframe')
-    .options({resultTypes: ['violations']})
+    // Preloading would wait for a video that is buffering.
+    .options({resultTypes: ['violations'], preload: false})
     // A phone scrolls by touch, so a scroll view needs no keyboard focus.
     .disableRules('scrollable-region-focusable')
     .setLegacyMode()

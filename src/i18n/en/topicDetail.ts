@@ -45,12 +45,12 @@ export const topicDetail = {
     },
     draw: {
       title: 'No draw yet',
-      message: 'It’ll show up once the knockout matches are set.',
+      message: 'It’ll show up as soon as it’s made.',
     },
   },
   blocked: {
     title: 'You’ve blocked %{name}',
-    message: 'Unblock to see these stories and videos again.',
+    message: 'Unblock to see the stories again.',
   },
   notFound: {
     title: 'We can’t find that page',

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {SkewedBadge} from 'components/SkewedBadge';
+import {Icon, type IconName} from 'components/Icon';
+import {SkewedBox} from 'components/SkewedBox';
 import {Text} from 'components/Text';
 import type {Digest} from 'data/api/generated/client';
 import {ArticleRows} from 'features/articles/ArticleRows';
@@ -15,6 +16,13 @@ import {
   type DigestSectionName,
 } from './digestRules';
 import {styles} from './styles';
+
+const ICONS: Record<DigestSectionName, IconName> = {
+  results: 'trophy',
+  articles: 'newspaper-variant',
+  videos: 'play',
+  upcomingMatches: 'clock-time-four',
+};
 
 interface SectionItemsProps {
   digest: Digest;
@@ -47,10 +55,12 @@ export const DigestContent = memo(function DigestSections({
   return (
     <>
       <DigestHeader digest={digest} />
-      {listSections(digest).map((section, index) => (
+      {listSections(digest).map(section => (
         <View key={section}>
           <View style={styles.sectionHeader}>
-            <SkewedBadge label={String(index + 1)} />
+            <SkewedBox gradient="primary" style={styles.sectionIcon}>
+              <Icon name={ICONS[section]} size={16} />
+            </SkewedBox>
             <Text role="heading" variant="headline" style={styles.sectionTitle}>
               {translate(`digest.sections.${section}`)}
             </Text>

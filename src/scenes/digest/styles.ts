@@ -33,6 +33,7 @@ export const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.sm,
   },
+  sectionIcon: {paddingHorizontal: 10, paddingVertical: spacing.xs},
   sectionTitle: {flex: 1},
   footer: {
     alignItems: 'center',

@@ -29,6 +29,7 @@ export function useBracketScroll(rounds: DrawRound[]) {
     MIN_COLUMN_WIDTH,
     Math.round(size.width * COLUMN_WIDTH_RATIO),
   );
+  const lastRoundOffset = (rounds.length - 1) * columnWidth;
 
   function updateOffset(offset: number): void {
     offsetRef.current = offset;
@@ -62,9 +63,11 @@ export function useBracketScroll(rounds: DrawRound[]) {
     horizontalRef.current?.scrollTo({x: index * columnWidth, animated});
   }
 
-  // The height also changes in the middle of a swipe, which must not be interrupted.
   function alignRound(contentWidth: number): void {
-    if (contentWidth !== contentWidthRef.current) {
+    // Until the viewport is measured, the content is too narrow to scroll to the last round.
+    const isMeasured = contentWidth > lastRoundOffset + columnWidth;
+    // The height also changes in the middle of a swipe, which must not be interrupted.
+    if (isMeasured && contentWidth !== contentWidthRef.current) {
       contentWidthRef.current = contentWidth;
       scrollToRound(roundIndex, false);
     }
@@ -86,7 +89,7 @@ export function useBracketScroll(rounds: DrawRound[]) {
     snapToInterval: columnWidth,
     // The last round can reach the left edge too.
     contentContainerStyle: {
-      width: (rounds.length - 1) * columnWidth + size.width,
+      width: lastRoundOffset + size.width,
     },
     onScroll: event => updateRound(event.nativeEvent.contentOffset.x),
     onContentSizeChange: alignRound,

@@ -40,7 +40,7 @@ export function TopicHeader({topic, tournament}: TopicHeaderProps) {
         </Text>
         <View style={styles.detailRow}>
           <Text
-            variant="bodySmall"
+            variant={isTournament ? 'caption' : 'bodySmall'}
             color="bodyText"
             style={styles.detail}
             isCompact>

@@ -8,7 +8,8 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.lg,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
   },
   texts: {flex: 1, alignItems: 'flex-start'},
   // The follow button's touch target already leaves space under the name.

@@ -102,6 +102,7 @@ test('a member changes their name and photo', async ({
   const {avatarUrl} = await (
     await api.get('/me', {headers: member.headers})
   ).json();
+  await page.getByRole('button', {name: 'Back', exact: true}).click();
   await expect(page.locator(`img[src="${avatarUrl}"]:visible`)).toBeVisible();
   expect((await api.get(avatarUrl)).headers()['content-type']).toBe(
     'image/jpeg',

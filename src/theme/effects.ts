@@ -48,11 +48,12 @@ export const gradients = {
     {offset: 0.6, color: colors.background, opacity: 0.76},
     {offset: 1, color: colors.background},
   ],
-  /** Dims a picture at the foot of a screen and blends its upper edge into it. */
-  footerScrim: [
-    {offset: 0, color: colors.background},
-    {offset: 0.5, color: colors.background, opacity: 0.76},
-    {offset: 1, color: colors.background, opacity: 0.55},
+  /** Blends the upper and lower edges of a picture into the screen. */
+  edgeScrim: [
+    {offset: 0.02, color: colors.background},
+    {offset: 0.4, color: colors.background, opacity: 0.5},
+    {offset: 0.65, color: colors.background, opacity: 0.5},
+    {offset: 0.98, color: colors.background},
   ],
 } satisfies Record<string, GradientStop[]>;
 

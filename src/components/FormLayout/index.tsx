@@ -12,6 +12,8 @@ import {useScrollToFocusedInput} from './useScrollToFocusedInput';
 interface FormLayoutProps extends PropsWithChildren {
   /** An error that belongs to no field. */
   error?: string;
+  /** Can grow into the space that the fields leave. */
+  decoration?: ReactNode;
   footer: ReactNode;
   scrollRef?: RefObject<ScrollView | null>;
 }
@@ -19,6 +21,7 @@ interface FormLayoutProps extends PropsWithChildren {
 /** Scrolling fields above a fixed `footer`, so that the submit button stays above the keyboard. */
 export function FormLayout({
   error,
+  decoration,
   footer,
   scrollRef,
   children,
@@ -32,10 +35,12 @@ export function FormLayout({
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.container}
         onLayout={handleLayout}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {children}
         </View>
+        {decoration}
       </ScrollView>
       <View style={styles.footer}>
         <FieldError message={error} />

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {SCREEN_MARGIN, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
+  container: {flexGrow: 1},
   content: {
     gap: spacing.xl,
     paddingHorizontal: SCREEN_MARGIN,

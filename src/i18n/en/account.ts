@@ -39,7 +39,7 @@ export const account = {
   deletion: {
     title: 'Delete account',
     offline: 'connect to delete your account',
-    signedOut: 'Sign in to the account that you want to delete.',
+    signedOut: 'Sign in to delete your account.',
     consequences: {
       profile: {
         title: 'Your account goes at once',

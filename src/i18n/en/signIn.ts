@@ -4,9 +4,9 @@ export const signIn = {
   offline: 'connect to sign in',
   email: {
     welcome: {
-      title: 'Join the conversation',
+      title: 'What’s your email?',
       message:
-        'New here or coming back, we’ll email you a code. No password needed.',
+        'New here or coming back, we’ll send you a code. No password needed.',
     },
     expired: {
       title: 'Please sign in again',

@@ -1,7 +1,6 @@
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {ConfirmSheet} from 'components/ConfirmSheet';
-import {Divider} from 'components/Divider';
 import {FormLayout} from 'components/FormLayout';
 import {MenuRow} from 'components/MenuRow';
 import type {Account} from 'data/api/generated/client';
@@ -26,12 +25,22 @@ export function DeletionForm({member}: {member: Account}) {
       <FormLayout
         error={viewModel.error}
         footer={
-          <Button
-            variant="danger"
-            label={translate('account.deletion.submit')}
-            disabled={!viewModel.isOnline}
-            onPress={viewModel.openConfirmation}
-          />
+          <>
+            <MenuRow
+              role="checkbox"
+              aria-checked={eraseContent}
+              icon={eraseContent ? 'checkbox-marked' : 'checkbox-blank-outline'}
+              label={translate('account.deletion.eraseContent')}
+              isDestructive={eraseContent}
+              onPress={viewModel.toggleEraseContent}
+            />
+            <Button
+              variant="danger"
+              label={translate('account.deletion.submit')}
+              disabled={!viewModel.isOnline}
+              onPress={viewModel.openConfirmation}
+            />
+          </>
         }>
         <MemberCard
           name={member.displayName}
@@ -47,15 +56,6 @@ export function DeletionForm({member}: {member: Account}) {
           }))}
         />
         <Card>
-          <MenuRow
-            role="checkbox"
-            aria-checked={eraseContent}
-            icon={eraseContent ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            label={translate('account.deletion.eraseContent')}
-            isDestructive={eraseContent}
-            onPress={viewModel.toggleEraseContent}
-          />
-          <Divider />
           <ExportDataRow />
         </Card>
       </FormLayout>

@@ -8,6 +8,7 @@ import {TextButton} from 'components/TextButton';
 import {FactList} from 'features/account/FactList';
 import {translate} from 'i18n';
 import {CodeInput} from './CodeInput';
+import {CourtPicture} from './CourtPicture';
 import {styles} from './styles';
 import {useCodeForm, type CodeFormOptions} from './useCodeForm';
 
@@ -20,6 +21,7 @@ export function CodeStep({onChangeEmail, ...options}: CodeStepProps) {
 
   return (
     <FormLayout
+      decoration={<CourtPicture />}
       footer={
         form.isExpired ? (
           <Button

@@ -8,6 +8,7 @@ import {TextButton} from 'components/TextButton';
 import {FactList} from 'features/account/FactList';
 import {useOpenPublicPage} from 'features/account/useOpenPublicPage';
 import {translate} from 'i18n';
+import {CourtPicture} from './CourtPicture';
 import {styles} from './styles';
 import {EMAIL_RULES, useEmailForm, type EmailFormOptions} from './useEmailForm';
 
@@ -29,6 +30,7 @@ export function EmailStep({hasSessionExpired, ...options}: EmailStepProps) {
   return (
     <FormLayout
       error={formError}
+      decoration={<CourtPicture />}
       footer={
         <Button
           label={translate('signIn.email.submit')}

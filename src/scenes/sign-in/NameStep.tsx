@@ -5,6 +5,7 @@ import type {Account} from 'data/api/generated/client';
 import {DisplayNameField} from 'features/account/DisplayNameField';
 import {MemberCard} from 'features/account/MemberCard';
 import {translate} from 'i18n';
+import {CourtPicture} from './CourtPicture';
 import {useNameForm} from './useNameForm';
 
 interface NameStepProps {
@@ -19,6 +20,7 @@ export function NameStep({member, onSaved}: NameStepProps) {
   return (
     <FormLayout
       error={formError}
+      decoration={<CourtPicture />}
       footer={
         <Button
           label={translate('signIn.name.submit')}

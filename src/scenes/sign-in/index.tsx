@@ -1,12 +1,14 @@
+import {View} from 'react-native';
+import {Gradient} from 'components/Gradient';
 import {Screen} from 'components/Screen';
 import {ScreenHeader} from 'components/ScreenHeader';
 import {TextButton} from 'components/TextButton';
 import {OfflineBanner} from 'features/query-state/OfflineBanner';
 import {translate} from 'i18n';
-import {Background} from './Background';
 import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
 import {NameStep} from './NameStep';
+import {styles} from './styles';
 import {useSignInViewModel} from './useSignInViewModel';
 
 export function SignInScene() {
@@ -14,7 +16,12 @@ export function SignInScene() {
   const {step, challenge, member} = viewModel;
 
   return (
-    <Screen background={<Background />}>
+    <Screen
+      background={
+        <View style={styles.glow}>
+          <Gradient name="glow" direction="fromTopRight" />
+        </View>
+      }>
       <ScreenHeader
         title={translate('signIn.title')}
         backAction={step === 'code' ? 'back' : 'close'}

@@ -3,7 +3,7 @@ import {colors, opacities, radii, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
   glow: {position: 'absolute', top: 0, width: '100%', aspectRatio: 1},
-  artwork: {position: 'absolute', bottom: 0, width: '100%', height: '45%'},
+  courtPicture: {flexGrow: 1},
   linkRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,8 @@ from celery.signals import setup_logging
 
 from changeover.production.app import initialize_process
 
-celery = initialize_process().extensions["celery"]
+flask_app = initialize_process()
+celery = flask_app.extensions["celery"]
 
 
 @setup_logging.connect

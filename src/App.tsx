@@ -6,6 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 import {ErrorBoundary} from 'components/ErrorBoundary';
 import {createAppStore} from 'data/redux/store';
+import {BadgeCelebration} from 'features/badges/BadgeCelebration';
 import {NavigationProvider} from 'navigation/NavigationProvider';
 import {RootNavigator} from 'navigation/RootNavigator';
 import type {AppDependencies} from 'services/dependencies';
@@ -22,6 +23,7 @@ export function App({dependencies}: {dependencies: AppDependencies}) {
           <NavigationProvider>
             <RootNavigator />
           </NavigationProvider>
+          <BadgeCelebration />
         </ErrorBoundary>
       </AppProviders>
     </SafeAreaProvider>

@@ -62,6 +62,7 @@ export type GradientName = keyof typeof gradients;
 export const shadows = {
   liveGlow: '0 4px 18px rgba(255, 20, 20, 0.16)',
   primaryGlow: '0 4px 16px rgba(255, 20, 20, 0.3)',
+  highlightGlow: '0 4px 24px rgba(241, 212, 141, 0.3)',
   overlay: '0 8px 24px rgba(0, 0, 0, 0.6)',
 } as const;
 

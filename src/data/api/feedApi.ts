@@ -8,10 +8,19 @@ import {cursorPagination} from './pagination';
 
 export type FeedParams = Pick<ListFeedApiArg, 'sort' | 'kind' | 'topicId'>;
 
+/** Lets one article be refetched alone. `FILTERED_CONTENT_TAG` invalidates it too. */
+export function createArticleCacheTag(articleId: string) {
+  return {type: FILTERED_CONTENT_TAG, id: articleId} as const;
+}
+
 export const feedApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
-      getArticle: {providesTags: [FILTERED_CONTENT_TAG]},
+      getArticle: {
+        providesTags: (_article, _error, {articleId}) => [
+          createArticleCacheTag(articleId),
+        ],
+      },
       getCluster: {providesTags: [FILTERED_CONTENT_TAG]},
     },
   })

@@ -1,5 +1,6 @@
 import {addArticleCacheListeners} from './articleCache/listeners';
 import {addRealtimeListener} from './device/realtimeListener';
+import {addNewBadgeListener} from './newBadges/listener';
 import {addPostCacheListeners} from './postCache/listeners';
 import {addContentRefetchListener} from './preferences/refetchListener';
 import {addPreferenceSyncListeners} from './preferenceSync/listeners';
@@ -17,6 +18,7 @@ export function addListeners(startListening: StartListening): void {
   addArticleCacheListeners(startListening);
   addContentRefetchListener(startListening);
   addLocationListener(startListening);
+  addNewBadgeListener(startListening);
   addPermissionListener(startListening);
   addPreferenceSyncListeners(startListening);
   addPostCacheListeners(startListening);

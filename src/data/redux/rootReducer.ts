@@ -8,6 +8,7 @@ import {digestSlice} from './digest/slice';
 import {feedbackDraftSlice} from './feedbackDraft/slice';
 import {matchesSlice} from './matches/slice';
 import {draftsSlice} from './drafts/slice';
+import {newBadgesSlice} from './newBadges/slice';
 import {pendingVotesSlice} from './pendingVotes/slice';
 import {persistSlice} from './persistence';
 import {postCacheSlice} from './postCache/slice';
@@ -35,6 +36,7 @@ export function createRootReducer(storage: Storage) {
     device: deviceSlice.reducer,
     pushToken: pushTokenSlice.reducer,
     matches: matchesSlice.reducer,
+    newBadges: newBadgesSlice.reducer,
     playback: playbackSlice.reducer,
     pendingVotes: pendingVotesSlice.reducer,
     session: sessionSlice.reducer,

@@ -1,1 +1,33 @@
-export const tags = {};
+export const tags = {
+  title: 'Tag this story',
+  explanation:
+    'When %{count} fans pick the same topic, it joins the story and each of them earns 3 reputation.',
+  searchPlaceholder: 'Search players and tournaments',
+  offlineDetail: 'tagging is paused',
+  groups: {
+    pending: 'Suggested by fans',
+    assigned: 'Already on this story',
+    suggested: 'Topics to try',
+  },
+  entry: {
+    label: 'Add a tag',
+    description: 'Help other fans find this story',
+  },
+  progress: '%{memberCount} of %{requiredMemberCount} fans',
+  actions: {
+    apply: 'Tag',
+    applyLabel: 'Tag %{name}',
+    confirm: 'Confirm',
+    confirmLabel: 'Confirm %{name}',
+  },
+  statuses: {applied: 'Tagged', assigned: 'Added'},
+  applied: {
+    one: 'Tagged. 1 more fan needs to agree.',
+    other: 'Tagged. %{count} more fans need to agree.',
+  },
+  accepted: 'Tag accepted. %{name} is now on this story.',
+  notFound: {
+    title: 'This story can’t be tagged',
+    message: 'It’s no longer in the news feed.',
+  },
+};

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {Icon} from 'components/Icon';
+import {LinkRow} from 'components/LinkRow';
 import {MenuRow} from 'components/MenuRow';
+import {MenuSection} from 'components/MenuSection';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectIsAdFree} from 'data/redux/purchase/slice';
 import {useRestorePurchase} from 'features/ad-removal/useRestorePurchase';
 import {translate} from 'i18n';
-import {LinkRow} from './LinkRow';
-import {Section} from './Section';
 
 export function AdsSection() {
   const navigation = useNavigation();
@@ -17,7 +17,7 @@ export function AdsSection() {
 
   if (isAdFree) {
     return (
-      <Section title={title}>
+      <MenuSection title={title}>
         <MenuRow
           icon="crown-outline"
           label={translate('settings.ads.supporter')}
@@ -25,11 +25,11 @@ export function AdsSection() {
           trailing={<Icon name="check-decagram" color="highlight" />}
           onPress={openAdRemoval}
         />
-      </Section>
+      </MenuSection>
     );
   }
   return (
-    <Section title={title}>
+    <MenuSection title={title}>
       <LinkRow
         icon="crown-outline"
         label={translate('ads.removeAds')}
@@ -42,6 +42,6 @@ export function AdsSection() {
         isLoading={isRestoring}
         onPress={restorePurchase}
       />
-    </Section>
+    </MenuSection>
   );
 }

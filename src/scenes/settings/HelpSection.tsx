@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {LinkRow} from 'components/LinkRow';
+import {MenuSection} from 'components/MenuSection';
 import {useOpenPublicPage} from 'features/account/useOpenPublicPage';
 import {translate} from 'i18n';
 import {CreditsSheet} from './CreditsSheet';
-import {LinkRow} from './LinkRow';
-import {Section} from './Section';
 
 export function HelpSection() {
   const navigation = useNavigation();
@@ -13,7 +13,7 @@ export function HelpSection() {
 
   return (
     <>
-      <Section title={translate('settings.sections.help')}>
+      <MenuSection title={translate('settings.sections.help')}>
         <LinkRow
           icon="message-text-outline"
           label={translate('settings.feedback.title')}
@@ -35,7 +35,7 @@ export function HelpSection() {
           label={translate('settings.credits.title')}
           onPress={() => setCreditsVisible(true)}
         />
-      </Section>
+      </MenuSection>
       <CreditsSheet
         isVisible={areCreditsVisible}
         onClose={() => setCreditsVisible(false)}

@@ -1,9 +1,9 @@
+import {MenuSection} from 'components/MenuSection';
 import {SwitchRow} from 'components/SwitchRow';
 import {useNotificationPermission} from 'features/notifications/useNotificationPermission';
 import {useNotificationToggles} from 'features/notifications/useNotificationToggles';
 import {translate} from 'i18n';
 import {PermissionBanner} from './PermissionBanner';
-import {Section} from './Section';
 
 const TOGGLES = [
   {name: 'prominent', icon: 'trophy-outline'},
@@ -18,7 +18,7 @@ export function NotificationsSection() {
   return (
     <>
       {status === 'denied' && <PermissionBanner onPress={openSystemSettings} />}
-      <Section title={translate('settings.sections.notifications')}>
+      <MenuSection title={translate('settings.sections.notifications')}>
         {TOGGLES.map(({name, icon}) => (
           <SwitchRow
             key={name}
@@ -31,7 +31,7 @@ export function NotificationsSection() {
             onValueChange={isOn => setToggle(name, isOn)}
           />
         ))}
-      </Section>
+      </MenuSection>
     </>
   );
 }

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import {LinkRow} from 'components/LinkRow';
+import {MenuSection} from 'components/MenuSection';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectIsSignedIn} from 'data/redux/session/slice';
 import {ExportDataRow} from 'features/account/ExportDataRow';
 import {useOpenPublicPage} from 'features/account/useOpenPublicPage';
 import {translate} from 'i18n';
 import {ClearCacheRow} from './ClearCacheRow';
-import {LinkRow} from './LinkRow';
-import {Section} from './Section';
 
 export function PrivacySection() {
   const navigation = useNavigation();
@@ -14,7 +14,7 @@ export function PrivacySection() {
   const isSignedIn = useAppSelector(selectIsSignedIn);
 
   return (
-    <Section title={translate('settings.sections.privacy')}>
+    <MenuSection title={translate('settings.sections.privacy')}>
       <LinkRow
         icon="shield-check-outline"
         label={translate('account.pages.privacy')}
@@ -30,6 +30,6 @@ export function PrivacySection() {
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       )}
-    </Section>
+    </MenuSection>
   );
 }

@@ -1,8 +1,8 @@
+import {MenuSection} from 'components/MenuSection';
 import {SwitchRow} from 'components/SwitchRow';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {selectIsSpoilerFree, setSpoilerFree} from 'data/redux/settings/slice';
 import {translate} from 'i18n';
-import {Section} from './Section';
 import {useLocationSetting} from './useLocationSetting';
 
 export function ScoresSection() {
@@ -11,7 +11,7 @@ export function ScoresSection() {
   const location = useLocationSetting();
 
   return (
-    <Section title={translate('settings.sections.scores')}>
+    <MenuSection title={translate('settings.sections.scores')}>
       <SwitchRow
         icon="eye-off-outline"
         label={translate('scores.spoilerFree.title')}
@@ -27,6 +27,6 @@ export function ScoresSection() {
         isLoading={location.isLocating}
         onValueChange={location.setEnabled}
       />
-    </Section>
+    </MenuSection>
   );
 }

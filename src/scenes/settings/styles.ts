@@ -1,12 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {colors, radii, SCREEN_MARGIN, spacing} from 'theme';
 
-// A row's padding, icon and gap, so that a divider starts under the label.
-const DIVIDER_INSET = spacing.lg + 24 + spacing.md;
-
 export const styles = StyleSheet.create({
   content: {gap: spacing.xs, paddingHorizontal: SCREEN_MARGIN},
-  divider: {marginLeft: DIVIDER_INSET},
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

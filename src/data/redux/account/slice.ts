@@ -1,10 +1,13 @@
 import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 import {accountApi} from 'data/api/accountApi';
-import type {Account} from 'data/api/generated/client';
+import type {Account, OwnProfile} from 'data/api/generated/client';
 import {clearMemberData, startSession} from '../session/actions';
 
+/** Counts and badges are missing from sign-in until the first profile response. */
+export type StoredMember = Account & Partial<OwnProfile>;
+
 interface AccountState {
-  member: Account | null;
+  member: StoredMember | null;
 }
 
 const initialState: AccountState = {member: null};

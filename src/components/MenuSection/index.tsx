@@ -6,7 +6,10 @@ import {SectionHeader} from 'components/SectionHeader';
 import {styles} from './styles';
 
 /** A titled card whose children are rows. */
-export function Section({title, children}: PropsWithChildren<{title: string}>) {
+export function MenuSection({
+  title,
+  children,
+}: PropsWithChildren<{title: string}>) {
   return (
     <View>
       <SectionHeader variant="overline" title={title} />

@@ -8,6 +8,8 @@ interface AvatarRowProps {
   avatar: ReactNode;
   title: string;
   detail?: string;
+  /** Shown under the title. */
+  children?: ReactNode;
   /** Controls beside the row's own touch target. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -18,6 +20,7 @@ export function AvatarRow({
   avatar,
   title,
   detail,
+  children,
   trailing,
   onPress,
 }: AvatarRowProps) {
@@ -31,6 +34,7 @@ export function AvatarRow({
             {detail}
           </Text>
         ) : null}
+        {children}
       </View>
     </>
   );

@@ -86,10 +86,7 @@ export const profile = {
       message: 'You don’t see their posts or comments. They haven’t been told.',
     },
   },
-  blockedMembers: {
-    title: 'Members',
-    loadFailed: 'We couldn’t load the members you blocked.',
-  },
+  blockedMembers: 'Members',
   badges: {
     title: 'Badges',
     seeAll: 'See all',

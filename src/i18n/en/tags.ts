@@ -6,14 +6,14 @@ export const tags = {
   offlineDetail: 'tagging is paused',
   groups: {
     pending: 'Suggested by fans',
-    assigned: 'Already on this story',
     suggested: 'Topics to try',
   },
   entry: {
     label: 'Add a tag',
     description: 'Help other fans find this story',
+    pendingDescription: 'Or confirm what other fans suggested',
   },
-  progress: '%{memberCount} of %{requiredMemberCount} fans',
+  progress: '%{memberCount} of %{requiredMemberCount}',
   actions: {
     apply: 'Tag',
     applyLabel: 'Tag %{name}',

@@ -6,6 +6,7 @@ import {Text} from 'components/Text';
 import type {Article, Topic} from 'data/api/generated/client';
 import {useServerTime} from 'data/redux/device/useServerTime';
 import {ArticlePicture} from 'features/articles/ArticlePicture';
+import {ArticleTags} from 'features/tags/ArticleTags';
 import {TopicChip} from 'features/topics/TopicChip';
 import {VideoPlayer} from 'features/videos/VideoPlayer';
 import {translate} from 'i18n';
@@ -69,6 +70,7 @@ export function ArticleContent({article, topics}: ArticleContentProps) {
             ))}
           </View>
         )}
+        <ArticleTags articleId={article.id} />
       </View>
       <RelatedArticles article={article} topics={topics} />
     </ScrollView>

@@ -1,0 +1,2 @@
+export type MemberSheetName =
+  'menu' | 'report' | 'resetName' | 'resetAvatar' | 'suspend';

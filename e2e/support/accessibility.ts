@@ -10,10 +10,10 @@ export async function findAccessibilityViolations(page: Page) {
   const {violations} = await new AxeBuilder({page})
     .include('#phone')
     .exclude('iframe')
-    // Preloading would wait for a video that is buffering.
-    .options({resultTypes: ['violations'], preload: false})
+    .options({resultTypes: ['violations']})
     // A phone scrolls by touch, so a scroll view needs no keyboard focus.
-    .disableRules('scrollable-region-focusable')
+    // A video is mounted only by a tap, so its `autoplay` attribute is not automatic playback.
+    .disableRules(['scrollable-region-focusable', 'no-autoplay-audio'])
     .setLegacyMode()
     .analyze();
   return violations

@@ -1,4 +1,3 @@
-import {View} from 'react-native';
 import {artwork} from 'assets';
 import {Card} from 'components/Card';
 import {Gradient} from 'components/Gradient';

@@ -35,7 +35,8 @@ export const BracketSlot = memo(function BracketSlotContent({
       {isLaterRound && (
         <View style={[styles.line, hasFork && styles.forkLine]} />
       )}
-      <View style={{height: cellHeight}}>
+      {/* With large text, a cell grows into the gap around it. */}
+      <View style={{minHeight: cellHeight}}>
         {match ? (
           <MatchCell
             match={match}

@@ -3,7 +3,7 @@ import {spacing} from 'theme';
 import {listRoundMatches} from './drawRules';
 
 export const CELL_HEIGHT = 70;
-const CELL_HEIGHT_WITH_STATUS = 96;
+const CELL_HEIGHT_WITH_STATUS = 100;
 const CELL_GAP = spacing.sm;
 /** Slots this far outside the viewport are rendered too. */
 const OVERSCAN_DISTANCE = 500;

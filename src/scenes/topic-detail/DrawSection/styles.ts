@@ -53,7 +53,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.connector,
   },
   forkLine: {left: CONNECTOR_WIDTH / 2, width: CONNECTOR_WIDTH / 2},
-  cell: {flex: 1},
+  cell: {flexGrow: 1},
   emptyCell: {
     justifyContent: 'center',
     paddingHorizontal: 10,

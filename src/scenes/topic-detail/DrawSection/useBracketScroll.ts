@@ -6,7 +6,7 @@ import {getBracketHeight, type BracketViewport} from './bracketLayout';
 import {findCurrentRoundIndex} from './drawRules';
 
 /** Fits a five-set score and a connector. The rest of the width shows the next round. */
-const MIN_COLUMN_WIDTH = 292;
+const MIN_COLUMN_WIDTH = 300;
 const COLUMN_WIDTH_RATIO = 0.78;
 /** The rendered slots change once per this much vertical scrolling. */
 const OFFSET_STEP = 200;

@@ -51,7 +51,7 @@ export const account = {
       },
       keptContent: {
         title: 'Your posts and comments stay',
-        detail: 'They show as written by “[deleted user]”.',
+        detail: 'They’re signed “[deleted user]”.',
       },
       erasedContent: {
         title: 'Your posts and comments go too',

@@ -23,11 +23,9 @@ async function findFixtureLink(api: APIRequestContext, title: string) {
   return createPostLink(items.find((post: Post) => post.title === title));
 }
 
-test('Community', async ({devServices, page, phone}) => {
-  await launchSignedIn(
-    phone,
-    await createMember(devServices, {role: 'moderator'}),
-  );
+test('Community', async ({api, devServices, page, phone}) => {
+  const member = await createMember(devServices, {role: 'moderator'});
+  await launchSignedIn(phone, member);
   await phone.openTab('Community');
   await page.getByRole('tab', {name: 'Top', exact: true}).click();
   await scrollToPost(page, POLL_TITLE);
@@ -43,6 +41,9 @@ test('Community', async ({devServices, page, phone}) => {
   await page.getByRole('button', {name: 'Report post'}).click();
   await page.getByRole('radio', {name: 'Hate speech'}).click();
   await captureScreen(page, 'community-report');
+
+  // Deleting the account withdraws its vote from the shared fixture.
+  await api.delete('/me', {headers: member.headers});
 });
 
 test('Community stories', async ({page, phone}) => {
@@ -178,6 +179,6 @@ test('Post detail without a post', async ({page, phone}) => {
 
   await phone.restoreRequests();
   await phone.openLink(createPostLink({id: crypto.randomUUID()}));
-  await page.getByText('This post isn’t available').waitFor();
+  await page.getByRole('heading', {name: 'isn’t available'}).waitFor();
   await captureScreen(page, 'post-detail-not-found');
 });

@@ -3,7 +3,7 @@ import {Skeleton} from 'components/Skeleton';
 import {NotFoundState} from 'features/query-state/NotFoundState';
 import {QueryFallback} from 'features/query-state/QueryFallback';
 import {translate} from 'i18n';
-import {PostSkeleton} from './PostSkeleton';
+import {CommentSkeleton, PostSkeleton} from './PostSkeleton';
 import {styles} from './PostSkeleton/styles';
 
 /** What a scene about one post shows while it has no post. */
@@ -16,6 +16,9 @@ export function PostFallback({
       skeleton={
         <Skeleton style={styles.scene}>
           <PostSkeleton />
+          <CommentSkeleton />
+          <CommentSkeleton />
+          <CommentSkeleton />
         </Skeleton>
       }
       notFound={

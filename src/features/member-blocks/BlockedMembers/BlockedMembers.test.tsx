@@ -1,0 +1,35 @@
+import {screen} from '@testing-library/react-native';
+import {createTestDependencies} from 'test/createTestDependencies';
+import {createSignInAction} from 'test/factories/members';
+import {OTHER_MEMBER} from 'test/factories/posts';
+import {pressControl} from 'test/interactions';
+import {renderScene} from 'test/renderScene';
+import {BlockedMembers} from '.';
+
+const actions = [createSignInAction()];
+
+test('renders nothing while signed out', async () => {
+  await renderScene(BlockedMembers);
+
+  expect(screen.queryByText('Members')).toBeNull();
+});
+
+test('unblocking the last member removes the group', async () => {
+  const dependencies = createTestDependencies();
+  const {server} = dependencies;
+  server.setResponse('GET /me/blocks', {items: [OTHER_MEMBER]});
+  await renderScene(BlockedMembers, {dependencies, actions});
+  await screen.findByText('dropshot_dan');
+  server.setResponse('DELETE /me/blocks/member-2', null);
+  server.setResponse('GET /me/blocks', {items: []});
+
+  await pressControl('Unblock dropshot_dan');
+
+  expect(screen.queryByText('Members')).toBeNull();
+});
+
+test('offers Retry after a failure', async () => {
+  await renderScene(BlockedMembers, {actions});
+
+  expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import {
   createEmail,
   createMember,
   launchSignedIn,
+  openFromProfile,
   PHOTO_PATH,
   pickPhotos,
   signInThroughScreens,
@@ -18,6 +19,7 @@ import {
   submitPost,
   waitForStoredText,
 } from './support/posts';
+import {findStatistic} from './support/profile';
 import {expect, test} from './support/test';
 
 const PHOTO_PATHS = [PHOTO_PATH, 'src/assets/artwork/grass-ball.webp'];
@@ -88,6 +90,9 @@ test('acceptance 7: a poll needs two options, and posting earns 5 reputation', a
 
   await expect(findPost(page, title).getByRole('radio')).toHaveCount(3);
   await expect(findByline(title, 10)).toBeVisible();
+  await page.getByRole('button', {name: 'Back', exact: true}).click();
+  await openFromProfile(page);
+  await expect(findStatistic(page, 'Reputation', 10)).toBeVisible();
 });
 
 test('a new member signs in from Discuss, accepts the rules and posts the draft', async ({

@@ -36,6 +36,7 @@ test('a first post is celebrated, and its badge and reputation show on Profile',
   await submitPost(page);
 
   await expect(celebration).toHaveCSS('pointer-events', 'none');
+  await page.getByRole('button', {name: 'Back', exact: true}).click();
   await openFromProfile(page);
   await expect(findStatistic(page, 'Reputation', 5)).toBeVisible();
   await expect(
@@ -133,7 +134,7 @@ test('Profile lists a saved story while signed out and offline', async ({
 
   await openFromProfile(page);
   await getCard(page, article)
-    .getByRole('button', {name: article.title})
+    .getByRole('button', {name: article.title, exact: true})
     .click();
 
   await expect(page.getByRole('heading', {name: article.title})).toBeVisible();

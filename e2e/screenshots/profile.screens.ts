@@ -22,11 +22,11 @@ test('Profile signed out', async ({page, phone}) => {
 });
 
 test('Profile and Badges', async ({api, devServices, page, phone}) => {
-  const items = (await fetchFeed(api)).slice(0, 7);
+  const articles = (await fetchFeed(api)).slice(0, 7);
   await launchSignedIn(
     phone,
     await createSession(devServices, 'member@example.com'),
-    {state: {savedArticles: {items}}},
+    {state: {savedArticles: {articles}}},
   );
   await openFromProfile(page);
   await page
@@ -75,7 +75,7 @@ test('Profile without a response', async ({devServices, page, phone}) => {
   await captureScreen(page, 'profile-error');
 
   await phone.setOffline(true);
-  await page.getByText('saved stories still open').waitFor();
+  await page.getByText('saved stories are still here').waitFor();
   await captureScreen(page, 'profile-offline');
 });
 
@@ -149,6 +149,12 @@ test('member profile', async ({api, devServices, page, phone}) => {
   await page.getByRole('button', {name: 'Block '}).click();
   await page.getByText('You blocked this member').waitFor();
   await captureScreen(page, 'member-profile-blocked');
+
+  await phone.restart();
+  await phone.openTab('Topics');
+  await page.getByRole('tab', {name: 'Blocked'}).click();
+  await page.getByRole('button', {name: 'Unblock'}).waitFor();
+  await captureScreen(page, 'topics-blocked-members');
 });
 
 test('member profile without a response', async ({api, page, phone}) => {

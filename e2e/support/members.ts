@@ -61,7 +61,8 @@ export async function createMember(
     headers: member.headers,
     data: {displayName, acceptRules},
   });
-  return {...member, ...(await response.json())};
+  // Sign-in stores no badges. With them, the app would announce those that a test's setup earns.
+  return {...member, ...(await response.json()), badges: undefined};
 }
 
 /** Any `state.preferences` are merged into the account, as at sign-in. */

@@ -1,5 +1,5 @@
 interface RefetchableQuery {
-  isUninitialized: boolean;
+  isUninitialized?: boolean;
   refetch: () => PromiseLike<{error?: unknown}>;
 }
 

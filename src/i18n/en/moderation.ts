@@ -1,5 +1,6 @@
 export const moderation = {
-  title: 'Moderation queue',
+  title: 'Moderation',
+  entryLabel: 'Moderation queue',
   entryDescription: 'Review what fans have reported',
   partialCount: '%{count}+',
   offlineDetail: 'decisions are paused',
@@ -13,7 +14,7 @@ export const moderation = {
   empty: {
     queue: {
       title: 'All clear',
-      message: 'No reports are waiting. New ones will appear here.',
+      message: 'No reports are waiting for review.',
       action: 'See hidden items',
     },
     hidden: {

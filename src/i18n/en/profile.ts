@@ -29,7 +29,7 @@ export const profile = {
   },
   sections: {posts: 'Posts', comments: 'Comments', saved: 'Saved'},
   savedStories: 'Saved stories',
-  offlineDetail: 'saved stories still open',
+  offlineDetail: 'saved stories are still here',
   showAll: {
     posts: 'Show all posts',
     comments: 'Show all comments',
@@ -45,17 +45,17 @@ export const profile = {
   empty: {
     posts: {
       title: 'No posts yet',
-      message: 'Share a story or start a poll, and earn 5 reputation.',
+      message: 'Each story or poll earns 5 reputation.',
       action: 'Write a post',
     },
     comments: {
       title: 'No comments yet',
-      message: 'Have your say on a post, and earn 2 reputation.',
+      message: 'Each comment earns 2 reputation.',
       action: 'Go to Community',
     },
     saved: {
       title: 'Nothing saved yet',
-      message: 'Save a story for later and find it here, even offline.',
+      message: 'Stories you save stay here, even offline.',
       action: 'Browse stories',
     },
   },
@@ -86,7 +86,6 @@ export const profile = {
       message: 'You don’t see their posts or comments. They haven’t been told.',
     },
   },
-  blockedMembers: 'Members',
   badges: {
     title: 'Badges',
     seeAll: 'See all',

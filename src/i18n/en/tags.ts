@@ -2,7 +2,7 @@ export const tags = {
   title: 'Tag this story',
   explanation:
     'When %{count} fans pick the same topic, it joins the story and each of them earns 3 reputation.',
-  searchPlaceholder: 'Search players and tournaments',
+  searchPlaceholder: 'Search for a topic',
   offlineDetail: 'tagging is paused',
   groups: {
     pending: 'Suggested by fans',

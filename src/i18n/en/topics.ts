@@ -44,6 +44,7 @@ export const topics = {
     tour: 'Tours',
     theme: 'Themes',
     source: 'Sources',
+    member: 'Members',
     other: 'Other',
     suggested: 'Suggested',
   },

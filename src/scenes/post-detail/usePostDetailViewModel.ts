@@ -8,6 +8,7 @@ import {useAppDispatch} from 'data/redux/hooks';
 import {useContentActions} from 'features/posts/useContentActions';
 import {usePost} from 'features/posts/usePost';
 import {getPaginationState} from 'features/query-state/getPaginationState';
+import {refetchActiveQueries} from 'features/query-state/refetchActiveQueries';
 import {useRefresh} from 'features/query-state/useRefresh';
 import {useRealtimeSubscription} from 'features/realtime/useRealtimeSubscription';
 import type {SceneProps} from 'types/navigation';
@@ -38,13 +39,9 @@ export function usePostDetailViewModel({
     refetch: invalidateThread,
   });
 
-  const refresh = useRefresh(async () => {
-    const results = await Promise.all([
-      postQuery.refetch(),
-      comments.query.refetch(),
-    ]);
-    return {error: results.find(result => result.error)?.error};
-  });
+  const refresh = useRefresh(() =>
+    refetchActiveQueries([postQuery, comments.query]),
+  );
 
   useEffect(() => {
     const index = (comments.items ?? []).findIndex(

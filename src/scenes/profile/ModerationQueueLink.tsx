@@ -17,7 +17,7 @@ export function ModerationQueueLink() {
     <Card>
       <LinkRow
         icon="shield-check-outline"
-        label={translate('moderation.title')}
+        label={translate('moderation.entryLabel')}
         description={translate('moderation.entryDescription')}
         trailing={count > 0 && <StatusBadge tone="danger" label={countLabel} />}
         onPress={() => navigation.navigate('ModerationQueue')}

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {SCREEN_MARGIN, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
-  signInPicture: {height: 112},
+  signInPicture: {aspectRatio: 2.5},
   signInContent: {
     gap: spacing.sm,
     marginTop: -spacing.xxl,

@@ -10,7 +10,7 @@ import {advanceTime, renderScene} from 'test/renderScene';
 import {TagArticleScene} from '.';
 
 const TAGS_ROUTE = 'GET /articles/article-1/tags';
-const SEARCH_LABEL = 'Search players and tournaments';
+const SEARCH_LABEL = 'Search for a topic';
 const CONFIRM_LABEL = 'Confirm Jannik Sinner';
 const params = {articleId: 'article-1'};
 
@@ -102,7 +102,7 @@ test('a search without results can be cleared', async () => {
   const {user} = await renderTags();
   await enterText(SEARCH_LABEL, 'zzz');
 
-  await user.press(await screen.findByText('Clear search'));
+  await user.press(await screen.findByText('Start again'));
 
   expect(screen.getByText('Suggested by fans')).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import {FollowButton} from 'features/topics/FollowButton';
 import {TopicRow} from 'features/topics/TopicRow';
 import {translate} from 'i18n';
 import type {TopicSummary} from 'types/topic';
+import {BlockedMemberRow} from './BlockedMemberRow';
 import {formatSlug, type Row} from './rows';
 import {SourceRow} from './SourceRow';
 import {styles} from './styles';
@@ -50,6 +51,8 @@ export const ListRow = memo(function ListRowContent({
       );
     case 'source':
       return <SourceRow source={row.source} />;
+    case 'member':
+      return <BlockedMemberRow member={row.member} />;
     case 'uncachedTopic':
       return <UncachedTopicRow id={row.id} />;
     case 'topic':

@@ -1,10 +1,15 @@
-import type {Source, SourceSummary, TopicType} from 'data/api/generated/client';
+import type {
+  MemberSummary,
+  Source,
+  SourceSummary,
+  TopicType,
+} from 'data/api/generated/client';
 import type {TopicSummary} from 'types/topic';
 import {normalizeSearchText} from 'utils/searchText';
 
 const TOPIC_TYPES: TopicType[] = ['player', 'tournament', 'tour', 'theme'];
 
-type GroupName = TopicType | 'source' | 'other' | 'suggested';
+type GroupName = TopicType | 'source' | 'member' | 'other' | 'suggested';
 
 export type ListedSource = SourceSummary & Partial<Pick<Source, 'kind'>>;
 
@@ -12,7 +17,8 @@ export type Row =
   | {kind: 'header'; id: GroupName}
   | {kind: 'topic'; id: string; topic: TopicSummary}
   | {kind: 'uncachedTopic'; id: string}
-  | {kind: 'source'; id: string; source: ListedSource};
+  | {kind: 'source'; id: string; source: ListedSource}
+  | {kind: 'member'; id: string; member: MemberSummary};
 
 /** A name for a record that could not be loaded: "court-report" gives "Court Report". */
 export function formatSlug(slug: string): string {
@@ -65,6 +71,13 @@ export function buildSourceGroup(
     id => sourcesById[id] ?? {id, name: formatSlug(id), logoUrl: null},
   );
   return buildGroup('source', sources.map(createSourceRow));
+}
+
+export function buildMemberGroup(members: MemberSummary[]): Row[] {
+  return buildGroup(
+    'member',
+    members.map(member => ({kind: 'member', id: member.id, member})),
+  );
 }
 
 /** The server has matched `topics` to `input`; `sources` are matched here. */

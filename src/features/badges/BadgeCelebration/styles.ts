@@ -7,6 +7,7 @@ export const styles = StyleSheet.create({
     right: 0,
     left: 0,
     alignItems: 'center',
+    paddingTop: spacing.xs,
     pointerEvents: 'none',
   },
   card: {
@@ -14,7 +15,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: 6,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.highlightBorder,

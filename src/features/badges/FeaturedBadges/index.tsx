@@ -40,7 +40,7 @@ export function FeaturedBadges({memberId, badges}: FeaturedBadgesProps) {
             onPress={openBadges}>
             <BadgeIcon badge={badge} size={BADGE_SIZE} />
             <View>
-              <Text variant="captionBold" style={styles.text} isCompact>
+              <Text variant="tabLabel" style={styles.text} isCompact>
                 {badge.name}
               </Text>
               <Text

@@ -62,7 +62,11 @@ export function ProfileCard({member, action}: ProfileCardProps) {
       <View style={styles.identity}>
         <Avatar name={displayName} imageUrl={member.avatarUrl} size={64} />
         <View style={styles.texts}>
-          <Text role="heading" variant={isLongName ? 'heading' : 'headline'}>
+          <Text
+            role="heading"
+            variant={isLongName ? 'heading' : 'headline'}
+            numberOfLines={1}
+            adjustsFontSizeToFit>
             {displayName}
           </Text>
           <Text variant="caption" color="mutedText">

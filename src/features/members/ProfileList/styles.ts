@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   header: {
     gap: spacing.md,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
   },
   card: {marginHorizontal: SCREEN_MARGIN, marginTop: spacing.md},
   cardContent: {

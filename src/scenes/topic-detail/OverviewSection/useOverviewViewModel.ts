@@ -1,5 +1,6 @@
 import {useFeed} from 'features/articles/useFeed';
 import {hasResult} from 'features/matches/matchRules';
+import {refetchActiveQueries} from 'features/query-state/refetchActiveQueries';
 import {useRefresh} from 'features/query-state/useRefresh';
 import {usePlayerMatches} from '../useTopicMatches';
 
@@ -14,10 +15,7 @@ export function useOverviewViewModel(topicId: string) {
   const videos = useFeed({topicId, kind: 'video', sort: 'latest'});
   const queries = [{...matchesQuery, data: matches}, news.query, videos.query];
 
-  async function refetch(): Promise<{error?: unknown}> {
-    const results = await Promise.all(queries.map(query => query.refetch()));
-    return {error: results.find(result => result.error)?.error};
-  }
+  const refetch = () => refetchActiveQueries(queries);
 
   return {
     currentMatch: matches?.find(match => !hasResult(match)),

@@ -4,12 +4,12 @@ import {createSignInAction} from 'test/factories/members';
 import {OTHER_MEMBER} from 'test/factories/posts';
 import {pressControl} from 'test/interactions';
 import {renderScene} from 'test/renderScene';
-import {BlockedMembers} from '.';
+import {BlockedSection} from './BlockedSection';
 
 const actions = [createSignInAction()];
 
-test('renders nothing while signed out', async () => {
-  await renderScene(BlockedMembers);
+test('has no Members group while signed out', async () => {
+  await renderScene(BlockedSection);
 
   expect(screen.queryByText('Members')).toBeNull();
 });
@@ -18,7 +18,7 @@ test('unblocking the last member removes the group', async () => {
   const dependencies = createTestDependencies();
   const {server} = dependencies;
   server.setResponse('GET /me/blocks', {items: [OTHER_MEMBER]});
-  await renderScene(BlockedMembers, {dependencies, actions});
+  await renderScene(BlockedSection, {dependencies, actions});
   await screen.findByText('dropshot_dan');
   server.setResponse('DELETE /me/blocks/member-2', null);
   server.setResponse('GET /me/blocks', {items: []});
@@ -28,8 +28,8 @@ test('unblocking the last member removes the group', async () => {
   expect(screen.queryByText('Members')).toBeNull();
 });
 
-test('offers Retry after a failure', async () => {
-  await renderScene(BlockedMembers, {actions});
+test('offers Retry when blocked members fail to load', async () => {
+  await renderScene(BlockedSection, {actions});
 
   expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();
 });

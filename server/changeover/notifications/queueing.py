@@ -1,6 +1,9 @@
 """Turns a match's start or result into pending notifications."""
 
-from sqlalchemy import ColumnElement, Subquery, literal, select, union_all
+import uuid
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, Subquery, literal, select, union_all, update
 from sqlalchemy.dialects.postgresql import insert
 
 from changeover.core.database import db
@@ -16,11 +19,13 @@ from changeover.preferences.models import Preferences
 
 
 def queue_match_notifications(event: MatchEvent) -> None:
-    """Write rows in the caller's transaction. A repeated or expired event writes nothing.
+    """Write rows in the caller's transaction. A repeated or expired event queues nothing.
 
     Workers poll for these rows, so the caller never waits for the broker.
     """
     now = get_current_time()
+    if event.kind is NotificationKind.RESULT:
+        expire_start_message(event.match_id, now)
     if event.expires_at <= now:
         return
     message_id = insert_message(event)
@@ -32,6 +37,16 @@ def queue_match_notifications(event: MatchEvent) -> None:
             [*recipients.columns.keys(), "message_id", "due_at"],
             select(recipients, literal(message_id), literal(now)),
         )
+    )
+
+
+def expire_start_message(match_id: uuid.UUID, now: datetime) -> None:
+    """A start that is sent after the result would replace it on the phone."""
+    db.session.execute(
+        update(NotificationMessage)
+        .filter_by(match_id=match_id, kind=NotificationKind.START)
+        .where(NotificationMessage.expires_at > now)
+        .values(expires_at=now)
     )
 
 

@@ -1,3 +1,4 @@
+import uuid
 from datetime import timedelta
 
 import pytest
@@ -170,3 +171,17 @@ def test_pruning_deletes_only_old_rows(clock, model, age, expected_count):
     prune_notifications.delay()
 
     assert db.session.scalar(select(func.count()).select_from(model)) == expected_count
+
+
+@pytest.mark.parametrize(("is_same_match", "expected_count"), [(True, 1), (False, 2)])
+def test_result_cancels_retry_of_its_start(
+    push_sender, count_pushes_after, is_same_match, expected_count
+):
+    match_id = uuid.uuid4()
+    fail_first_attempt(push_sender, RetryablePushError("status=429"), match_id=match_id)
+
+    result_match_id = match_id if is_same_match else uuid.uuid4()
+    deliver_match_event(match_id=result_match_id, outcome=build_outcome())
+
+    assert count_pushes_after(minutes=1) == expected_count
+    assert push_sender.list_pushes()[0].payload.title == "Sinner beat Djokovic"

@@ -9,6 +9,7 @@ from flask_socketio import SocketIO, join_room, leave_room, rooms
 
 from changeover.core.realtime.events import EventType
 from changeover.core.realtime.listener import EventListener
+from changeover.core.realtime.socket_guard import MAX_MESSAGE_LENGTH, guard_sockets
 
 MAX_SUBSCRIPTION_COUNT = 100
 SERVER_OPTIONS: dict[str, Any] = {
@@ -18,7 +19,7 @@ SERVER_OPTIONS: dict[str, Any] = {
     # A client detects a dead socket after the sum of these two, which must be under 15 s.
     "ping_interval": 8,
     "ping_timeout": 6,
-    "max_http_buffer_size": 4096,
+    "max_http_buffer_size": MAX_MESSAGE_LENGTH,
 }
 
 # The acknowledgement of a refused message is `{field, message}`; an accepted one has no data.
@@ -27,6 +28,8 @@ Acknowledgement = dict[str, str] | None
 
 def configure_realtime(app: Flask, event_types: Sequence[EventType]) -> None:
     socketio = SocketIO(app, **SERVER_OPTIONS)
+    # Flask documents this assignment as the way to add WSGI middleware.
+    app.wsgi_app = guard_sockets(app.wsgi_app)  # type: ignore[method-assign, assignment]
     listener = EventListener(app, socketio, event_types)
     app.extensions["event_listener"] = listener
     prefixes = "|".join(sorted({event_type.room_prefix for event_type in event_types}))

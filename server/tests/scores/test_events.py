@@ -33,3 +33,11 @@ def test_import_command_emits_an_event(import_csv, socket):
     import_csv(build_csv(SCHEDULE_ROW, {"status": "live"}))
 
     assert wait_for_events(socket, "match.updated")[0]["status"] == "live"
+
+
+def test_deletion_emits_the_match_id(operator, socket):
+    match_id = str(create_match().id)
+
+    operator.send_request("DELETE", f"/matches/{match_id}")
+
+    assert wait_for_events(socket, "match.deleted") == [{"id": match_id}]

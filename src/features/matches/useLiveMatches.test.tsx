@@ -1,3 +1,4 @@
+import {act} from '@testing-library/react-native';
 import {Profiler} from 'react';
 import type {Match} from 'data/api/generated/client';
 import {createMatch} from 'test/factories/matches';
@@ -68,4 +69,18 @@ test('several status changes share one refetch', async () => {
   await advanceTime(3000);
 
   expect(refetch).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['match.deleted', 1],
+  ['post.comment', 0],
+])('%s causes %d refetches', async (event, expectedCount) => {
+  const match = createMatch({status: 'scheduled'});
+  const {dependencies, refetch} = await renderList([match]);
+  const room = `scores:${match.tournamentId}`;
+
+  act(() => dependencies.socket.sendEvent(room, event, {id: match.id}));
+  await advanceTime(3000);
+
+  expect(refetch).toHaveBeenCalledTimes(expectedCount);
 });

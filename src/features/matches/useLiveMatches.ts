@@ -58,13 +58,15 @@ export function useLiveMatches(
 
   useRealtimeSubscription({
     rooms: [...watchedIds].slice(0, MAX_ROOM_COUNT).map(id => `scores:${id}`),
-    event: 'match.updated',
-    onEvent: (match, scheduleRefetch) => {
-      const previous = selectMatchById(store.getState(), match.id);
-      store.dispatch(receiveMatches([match]));
-      if (canChangeLists(match, previous, hasAllLiveMatches)) {
-        scheduleRefetch();
-      }
+    handlers: {
+      'match.updated': (match, scheduleRefetch) => {
+        const previous = selectMatchById(store.getState(), match.id);
+        store.dispatch(receiveMatches([match]));
+        if (canChangeLists(match, previous, hasAllLiveMatches)) {
+          scheduleRefetch();
+        }
+      },
+      'match.deleted': (_match, scheduleRefetch) => scheduleRefetch(),
     },
     refetch,
   });

@@ -11,14 +11,23 @@ const POLL_INTERVAL_MS = 15_000;
 
 interface EventPayloads {
   'match.updated': Match;
+  'match.deleted': {id: string};
   'post.comment': {postId: string; commentId: string};
 }
 
-interface SubscriptionOptions<Event extends keyof EventPayloads> {
+type EventName = keyof EventPayloads;
+
+/** `scheduleRefetch` calls `refetch` within 3 s, once for a burst of events. */
+type EventHandlers = {
+  [Event in EventName]?: (
+    payload: EventPayloads[Event],
+    scheduleRefetch: () => void,
+  ) => void;
+};
+
+interface SubscriptionOptions {
   rooms: string[];
-  event: Event;
-  /** `scheduleRefetch` calls `refetch` within 3 s, once for a burst of events. */
-  onEvent: (payload: EventPayloads[Event], scheduleRefetch: () => void) => void;
+  handlers: EventHandlers;
   refetch: Refetch;
 }
 
@@ -26,12 +35,11 @@ interface SubscriptionOptions<Event extends keyof EventPayloads> {
  * Keeps a view current while it is visible and online. It calls `refetch` whenever events may
  * have been missed, and every 15 s while the socket is down. No option needs a stable identity.
  */
-export function useRealtimeSubscription<Event extends keyof EventPayloads>({
+export function useRealtimeSubscription({
   rooms,
-  event,
-  onEvent,
+  handlers,
   refetch,
-}: SubscriptionOptions<Event>): void {
+}: SubscriptionOptions): void {
   const {realtimeClient} = useDependencies();
   const isForeground = useAppSelector(selectIsForeground);
   const isOnline = useAppSelector(selectIsOnline);
@@ -40,7 +48,13 @@ export function useRealtimeSubscription<Event extends keyof EventPayloads>({
   const wasActiveRef = useRef(isActive);
   const serializedRooms = JSON.stringify([...rooms].sort());
 
-  const handleEvent = useEffectEvent(onEvent);
+  const handleEvent = useEffectEvent(
+    <Event extends EventName>(
+      event: Event,
+      payload: EventPayloads[Event],
+      scheduleRefetch: () => void,
+    ) => handlers[event]?.(payload, scheduleRefetch),
+  );
   const requestData = useEffectEvent(refetch);
 
   useEffect(() => {
@@ -57,16 +71,15 @@ export function useRealtimeSubscription<Event extends keyof EventPayloads>({
     const scheduler = new ResyncScheduler(() => requestData());
     const removeSubscription = realtimeClient.addSubscription({
       rooms: JSON.parse(serializedRooms),
-      event,
-      onEvent: (payload: EventPayloads[Event]) =>
-        handleEvent(payload, () => scheduler.scheduleResync()),
+      onEvent: (event: EventName, payload: EventPayloads[EventName]) =>
+        handleEvent(event, payload, () => scheduler.scheduleResync()),
       onResync: () => scheduler.runResync(),
     });
     return () => {
       removeSubscription();
       scheduler.stopResyncs();
     };
-  }, [event, isActive, realtimeClient, serializedRooms]);
+  }, [isActive, realtimeClient, serializedRooms]);
 
   useEffect(() => {
     if (!isActive || !isReconnecting) {

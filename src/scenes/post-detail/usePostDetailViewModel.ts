@@ -34,8 +34,7 @@ export function usePostDetailViewModel({
 
   useRealtimeSubscription({
     rooms: [`post:${postId}`],
-    event: 'post.comment',
-    onEvent: invalidateThread,
+    handlers: {'post.comment': invalidateThread},
     refetch: invalidateThread,
   });
 

@@ -6,9 +6,8 @@ const MAX_RETRY_DELAY_MS = 30_000;
 
 export interface Subscription {
   rooms: string[];
-  event: string;
-  /** Receives `event` from every joined room, because an event does not name its room. */
-  onEvent(payload: unknown): void;
+  /** Receives the events of every joined room, because an event does not name its room. */
+  onEvent(event: string, payload: unknown): void;
   /** Events may have been missed: `rooms` were just joined, or the server sent `resync`. */
   onResync(): void;
 }
@@ -125,8 +124,8 @@ export class RealtimeClient {
     for (const subscription of this.subscriptions) {
       if (event === 'resync') {
         subscription.onResync();
-      } else if (event === subscription.event) {
-        subscription.onEvent(payload);
+      } else {
+        subscription.onEvent(event, payload);
       }
     }
   }

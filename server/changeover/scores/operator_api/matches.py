@@ -6,7 +6,9 @@ from sqlalchemy import select
 
 from changeover.core.database import db
 from changeover.core.errors import ConflictError
+from changeover.core.realtime.events import publish_event
 from changeover.scores.enums import MatchStatus, StartTimeType
+from changeover.scores.events import MATCH_DELETED
 from changeover.scores.models import Match
 from changeover.scores.operator_api.conversion import build_changes, build_side_reference
 from changeover.scores.operator_api.schemas import (
@@ -54,6 +56,7 @@ def delete_match(match_id: uuid.UUID) -> None:
         message = f"only a scheduled match can be deleted, but status={match.status}"
         raise ConflictError(message, field="status")
     db.session.delete(match)
+    publish_event(MATCH_DELETED, match.tournament_id, match.id)
 
 
 def lock_match_for_changes(match_id: uuid.UUID, body: MatchChangesRequest) -> Match:

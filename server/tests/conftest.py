@@ -6,11 +6,12 @@ from datetime import UTC, datetime
 import flask_migrate
 import pytest
 from flask.testing import FlaskClient
+from hypothesis import settings
 from sqlalchemy import text
 
 from changeover.app import create_app
 from changeover.core.config import Settings
-from changeover.core.database import Base, db
+from changeover.core.database import db
 from dev.databases import (
     build_database_url,
     connect_to_server,
@@ -19,8 +20,14 @@ from dev.databases import (
 )
 from dev.fakes.clock import FakeClock
 from dev.fakes.dependencies import create_fake_dependencies
+from tests.support.database import delete_all_rows
 
 START_TIME = datetime(2027, 1, 27, 12, 0, tzinfo=UTC)
+
+# For a long run: pytest --hypothesis-profile=thorough --hypothesis-seed=N
+settings.register_profile("thorough", max_examples=1000, derandomize=False)
+settings.register_profile("seeded", derandomize=True)
+settings.load_profile("seeded")
 
 
 class IsolatedClient(FlaskClient):
@@ -82,13 +89,6 @@ def app(migrated_app, base_settings, tmp_path):
         migrated_app.extensions["event_listener"].stop()
         delete_all_rows()
     migrated_app.extensions = initial_extensions
-
-
-def delete_all_rows():
-    db.session.rollback()
-    for table in reversed(Base.metadata.sorted_tables):
-        db.session.execute(table.delete())
-    db.session.commit()
 
 
 @pytest.fixture

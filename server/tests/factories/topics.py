@@ -1,6 +1,6 @@
 from changeover.core.database import db
 from changeover.core.text import build_slug
-from changeover.topics.models import Topic, TopicType
+from changeover.topics.models import MENS_TOUR_TOPIC_ID, WOMENS_TOUR_TOPIC_ID, Topic, TopicType
 
 
 def create_topic(name, topic_type=TopicType.PLAYER, **overrides):
@@ -10,3 +10,8 @@ def create_topic(name, topic_type=TopicType.PLAYER, **overrides):
     db.session.add(topic)
     db.session.flush()
     return topic
+
+
+def create_tour_topics():
+    create_topic("Men’s tour", TopicType.TOUR, id=MENS_TOUR_TOPIC_ID)
+    create_topic("Women’s tour", TopicType.TOUR, id=WOMENS_TOUR_TOPIC_ID)

@@ -1,15 +1,13 @@
 import pytest
 
-from changeover.topics.models import MENS_TOUR_TOPIC_ID, WOMENS_TOUR_TOPIC_ID, TopicType
 from tests.factories.scores import create_operator_headers, create_tournament
-from tests.factories.topics import create_topic
+from tests.factories.topics import create_tour_topics
 from tests.support.operator import OperatorClient
 
 
 @pytest.fixture
 def tour_topics(app):
-    create_topic("Men’s tour", TopicType.TOUR, id=MENS_TOUR_TOPIC_ID)
-    create_topic("Women’s tour", TopicType.TOUR, id=WOMENS_TOUR_TOPIC_ID)
+    create_tour_topics()
 
 
 @pytest.fixture

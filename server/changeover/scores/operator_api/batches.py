@@ -1,5 +1,7 @@
 """Creates one match, or upserts a batch."""
 
+from datetime import UTC
+
 from pydantic import ValidationError
 
 from changeover.core.dependencies import get_current_time
@@ -48,7 +50,7 @@ def save_batch(body: MatchBatchRequest) -> list[UpsertResult]:
             row_error = convert_validation_error(error)
             results_by_index[index] = UpsertResult(UpsertOutcome.REJECTED, error=row_error)
     # Capped at now, so that a client whose clock is ahead cannot block later writes.
-    observed_at = min(body.observed_at, get_current_time())
+    observed_at = min(body.observed_at, get_current_time()).astimezone(UTC)
     results_by_index |= save_accepted_rows(
         rows_by_index, lambda rows: UpsertPlan(rows, observed_at)
     )

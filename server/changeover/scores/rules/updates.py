@@ -94,7 +94,7 @@ def resolve_finish_time(
     if state.score.status not in FINAL_STATUSES:
         return None
     if state.finished_at:
-        return min(state.finished_at, now)
+        return min(state.finished_at, now).astimezone(UTC)
     if last_in_play_at:
         return now if now - last_in_play_at <= MAX_SUSPENSION_DURATION else last_in_play_at
     return now if now - state.start_time <= MAX_TIME_FROM_START_TO_RESULT else state.start_time

@@ -37,9 +37,9 @@ function hasRequiredPackages(pythonPath: string): boolean {
   return check.status === 0;
 }
 
-/** Operator commands take the user's file paths; tools read server/pyproject.toml. */
+/** Operator commands and benchmarks take the user's file paths; tools read server/pyproject.toml. */
 function getWorkingDirectory(moduleName: string): string {
-  return moduleName === 'flask'
+  return ['benchmarks', 'flask'].includes(moduleName)
     ? (process.env.INIT_CWD ?? process.cwd())
     : SERVER_DIRECTORY;
 }

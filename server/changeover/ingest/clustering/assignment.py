@@ -1,12 +1,19 @@
-"""Turns links between articles into clusters."""
+"""Turns the similarities between articles into clusters, by average linkage."""
 
 import uuid
-from collections import Counter
+from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass, field
+from itertools import product
 
-from changeover.ingest.clustering.index import Document
+from changeover.ingest.clustering.index import MAX_CANDIDATE_COUNT, Document, Similarities
 from changeover.ingest.clustering.rules import MAX_CLUSTER_DURATION, has_conflict
+
+# The mean similarity to a cluster's members with which an article joins that cluster.
+MIN_JOIN_SIMILARITY = 0.35
+# Merging a further cluster needs more, because an error affects all the members of both.
+MIN_MERGE_SIMILARITY = 0.7
+MAX_CONFLICT_FRACTION = 0.5
 
 
 @dataclass(frozen=True, slots=True)
@@ -28,11 +35,9 @@ class ClusterState:
     def __post_init__(self) -> None:
         times = [member.document.published_at for member in self.members]
         self.start_time, self.end_time = min(times), max(times)
-        self.subjects = {member.document.features.subject for member in self.members}
 
     def add_cluster(self, other: "ClusterState") -> None:
         self.members += other.members
-        self.subjects |= other.subjects
         self.start_time = min(self.start_time, other.start_time)
         self.end_time = max(self.end_time, other.end_time)
         if other.is_stored:
@@ -52,21 +57,30 @@ class ClusterAssignment:
     def get_cluster(self, article_id: uuid.UUID) -> ClusterState:
         return self.clusters_by_article_id[article_id]
 
-    def add_member(self, member: ClusterMember, linked_ids: Iterable[uuid.UUID]) -> None:
-        """Put `member` in one cluster with every linked cluster that causes no conflict."""
+    def add_member(self, member: ClusterMember, similarities: Similarities) -> None:
+        """Put `member` in the most similar cluster, and merge the others that it bridges."""
         # The id is not random, so that repeating an assignment changes no article.
         cluster = ClusterState(member.document.article_id, is_stored=False, members=[member])
         self.clusters_by_article_id[member.document.article_id] = cluster
-        for linked_cluster in self.rank_linked_clusters(linked_ids):
-            if can_merge_clusters(linked_cluster, cluster):
-                cluster = self.merge_clusters(linked_cluster, cluster)
+        for similarity, other in self.rank_clusters(similarities):
+            is_similar = len(cluster.members) == 1 or similarity >= MIN_MERGE_SIMILARITY
+            if is_similar and can_merge_clusters(other, cluster):
+                cluster = self.merge_clusters(other, cluster)
 
-    def rank_linked_clusters(self, linked_ids: Iterable[uuid.UUID]) -> list[ClusterState]:
-        """Order by link count, then newest first. The id of a deleted article is ignored."""
-        link_counts = Counter(filter(None, map(self.clusters_by_article_id.get, linked_ids)))
+    def rank_clusters(self, similarities: Similarities) -> list[tuple[float, ClusterState]]:
+        """Return the clusters that reach `MIN_JOIN_SIMILARITY`, most similar and newest first."""
+        totals: dict[ClusterState, float] = defaultdict(float)
+        for article_id, similarity in similarities.items():
+            # An article is absent if it was deleted or its cluster was not loaded.
+            if cluster := self.clusters_by_article_id.get(article_id):
+                totals[cluster] += similarity
+        means = (
+            (total / min(len(cluster.members), MAX_CANDIDATE_COUNT), cluster)
+            for cluster, total in totals.items()
+        )
         return sorted(
-            link_counts,
-            key=lambda cluster: (link_counts[cluster], cluster.start_time, cluster.id),
+            ((mean, cluster) for mean, cluster in means if mean >= MIN_JOIN_SIMILARITY),
+            key=lambda item: (item[0], item[1].start_time, item[1].id),
             reverse=True,
         )
 
@@ -82,12 +96,17 @@ class ClusterAssignment:
 
 
 def can_merge_clusters(first: ClusterState, second: ClusterState) -> bool:
-    """Compare all members, so that a vague title cannot bridge two different events."""
     duration = max(first.end_time, second.end_time) - min(first.start_time, second.start_time)
     if duration > MAX_CLUSTER_DURATION:
         return False
-    return not any(
-        has_conflict(first_subject, second_subject)
-        for first_subject in first.subjects
-        for second_subject in second.subjects
-    )
+    return compute_conflict_fraction(first, second) < MAX_CONFLICT_FRACTION
+
+
+def compute_conflict_fraction(first: ClusterState, second: ClusterState) -> float:
+    """Compare many members, so that one vague or misclassified title does not decide a merge."""
+    pairs = product(first.members[-MAX_CANDIDATE_COUNT:], second.members[-MAX_CANDIDATE_COUNT:])
+    conflicts = [
+        has_conflict(member.document.features.subject, other.document.features.subject)
+        for member, other in pairs
+    ]
+    return sum(conflicts) / len(conflicts)

@@ -8,16 +8,21 @@ from sqlalchemy import select
 from changeover.articles.models import Article
 from changeover.core.database import acquire_transaction_lock, db
 from changeover.ingest.clustering import clusters, documents
-from changeover.ingest.clustering.assignment import ClusterAssignment, ClusterMember, ClusterState
+from changeover.ingest.clustering.assignment import (
+    MIN_JOIN_SIMILARITY,
+    ClusterAssignment,
+    ClusterMember,
+    ClusterState,
+)
 from changeover.ingest.clustering.features import extract_features
-from changeover.ingest.clustering.index import Document, DocumentIndex
+from changeover.ingest.clustering.index import Document, DocumentIndex, Similarities
 from changeover.ingest.clustering.rules import CLUSTER_WINDOW
 from changeover.tags.models import ArticleTag
 from changeover.topics.matching.cache import get_phrase_index
 from changeover.topics.matching.matcher import annotate_article
 from changeover.topics.matching.phrases import PhraseIndex
 
-Links = dict[Document, set[uuid.UUID]]
+Links = dict[Document, Similarities]
 
 
 def acquire_clustering_lock() -> None:
@@ -45,8 +50,8 @@ def store_articles(articles: Sequence[Article]) -> None:
 
     acquire_clustering_lock()
     concurrent_index = DocumentIndex(cache.load_new_documents())
-    for document, linked_ids in links.items():
-        linked_ids.update(concurrent_index.find_linked_ids(document))
+    for document, similarities in links.items():
+        similarities.update(concurrent_index.compute_similarities(document))
     clusters.save_clusters(assign_clusters(articles, links))
     documents.insert_documents(new_documents)
 
@@ -60,22 +65,28 @@ def analyze_article(article: Article, phrase_index: PhraseIndex) -> Document:
 
 
 def find_links(new_documents: Sequence[Document], stored_index: DocumentIndex) -> Links:
-    """Return the ids linked to each document, among stored articles and earlier documents."""
+    """Compare each document with the stored articles and with the documents before it."""
     batch_index = DocumentIndex()
     links = {}
     for document in new_documents:
-        stored_ids = stored_index.find_linked_ids(document)
-        links[document] = stored_ids | batch_index.find_linked_ids(document)
+        links[document] = stored_index.compute_similarities(document)
+        links[document] |= batch_index.compute_similarities(document)
         batch_index.add_document(document)
     return links
 
 
 def assign_clusters(articles: Sequence[Article], links: Links) -> set[ClusterState]:
     """Set each article's `cluster_id`, and return those clusters without saving them."""
-    linked_clusters = clusters.load_clusters_of_articles(set().union(*links.values()))
-    assignment = ClusterAssignment(linked_clusters)
-    for article, (document, linked_ids) in zip(articles, links.items(), strict=True):
-        assignment.add_member(ClusterMember(document, article.image_url is not None), linked_ids)
+    # A cluster's mean similarity reaches the threshold only if that of a member does.
+    similar_ids = {
+        article_id
+        for similarities in links.values()
+        for article_id, similarity in similarities.items()
+        if similarity >= MIN_JOIN_SIMILARITY
+    }
+    assignment = ClusterAssignment(clusters.load_clusters_of_articles(similar_ids))
+    for article, (document, similarities) in zip(articles, links.items(), strict=True):
+        assignment.add_member(ClusterMember(document, article.image_url is not None), similarities)
     for article in articles:
         article.cluster_id = assignment.get_cluster(article.id).id
     return {assignment.get_cluster(article.id) for article in articles}

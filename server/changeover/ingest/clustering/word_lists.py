@@ -16,21 +16,23 @@ class PhraseList:
         for phrase in map(str.split, phrases):
             self.phrases_by_first_word.setdefault(phrase[0], []).append(phrase)
 
-    def find_index(self, words: list[str]) -> int | None:
-        """Return the index in `words` at which the first occurrence of a phrase starts."""
+    def find_phrases(self, words: list[str]) -> list[tuple[int, str]]:
+        """Return each phrase that occurs in `words` with its start index, from left to right."""
         if self.phrases_by_first_word.keys().isdisjoint(words):
-            return None
-        for index, word in enumerate(words):
-            for phrase in self.phrases_by_first_word.get(word, ()):
-                if words[index : index + len(phrase)] == phrase:
-                    return index
-        return None
+            return []
+        return [
+            (index, " ".join(phrase))
+            for index, word in enumerate(words)
+            for phrase in self.phrases_by_first_word.get(word, ())
+            if words[index : index + len(phrase)] == phrase
+        ]
+
+    def find_index(self, words: list[str]) -> int | None:
+        occurrences = self.find_phrases(words)
+        return occurrences[0][0] if occurrences else None
 
     def occurs_in(self, words: list[str]) -> bool:
-        return self.find_index(words) is not None
-
-
-PhraseGroups = dict[str, PhraseList]
+        return bool(self.find_phrases(words))
 
 
 def read_phrase_list(*file_names: str) -> PhraseList:
@@ -39,15 +41,14 @@ def read_phrase_list(*file_names: str) -> PhraseList:
     )
 
 
-def read_phrase_groups(file_name: str) -> PhraseGroups:
-    """Read a TOML table whose values are comma-separated phrases."""
+def read_phrase_groups(file_name: str) -> dict[str, str]:
+    """Read a TOML table whose values are comma-separated phrases. Return the keys by phrase."""
     table = tomllib.loads((DATA_DIRECTORY / file_name).read_text(encoding="utf-8"))
-    return {name: PhraseList(map(normalize_text, text.split(","))) for name, text in table.items()}
+    return {
+        normalize_text(phrase): key for key, text in table.items() for phrase in text.split(",")
+    }
 
 
-COMMON_WORDS = read_word_list(DATA_DIRECTORY / "common_words.txt")
-DATE_WORDS = read_word_list(DATA_DIRECTORY / "date_words.txt")
-RESULT_NOUNS = read_word_list(DATA_DIRECTORY / "result_nouns.txt")
 STOP_WORDS = read_word_list(DATA_DIRECTORY / "stop_words.txt")
 TEMPLATE_WORDS = read_word_list(DATA_DIRECTORY / "template_words.txt")
 
@@ -55,11 +56,8 @@ COMMENTARY_PHRASES = read_phrase_list("commentary_phrases.txt", "speech_phrases.
 FIXTURE_PHRASES = read_phrase_list("fixture_phrases.txt")
 NEXT_OPPONENT_PHRASES = read_phrase_list("next_opponent_phrases.txt")
 PREVIEW_PHRASES = read_phrase_list("preview_phrases.txt")
-REFERENCE_WORDS = read_phrase_list("reference_words.txt")
-RESULT_PHRASES = read_phrase_list("result_nouns.txt", "result_phrases.txt", "result_verbs.txt")
-RESULT_VERBS = read_phrase_list("result_verbs.txt")
-SEQUENCE_WORDS = read_phrase_list("sequence_words.txt")
+RESULT_PHRASES = read_phrase_list("result_phrases.txt")
 SPEECH_PHRASES = read_phrase_list("speech_phrases.txt")
 
-PLAYER_EVENTS = read_phrase_groups("player_events.toml")
-TOURNAMENT_EVENTS = read_phrase_groups("tournament_events.toml")
+EVENT_TYPES_BY_PHRASE = read_phrase_groups("event_types.toml")
+EVENT_PHRASES = PhraseList(EVENT_TYPES_BY_PHRASE)

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from anyascii import anyascii
 
 WORD_PATTERN = re.compile(r"([A-Za-z0-9]+)")
+NON_ASCII_PATTERN = re.compile(r"[^\x00-\x7f]+")
 MIN_CONTENT_WORD_LENGTH = 4
 
 
@@ -37,6 +38,11 @@ class Tokens:
 
 
 def tokenize_text(text: str) -> Tokens:
-    parts = WORD_PATTERN.split(anyascii(text))
+    parts = WORD_PATTERN.split(transliterate_text(text))
     cased_words = parts[1::2]
     return Tokens(list(map(str.lower, cased_words)), cased_words, separators=parts[::2])
+
+
+def transliterate_text(text: str) -> str:
+    """Pass only the non-ASCII runs to `anyascii`, which loops over characters in Python."""
+    return text if text.isascii() else NON_ASCII_PATTERN.sub(lambda run: anyascii(run[0]), text)

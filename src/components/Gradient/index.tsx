@@ -20,11 +20,16 @@ export function Gradient({
   const id = useId();
   return (
     <View aria-hidden style={[styles.fill, {borderRadius}]}>
-      <Svg width="100%" height="100%">
+      {/* On a phone, a shape sized in percent keeps its first size when the view is resized. */}
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none">
         <Defs>
           <GradientDefinition id={id} name={name} direction={direction} />
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${id})`} />
+        <Rect width={100} height={100} fill={`url(#${id})`} />
       </Svg>
     </View>
   );

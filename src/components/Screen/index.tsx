@@ -1,6 +1,8 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {KeyboardAvoidingView, View} from 'react-native';
+import {KeyboardAvoidingView, Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {TAB_BAR_HEIGHT} from 'theme';
+import {useAndroidKeyboardHeight} from 'utils/useAndroidKeyboardHeight';
 import {styles} from './styles';
 
 interface ScreenProps extends PropsWithChildren {
@@ -14,22 +16,28 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({hasTabBar, background, children}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const keyboardOverlap = Math.max(
+    0,
+    useAndroidKeyboardHeight() - (hasTabBar ? TAB_BAR_HEIGHT : 0),
+  );
 
   return (
     <KeyboardAvoidingView
-      // Edge-to-edge Android does not resize the window, so both platforms need padding.
+      // On Android, this view misses a keyboard that was open before the scene mounted.
+      enabled={Platform.OS === 'ios'}
       behavior="padding"
       // The open keyboard covers the bottom inset.
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}>
       {background}
       <View
+        testID="screen-content"
         style={[
           styles.content,
           {
             paddingTop: insets.top,
             paddingRight: insets.right,
-            paddingBottom: bottomInset,
+            paddingBottom: bottomInset + keyboardOverlap,
             paddingLeft: insets.left,
           },
         ]}>

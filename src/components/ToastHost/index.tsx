@@ -5,6 +5,7 @@ import Toast, {
 } from 'react-native-toast-message';
 import {spacing, TAB_BAR_HEIGHT} from 'theme';
 import {TOAST_DURATION_MS, type ToastContent} from 'utils/toast';
+import {useAndroidKeyboardHeight} from 'utils/useAndroidKeyboardHeight';
 import {ToastCard} from './ToastCard';
 
 const TOAST_CONFIG: ToastConfig = {
@@ -15,16 +16,18 @@ const TOAST_CONFIG: ToastConfig = {
     ),
 };
 
-/** Renders the toasts of `showToast`, above the tab bar. */
+/** Renders the toasts of `showToast`, above the tab bar or the keyboard. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const coveredHeight = Math.max(TAB_BAR_HEIGHT, useAndroidKeyboardHeight());
   return (
     <Toast
       type="message"
       position="bottom"
       config={TOAST_CONFIG}
       visibilityTime={TOAST_DURATION_MS}
-      bottomOffset={insets.bottom + TAB_BAR_HEIGHT + spacing.lg}
+      bottomOffset={insets.bottom + coveredHeight + spacing.lg}
     />
   );
 }

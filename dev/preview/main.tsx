@@ -1,6 +1,7 @@
 /** The browser preview's entry point. */
 import {createRoot} from 'react-dom/client';
 import {App} from 'App';
+import {createAppStore} from 'data/redux/store';
 import {createPreviewDependencies} from './dependencies';
 import {ignorePlaybackRejections} from './ignorePlaybackRejections';
 import {DevPanel} from './panel/DevPanel';
@@ -17,7 +18,9 @@ ignorePlaybackRejections();
 
 const dependencies = createPreviewDependencies();
 
-createRoot(getElement('phone')).render(<App dependencies={dependencies} />);
+createRoot(getElement('phone')).render(
+  <App dependencies={dependencies} {...createAppStore(dependencies)} />,
+);
 createRoot(getElement('panel')).render(
   <DevPanel dependencies={dependencies} />,
 );

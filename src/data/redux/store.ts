@@ -1,4 +1,8 @@
-import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+import {
+  clearAllListeners,
+  configureStore,
+  createListenerMiddleware,
+} from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
 import {baseApi} from 'data/api/baseApi';
 import type {AppDependencies} from 'services/dependencies';
@@ -41,3 +45,9 @@ export function createAppStore(dependencies: AppDependencies) {
 }
 
 export type AppStore = ReturnType<typeof createAppStore>;
+
+/** Stops the listeners and storage writes of a store that another one replaces. */
+export function stopAppStore({store, persistor}: AppStore): void {
+  store.dispatch(clearAllListeners());
+  persistor.pause();
+}

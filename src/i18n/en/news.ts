@@ -65,6 +65,9 @@ export const news = {
     openFailed: 'We couldn’t open your browser.',
     errorTitle: 'This page didn’t load',
     errorMessage: 'Try again, or open it in your browser.',
+    insecureTitle: 'This one opens in your browser',
+    insecureMessage:
+      'The site has no secure connection, so we can’t show it here.',
     invalidTitle: 'We can’t open this link',
     invalidMessage: 'It doesn’t lead to a web page.',
   },

@@ -68,6 +68,16 @@ test('Retry loads the page that failed', async () => {
   expect(screen.getByTestId('web-view')).toHaveProp('url', NEXT_PAGE.url);
 });
 
+test('a failed HTTP page offers the system browser', async () => {
+  const url = 'http://baseline.example.com/final';
+  const {user} = await renderBrowser(url);
+  emitWebViewEvent('error');
+
+  await user.press(screen.getByText('Open in browser'));
+
+  expect(Linking.openURL).toHaveBeenCalledWith(url);
+});
+
 test('a failed page loads again when the network returns', async () => {
   const {networkMonitor} = (await renderBrowser()).dependencies;
   emitWebViewEvent('error');

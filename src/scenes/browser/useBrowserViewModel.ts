@@ -75,7 +75,6 @@ export function useBrowserViewModel({
   return {
     hasFailed: status === 'failed' || (status === 'loading' && !isOnline),
     isLoading: status === 'loading',
-    isOnline,
     progress,
     webView: {
       ref: webViewRef,
@@ -85,6 +84,12 @@ export function useBrowserViewModel({
       onNavigate: handleNavigation,
       onError: () => setStatus('failed'),
     },
+    pageError: {
+      url: page.url,
+      isOnline,
+      onRetry: reloadPage,
+      onOpenExternally: openExternally,
+    },
     toolbar: {
       host: getDisplayHost(page.url),
       canGoBack,
@@ -92,6 +97,5 @@ export function useBrowserViewModel({
       onShare: () => shareLink(page),
       onOpenExternally: openExternally,
     },
-    reloadPage,
   };
 }

@@ -19,6 +19,10 @@ export class FakePushRegistrar implements PushRegistrar {
 
   constructor(private readonly storage: FakeServiceStorage) {}
 
+  hasPushService(): boolean {
+    return true;
+  }
+
   async hasPermission(): Promise<boolean> {
     return (await this.storage.getItem(PERMISSION_KEY)) === 'granted';
   }

@@ -8,6 +8,8 @@ export type PushToken = Pick<
 >;
 
 export interface PushRegistrar {
+  /** False on an Android phone with neither Google Play services nor a UnifiedPush distributor. */
+  hasPushService(): boolean;
   hasPermission(): Promise<boolean>;
   /** Shows the system prompt, unless the system remembers an answer. Resolves to that answer. */
   requestPermission(): Promise<boolean>;

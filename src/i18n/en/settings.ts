@@ -21,6 +21,11 @@ export const settings = {
       label: 'Match result',
       description: 'When a player you follow finishes',
     },
+    unavailable: {
+      title: 'Alerts can’t reach this phone',
+      message:
+        'They need Google Play services, or a UnifiedPush app such as ntfy.',
+    },
     denied: {
       title: 'Notifications are off',
       message: 'Allow them on this phone to get match alerts.',

@@ -4,6 +4,7 @@ import {useNotificationPermission} from 'features/notifications/useNotificationP
 import {useNotificationToggles} from 'features/notifications/useNotificationToggles';
 import {translate} from 'i18n';
 import {PermissionBanner} from './PermissionBanner';
+import {PushServiceBanner} from './PushServiceBanner';
 
 const TOGGLES = [
   {name: 'prominent', icon: 'trophy-outline'},
@@ -17,6 +18,7 @@ export function NotificationsSection() {
 
   return (
     <>
+      <PushServiceBanner />
       {status === 'denied' && <PermissionBanner onPress={openSystemSettings} />}
       <MenuSection title={translate('settings.sections.notifications')}>
         {TOGGLES.map(({name, icon}) => (

@@ -58,6 +58,15 @@ test('a granted permission shows no banner', async () => {
   expect(screen.queryByText('Notifications are off')).toBeNull();
 });
 
+test('a phone without a push service shows a banner', async () => {
+  const dependencies = createTestDependencies();
+  dependencies.pushRegistrar.hasPushService = () => false;
+
+  await renderScene(SettingsScene, {dependencies});
+
+  expect(screen.getByText('Alerts can’t reach this phone')).toBeOnTheScreen();
+});
+
 test('turns spoiler-free mode on', async () => {
   const {store} = await renderScene(SettingsScene);
 

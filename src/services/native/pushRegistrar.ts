@@ -9,6 +9,7 @@ import {pushModule} from '../../../modules/push';
 import type {PushRegistrar} from '../pushRegistrar';
 
 export const nativePushRegistrar: PushRegistrar = {
+  hasPushService: () => Platform.OS === 'ios' || pushModule.hasDistributor(),
   async hasPermission() {
     const {status} = await checkNotifications();
     return status === RESULTS.GRANTED;

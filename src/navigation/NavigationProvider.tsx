@@ -1,10 +1,10 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   NavigationContainer,
   type Theme,
 } from '@react-navigation/native';
 import type {ComponentProps} from 'react';
+import {SheetProvider} from 'components/Sheet/SheetProvider';
 import {ArticleActionsProvider} from 'features/articles/ArticleActionsProvider';
 import {colors} from 'theme';
 import type {RootStackParamList} from 'types/navigation';
@@ -32,9 +32,9 @@ export function NavigationProvider({
       theme={NAVIGATION_THEME}
       documentTitle={{enabled: false}}
       {...props}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <ArticleActionsProvider>{children}</ArticleActionsProvider>
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -33,3 +33,11 @@ test('renders its content when it becomes visible', async () => {
 
   expect(await screen.findByText('Content')).toBeOnTheScreen();
 });
+
+test('hides the scene from screen readers while it is visible', async () => {
+  const {user} = await renderScene(SheetScene);
+
+  await user.press(screen.getByRole('button', {name: 'Open'}));
+
+  expect(screen.queryByRole('button', {name: 'Open'})).toBeNull();
+});

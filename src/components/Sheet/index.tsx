@@ -10,6 +10,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {translate} from 'i18n';
 import {HEADER_HEIGHT, spacing} from 'theme';
 import {useHardwareBack} from 'utils/useHardwareBack';
+import {useSheetRegistration} from './SheetProvider';
 import {styles} from './styles';
 
 export interface SheetProps extends PropsWithChildren {
@@ -59,6 +60,7 @@ export function Sheet({label, isVisible, onClose, children}: SheetProps) {
   }, [isVisible]);
 
   useHardwareBack(isVisible, onClose);
+  useSheetRegistration(isVisible);
 
   function handleDismiss() {
     const wasReopened = isClosingRef.current && isPresentedRef.current;

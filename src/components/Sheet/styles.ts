@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {colors, radii, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
+  scenes: {flex: 1},
   background: {
     ...StyleSheet.absoluteFill,
     borderTopLeftRadius: radii.sheet,

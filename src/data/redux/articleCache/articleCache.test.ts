@@ -2,6 +2,7 @@ import {feedApi, type FeedParams} from 'data/api/feedApi';
 import {createTestDependencies} from 'test/createTestDependencies';
 import {createTestStore} from 'test/createTestStore';
 import {createArticle, createFeedPage} from 'test/factories/articles';
+import {createDigest} from 'test/factories/digests';
 import {setForeground} from '../device/slice';
 import {CACHE_WRITE_DELAY_MS} from './listeners';
 import {
@@ -43,6 +44,7 @@ async function setUpCache() {
 
   return {
     store,
+    server: dependencies.server,
     loadPages,
     getCachedArticles: () => selectCachedArticles(store.getState()),
     countWrites: () =>
@@ -105,6 +107,32 @@ test('pages older than a full cache cause no write', async () => {
   await waitForBatch();
 
   expect(countWrites()).toBe(writeCount);
+});
+
+test('caches a page that a refetch dropped before the write', async () => {
+  const {store, loadPages, getCachedArticles} = await setUpCache();
+  await loadPages(2);
+
+  await store.dispatch(
+    feedApi.endpoints.listFeedPages.initiate(
+      {sort: 'top'},
+      {forceRefetch: true, refetchCachedPages: false},
+    ),
+  );
+  await waitForBatch();
+
+  expect(getCachedArticles()).toHaveLength(2 * PAGE_SIZE);
+});
+
+test('caches the articles of the digest', async () => {
+  const {store, server, getCachedArticles} = await setUpCache();
+  const digest = createDigest({articles: [createArticle()]});
+  server.setResponse('GET /digest', digest);
+
+  await store.dispatch(feedApi.endpoints.getDigest.initiate({}));
+  await waitForBatch();
+
+  expect(getCachedArticles()).toEqual(digest.articles);
 });
 
 test('leaving the app caches the pending pages', async () => {

@@ -1,5 +1,6 @@
 import {isAnyOf} from '@reduxjs/toolkit';
 import {feedApi} from 'data/api/feedApi';
+import type {Article} from 'data/api/generated/client';
 import {selectIsForeground} from '../device/slice';
 import type {StartListening} from '../types';
 import {selectLoadedArticles} from './selectors';
@@ -7,7 +8,7 @@ import {cacheArticles, cacheRankedPage, clearArticleCache} from './slice';
 
 export const CACHE_WRITE_DELAY_MS = 20_000;
 
-const {listFeedPages, getCluster} = feedApi.endpoints;
+const {listFeedPages, getCluster, getDigest} = feedApi.endpoints;
 
 /** Caches Home's first page at once, and every other response in batches, to limit writes. */
 export function addArticleCacheListeners(startListening: StartListening): void {
@@ -23,10 +24,21 @@ export function addArticleCacheListeners(startListening: StartListening): void {
     },
   });
 
+  // Collected at each response, because a refetch can drop a page before the write.
+  let batch: Article[] | null = null;
+
   startListening({
-    matcher: isAnyOf(listFeedPages.matchFulfilled, getCluster.matchFulfilled),
+    matcher: isAnyOf(
+      listFeedPages.matchFulfilled,
+      getCluster.matchFulfilled,
+      getDigest.matchFulfilled,
+    ),
     effect: async (_action, listener) => {
-      listener.unsubscribe();
+      const isWriteScheduled = batch !== null;
+      batch = [...selectLoadedArticles(listener.getState()), ...(batch ?? [])];
+      if (isWriteScheduled) {
+        return;
+      }
       // The system can end a background app without notice, so leaving the app ends the delay.
       const interruption = await listener.take(
         (action, state) =>
@@ -34,11 +46,9 @@ export function addArticleCacheListeners(startListening: StartListening): void {
         CACHE_WRITE_DELAY_MS,
       );
       if (!clearArticleCache.match(interruption?.[0])) {
-        listener.dispatch(
-          cacheArticles(selectLoadedArticles(listener.getState())),
-        );
+        listener.dispatch(cacheArticles(batch));
       }
-      listener.subscribe();
+      batch = null;
     },
   });
 }

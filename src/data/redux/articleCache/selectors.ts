@@ -5,10 +5,10 @@ import {selectSavedArticles} from '../savedArticles/slice';
 import type {RootState} from '../types';
 import {selectCachedArticles} from './slice';
 
-const {listFeedPages, getCluster} = feedApi.endpoints;
+const {listFeedPages, getCluster, getDigest} = feedApi.endpoints;
 const {selectCachedArgsForQuery} = feedApi.util;
 
-/** The articles of every feed and cluster response in memory. The result is not memoized. */
+/** The articles of every feed, cluster and digest response in memory. The result is not memoized. */
 export function selectLoadedArticles(state: RootState): Article[] {
   const feedArticles = selectCachedArgsForQuery(state, 'listFeedPages')
     .flatMap(params => listFeedPages.select(params)(state).data?.pages ?? [])
@@ -16,7 +16,10 @@ export function selectLoadedArticles(state: RootState): Article[] {
   const clusterArticles = selectCachedArgsForQuery(state, 'getCluster').flatMap(
     params => getCluster.select(params)(state).data?.articles ?? [],
   );
-  return [...feedArticles, ...clusterArticles];
+  const digestArticles = selectCachedArgsForQuery(state, 'getDigest')
+    .flatMap(params => getDigest.select(params)(state).data ?? [])
+    .flatMap(digest => [...digest.articles, ...digest.videos]);
+  return [...feedArticles, ...clusterArticles, ...digestArticles];
 }
 
 /** Returns the loaded, cached and saved articles that satisfy `predicate`, each in its newest copy. */

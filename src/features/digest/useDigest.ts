@@ -8,16 +8,11 @@ import {
   selectBlocks,
 } from 'data/redux/preferences/blocks';
 
-interface DigestOptions {
-  skip?: boolean;
-  refetchOnFocus?: boolean;
-}
-
 /** The card and the scene share one response. Blocks apply to it at once. */
-export function useDigest(since: string | null, options?: DigestOptions) {
+export function useDigest(since: string | null, {skip = false} = {}) {
   const query = useGetDigestQuery(
     {since: since ?? undefined},
-    {...options, refetchOnMountOrArgChange: DIGEST_MAX_AGE_SEC},
+    {skip, refetchOnMountOrArgChange: DIGEST_MAX_AGE_SEC},
   );
   const {data} = query;
   const blocks = useAppSelector(selectBlocks);

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {DIGEST_MAX_AGE_SEC} from 'data/api/digestApi';
 import type {Digest} from 'data/api/generated/client';
 import {markDigestRead} from 'data/redux/digest/slice';
 import {createTestDependencies} from 'test/createTestDependencies';
@@ -7,6 +8,7 @@ import {createDigest} from 'test/factories/digests';
 import {createFinishedMatch} from 'test/factories/matches';
 import {pressControl} from 'test/interactions';
 import {advanceTime, renderScene} from 'test/renderScene';
+import {suspendApp} from 'test/suspendApp';
 import {DigestCard} from '.';
 
 const DIGEST = createDigest({
@@ -51,3 +53,19 @@ test('opens the digest even after its request has failed', async () => {
 
   expect(navigation.getCurrentRoute()?.name).toBe('Digest');
 });
+
+test.each([
+  [DIGEST_MAX_AGE_SEC / 2, 1],
+  [DIGEST_MAX_AGE_SEC, 2],
+])(
+  'after %i s in the background, the request count is %i',
+  async (durationSec, expectedCount) => {
+    const {store, dependencies} = await renderCard(DIGEST);
+
+    await suspendApp(store.dispatch, durationSec * 1000);
+
+    expect(dependencies.server.getRequests('GET /digest')).toHaveLength(
+      expectedCount,
+    );
+  },
+);

@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {Digest} from 'data/api/generated/client';
+import {selectIsForeground} from 'data/redux/device/slice';
 import {useServerTime} from 'data/redux/device/useServerTime';
 import {selectDigestLastReadAt} from 'data/redux/digest/slice';
 import {useAppSelector} from 'data/redux/hooks';
@@ -19,12 +20,10 @@ export function useDigestSummary(): string {
   const lastReadAt = useAppSelector(selectDigestLastReadAt);
   const timeZone = useAppSelector(selectTimeZone);
   const now = useServerTime();
-  // A covered card must not refetch the response that the Digest scene is showing.
   const isFocused = useIsFocused();
-  const {digest} = useDigest(lastReadAt, {
-    skip: !isFocused,
-    refetchOnFocus: true,
-  });
+  const isForeground = useAppSelector(selectIsForeground);
+  // A hidden card sends no request. When it is shown again, it refetches an expired response.
+  const {digest} = useDigest(lastReadAt, {skip: !isFocused || !isForeground});
 
   if (!digest) {
     return translate('digest.summary.generic');

@@ -2,6 +2,7 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 import {screen} from '@testing-library/react-native';
 import type {Article} from 'data/api/generated/client';
 import {NewsFeedScene} from 'scenes/news-feed';
+import {removeDuplicates} from 'utils/collections';
 import {createTestDependencies} from './createTestDependencies';
 import {createFeedPage} from './factories/articles';
 import {advanceTime, renderScene} from './renderScene';
@@ -33,8 +34,9 @@ function getCellIndex(element: Element): number {
 
 /** The ids of the rendered articles, in order. They must have the factory's default title. */
 export function getRenderedIds() {
-  return screen
-    .queryAllByLabelText(/^Headline of /)
+  const cards = screen.queryAllByLabelText(/^Headline of /);
+  // A cell that waits to be recycled can repeat the index of a visible one.
+  return removeDuplicates(cards, card => String(getCellIndex(card)))
     .sort((first, second) => getCellIndex(first) - getCellIndex(second))
     .map(card => card.props.accessibilityLabel.replace('Headline of ', ''));
 }

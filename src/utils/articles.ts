@@ -9,7 +9,7 @@ export function sortNewestFirst(articles: readonly Article[]): Article[] {
 }
 
 /** Keeps the first card for each article and each cluster. A cluster merge can repeat either. */
-export function removeRepeatedCards(articles: readonly Article[]): Article[] {
+export function removeDuplicateCards(articles: readonly Article[]): Article[] {
   return removeDuplicates(
     removeDuplicates(articles, article => article.id),
     article => article.clusterId,

@@ -70,3 +70,15 @@ export function formatDay(
   const dayName = DAY_NAMES[day.diff(today, 'days') + 1];
   return dayName ? translate(`common.day.${dayName}`) : formatDate(day, today);
 }
+
+/** "14:05" on the day of `now`, and otherwise "Yesterday 14:05" or "Jan 5 14:05". */
+export function formatRecentTime(
+  time: Timestamp,
+  now: Timestamp,
+  format: TimeFormat,
+): string {
+  const day = formatDay(time, now, format.timeZone);
+  const clockTime = formatClockTime(time, format);
+  const isToday = day === formatDay(now, now, format.timeZone);
+  return isToday ? clockTime : `${day} ${clockTime}`;
+}

@@ -27,7 +27,8 @@ export const feedApi = generatedApi
   .injectEndpoints({
     endpoints: build => ({
       listFeedPages: build.infiniteQuery<FeedPage, FeedParams, string>({
-        infiniteQueryOptions: cursorPagination,
+        // Each follow, block and reconnect would otherwise request every loaded page again.
+        infiniteQueryOptions: {...cursorPagination, refetchCachedPages: false},
         query: ({queryArg, pageParam}) => ({
           url: '/feed',
           params: {...queryArg, cursor: pageParam || undefined},

@@ -4,10 +4,12 @@ import type {Article} from 'data/api/generated/client';
 import {getPaginationState} from 'features/query-state/getPaginationState';
 import {useRefresh} from 'features/query-state/useRefresh';
 import type {PaginationState, RefreshState} from 'types/list';
-import {removeRepeatedCards} from 'utils/articles';
+import {removeDuplicateCards} from 'utils/articles';
 import {useUnblockedItems} from './useUnblockedItems';
 
 export interface Feed {
+  /** Differs for each combination of `FeedParams`. */
+  key: string;
   /** One unblocked article per cluster. */
   items: Article[];
   query: {
@@ -28,21 +30,21 @@ export function useFeed({sort = 'top', kind, topicId}: FeedParams): Feed {
   const query = useListFeedPagesInfiniteQuery({sort, kind, topicId});
   const pages = query.currentData?.pages;
   const data = useMemo(
-    () => pages && removeRepeatedCards(pages.flatMap(page => page.items)),
+    () => pages && removeDuplicateCards(pages.flatMap(page => page.items)),
     [pages],
   );
-  const refetch = () => query.refetch({refetchCachedPages: false});
 
   return {
+    key: [sort, kind, topicId].join(':'),
     items: useUnblockedItems(data),
     query: {
       data,
       error: query.error,
       isFetching: query.isFetching,
       fetchedAt: query.fulfilledTimeStamp,
-      refetch,
+      refetch: query.refetch,
     },
-    refresh: useRefresh(refetch),
+    refresh: useRefresh(query.refetch),
     pagination: getPaginationState(query),
   };
 }

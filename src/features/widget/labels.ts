@@ -1,6 +1,6 @@
 import type {WidgetMatch} from 'data/api/generated/client';
 import {translate} from 'i18n';
-import {formatClockTime, formatDay, type TimeFormat} from 'utils/dates';
+import {formatRecentTime, type TimeFormat} from 'utils/dates';
 
 /** "as of 09:38", or "as of Yesterday 09:38" for a snapshot from another day. */
 export function formatUpdatedAt(
@@ -8,11 +8,8 @@ export function formatUpdatedAt(
   now: number,
   format: TimeFormat,
 ): string {
-  const day = formatDay(updatedAt, now, format.timeZone);
-  const time = formatClockTime(updatedAt, format);
-  const isToday = day === formatDay(now, now, format.timeZone);
   return translate('widget.updatedAt', {
-    time: isToday ? time : `${day} ${time}`,
+    time: formatRecentTime(updatedAt, now, format),
   });
 }
 

@@ -4,7 +4,7 @@ import {useAppSelector} from 'data/redux/hooks';
 import {useFeed} from 'features/articles/useFeed';
 import {useUnblockedItems} from 'features/articles/useUnblockedItems';
 import {translate} from 'i18n';
-import {removeRepeatedCards} from 'utils/articles';
+import {removeDuplicateCards} from 'utils/articles';
 
 const MAX_RELATED_ARTICLES = 5;
 
@@ -15,7 +15,7 @@ interface RelatedArticles {
 }
 
 function selectOtherClusters(items: Article[], article: Article): Article[] {
-  return removeRepeatedCards([article, ...items]).slice(
+  return removeDuplicateCards([article, ...items]).slice(
     1,
     MAX_RELATED_ARTICLES + 1,
   );

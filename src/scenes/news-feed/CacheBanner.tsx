@@ -8,7 +8,7 @@ import {useAppSelector} from 'data/redux/hooks';
 import {selectTimeFormat} from 'data/redux/settings/localeSelectors';
 import {OfflineBanner} from 'features/query-state/OfflineBanner';
 import {translate} from 'i18n';
-import {formatCacheTime} from './formatCacheTime';
+import {formatRecentTime} from 'utils/dates';
 import {styles} from './styles';
 
 interface CacheBannerProps {
@@ -23,19 +23,19 @@ export function CacheBanner({hasItems, hasFailed, onRetry}: CacheBannerProps) {
   const cacheTime = useAppSelector(selectArticleCacheTime);
   const timeFormat = useAppSelector(selectTimeFormat);
   const now = useServerTime();
+  const time =
+    hasItems && cacheTime !== null
+      ? formatRecentTime(cacheTime, now, timeFormat)
+      : undefined;
 
-  if (!hasItems || cacheTime === null) {
-    return <OfflineBanner />;
-  }
-  const time = formatCacheTime(cacheTime, now, timeFormat);
-  if (isOnline && hasFailed) {
+  if (hasItems && isOnline && hasFailed) {
     return (
       <View style={styles.failureBanner}>
         <View style={styles.failureMessage}>
           <Banner
             icon="alert-circle-outline"
             title={translate('news.home.refreshFailed')}
-            detail={translate('news.home.updatedAt', {time})}
+            detail={time && translate('news.home.updatedAt', {time})}
           />
         </View>
         <TextButton
@@ -46,5 +46,7 @@ export function CacheBanner({hasItems, hasFailed, onRetry}: CacheBannerProps) {
       </View>
     );
   }
-  return <OfflineBanner detail={translate('news.home.offline', {time})} />;
+  return (
+    <OfflineBanner detail={time && translate('news.home.offline', {time})} />
+  );
 }

@@ -1,6 +1,10 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {act, screen} from '@testing-library/react-native';
-import {cacheRankedPage} from 'data/redux/articleCache/slice';
+import {
+  cacheArticles,
+  cacheRankedPage,
+  clearArticleCache,
+} from 'data/redux/articleCache/slice';
 import {editPreferences} from 'data/redux/preferences/slice';
 import {
   createTestDependencies,
@@ -56,6 +60,14 @@ test('Retry replaces the cached articles after a failed request', async () => {
   await advanceTime(REFETCH_DURATION_MS);
 
   expect(getRenderedIds()).toEqual(['current']);
+});
+
+test('offers Retry when only other feeds have filled the cache', async () => {
+  dependencies.server.setError('GET /feed');
+
+  await launchHome([clearArticleCache(), cacheArticles(articles)]);
+
+  expect(screen.getByText('Retry')).toBeOnTheScreen();
 });
 
 describe('offline', () => {

@@ -1,4 +1,3 @@
-import {View} from 'react-native';
 import {FilterChips} from 'components/FilterChips';
 import {Screen} from 'components/Screen';
 import {FeedList} from 'features/articles/FeedList';
@@ -6,9 +5,7 @@ import {MatchStrip} from 'features/matches/MatchStrip';
 import {TabHeader} from 'features/tabs/TabHeader';
 import {CacheBanner} from './CacheBanner';
 import {getCellType, renderCell} from './feedCells';
-import {NewItemsButton} from './NewItemsButton';
 import {NewsFeedSkeleton} from './NewsFeedSkeleton';
-import {styles} from './styles';
 import {useNewsFeedViewModel} from './useNewsFeedViewModel';
 
 export function NewsFeedScene() {
@@ -22,27 +19,21 @@ export function NewsFeedScene() {
         hasFailed={viewModel.hasLoadFailed}
         onRetry={viewModel.feed.refresh.onRefresh}
       />
-      <View style={styles.list}>
-        <FeedList
-          ref={viewModel.listRef}
-          testID="news-feed"
-          feed={viewModel.feed}
-          header={
-            <>
-              <MatchStrip />
-              <FilterChips {...viewModel.chips} />
-            </>
-          }
-          skeleton={<NewsFeedSkeleton />}
-          emptyState={viewModel.emptyState}
-          renderCard={renderCell}
-          getItemType={getCellType}
-          onScroll={viewModel.handleScroll}
-        />
-        {viewModel.hasNewItems && (
-          <NewItemsButton onPress={viewModel.showNewItems} />
-        )}
-      </View>
+      <FeedList
+        ref={viewModel.listRef}
+        testID="news-feed"
+        feed={viewModel.feed}
+        header={
+          <>
+            <MatchStrip />
+            <FilterChips {...viewModel.chips} />
+          </>
+        }
+        skeleton={<NewsFeedSkeleton />}
+        emptyState={viewModel.emptyState}
+        renderCard={renderCell}
+        getItemType={getCellType}
+      />
     </Screen>
   );
 }

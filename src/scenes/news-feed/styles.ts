@@ -1,19 +1,11 @@
 import {StyleSheet} from 'react-native';
-import {
-  colors,
-  radii,
-  SCREEN_MARGIN,
-  shadows,
-  spacing,
-  TOUCH_TARGET_SIZE,
-} from 'theme';
+import {colors, SCREEN_MARGIN, spacing, TOUCH_TARGET_SIZE} from 'theme';
 
 export const LEAD_CARD_HEIGHT = 248;
 const LEAD_PICTURE_HEIGHT = 200;
 const HEADLINE_OVERLAP = 52;
 
 export const styles = StyleSheet.create({
-  list: {flex: 1},
   leadCard: {marginHorizontal: SCREEN_MARGIN},
   leadContent: {
     minHeight: LEAD_CARD_HEIGHT,
@@ -32,19 +24,6 @@ export const styles = StyleSheet.create({
   },
   leadVideoBadge: {alignSelf: 'flex-start', margin: spacing.lg},
   leadFooter: {right: spacing.lg, bottom: 2, left: spacing.lg},
-  newItemsButton: {
-    position: 'absolute',
-    top: spacing.sm,
-    minHeight: TOUCH_TARGET_SIZE,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.full,
-    backgroundColor: colors.primary,
-    boxShadow: shadows.overlay,
-  },
   failureBanner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,17 +4,17 @@ import type {Article} from 'data/api/generated/client';
 import {selectCachedArticles} from 'data/redux/articleCache/slice';
 import {useAppSelector} from 'data/redux/hooks';
 import {useUnblockedItems} from 'features/articles/useUnblockedItems';
-import {removeRepeatedCards, sortNewestFirst} from 'utils/articles';
+import {removeDuplicateCards, sortNewestFirst} from 'utils/articles';
 
 /** Builds the feed from the persisted articles. */
 export function useCachedFeed({sort, topicId}: FeedParams): Article[] {
   const articles = useUnblockedItems(useAppSelector(selectCachedArticles));
   return useMemo(() => {
-    const matches = articles.filter(
+    const topicArticles = articles.filter(
       article => !topicId || article.topicIds.includes(topicId),
     );
-    return removeRepeatedCards(
-      sort === 'latest' ? sortNewestFirst(matches) : matches,
+    return removeDuplicateCards(
+      sort === 'latest' ? sortNewestFirst(topicArticles) : topicArticles,
     );
   }, [articles, sort, topicId]);
 }

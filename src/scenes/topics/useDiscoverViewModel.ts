@@ -40,7 +40,7 @@ function useCategoryList(category: Category) {
   return {
     rows,
     query,
-    refresh: useRefresh(query.refetch),
+    refresh: useRefresh(() => query.refetch({refetchCachedPages: false})),
     pagination: isSourceList ? undefined : getPaginationState(topicsQuery),
   };
 }

@@ -6,10 +6,12 @@ import type {
 import {
   useCallback,
   useMemo,
+  useRef,
   type ReactElement,
   type ReactNode,
-  type Ref,
+  type RefObject,
 } from 'react';
+import {View} from 'react-native';
 import type {EmptyStateProps} from 'components/EmptyState';
 import {PagedList} from 'components/PagedList';
 import {Skeleton} from 'components/Skeleton';
@@ -21,7 +23,9 @@ import {ArticleRowSkeleton} from '../ArticleRowSkeleton';
 import type {ArticleCardProps} from '../types';
 import type {Feed} from '../useFeed';
 import {FeedEmptyState} from './FeedEmptyState';
+import {NewItemsButton} from './NewItemsButton';
 import {styles} from './styles';
+import {useFeedOrder} from './useFeedOrder';
 
 const ROWS_SKELETON = (
   <Skeleton>
@@ -31,9 +35,9 @@ const ROWS_SKELETON = (
 
 interface FeedListProps extends Omit<
   FlashListProps<Article>,
-  'data' | 'renderItem'
+  'data' | 'renderItem' | 'onScroll'
 > {
-  ref?: Ref<FlashListRef<Article>>;
+  ref?: RefObject<FlashListRef<Article> | null>;
   feed: Feed;
   /** Scrolls with the list, and is shown in every state. */
   header?: ReactElement;
@@ -54,36 +58,51 @@ function getItemKey(item: Article): string {
 
 /** The list of a `useFeed` result, with its loading, empty, error and offline states. */
 export function FeedList({
-  feed: {items, query, refresh, pagination},
+  ref,
+  feed,
   header,
   skeleton = ROWS_SKELETON,
   emptyState,
   renderCard = renderRow,
   ...props
 }: FeedListProps) {
+  const {query, refresh, pagination} = feed;
+  const {items, hasNewItems, handleScroll, unlockOrder} = useFeedOrder(feed);
+  const fallbackRef = useRef<FlashListRef<Article>>(null);
+  const listRef = ref ?? fallbackRef;
   const artworks = useMemo(() => selectListArtwork(items), [items]);
   const renderItem = useCallback<ListRenderItem<Article>>(
     ({item, index}) => renderCard({item, artwork: artworks[index]}, index),
     [artworks, renderCard],
   );
 
+  function showNewItems(): void {
+    unlockOrder();
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }
+
   return (
-    <PagedList
-      data={items}
-      keyExtractor={getItemKey}
-      renderItem={renderItem}
-      refresh={refresh}
-      pagination={pagination}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        query.data && !query.isFetching ? (
-          <FeedEmptyState skeleton={skeleton} {...emptyState} />
-        ) : (
-          <QueryFallback query={query} skeleton={skeleton} />
-        )
-      }
-      {...props}
-    />
+    <View style={styles.container}>
+      <PagedList
+        ref={listRef}
+        data={items}
+        keyExtractor={getItemKey}
+        renderItem={renderItem}
+        refresh={refresh}
+        pagination={pagination}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          query.data && !query.isFetching ? (
+            <FeedEmptyState skeleton={skeleton} {...emptyState} />
+          ) : (
+            <QueryFallback query={query} skeleton={skeleton} />
+          )
+        }
+        onScroll={handleScroll}
+        {...props}
+      />
+      {hasNewItems && <NewItemsButton onPress={showNewItems} />}
+    </View>
   );
 }

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import type {Article} from 'data/api/generated/client';
-import {removeRepeatedCards} from 'utils/articles';
 
 /** A refetch has new items if it adds a cluster among this many leading cards. */
 const LEADING_CARD_COUNT = 10;
@@ -11,11 +10,15 @@ interface StableOrder {
   hasNewItems: boolean;
 }
 
-function appendItems(order: StableOrder, items: Article[]): StableOrder {
+/** A known article keeps its index and gets its new counts. Other articles are appended. */
+function mergeItems(order: StableOrder, items: Article[]): StableOrder {
   const clusterIds = new Set(order.items.map(item => item.clusterId));
   const leadingItems = items.slice(0, LEADING_CARD_COUNT);
+  const itemsById = new Map(
+    [...order.items, ...items].map(item => [item.id, item]),
+  );
   return {
-    items: removeRepeatedCards([...order.items, ...items]),
+    items: [...itemsById.values()],
     hasNewItems:
       order.hasNewItems ||
       leadingItems.some(item => !clusterIds.has(item.clusterId)),
@@ -33,7 +36,7 @@ export function useStableOrder(
   if (state.items === items && state.isLocked === isLocked) {
     return state.order;
   }
-  const order = isLocked ? appendItems(state.order, items) : unlockedOrder;
+  const order = isLocked ? mergeItems(state.order, items) : unlockedOrder;
   setState({items, isLocked, order});
   return order;
 }

@@ -17,6 +17,8 @@ import {
 import {completeOnboarding} from './support/onboarding';
 import {expect, test} from './support/test';
 
+const THIRD_PAGE_INDEX = 60;
+
 function getButton(page: Page, name: string) {
   return page.getByRole('button', {name, exact: true});
 }
@@ -171,6 +173,27 @@ test('endless scroll shows every story once', async ({phone, page, api}) => {
     step.filter(headline => !steps[index - 1]?.includes(headline)),
   );
   expect(headlines.sort()).toEqual(articles.map(({title}) => title).sort());
+});
+
+test('endless scroll continues after a block on a later page', async ({
+  phone,
+  page,
+  api,
+}) => {
+  const articles = await fetchFeed(api);
+  const lastArticle = articles.at(-1)!;
+  const blockedArticle = articles
+    .slice(THIRD_PAGE_INDEX)
+    .find(({sourceId}) => sourceId !== lastArticle.sourceId)!;
+  await phone.launch();
+  await scrollToCard(page, blockedArticle);
+  const refetch = page.waitForResponse(/\/api\/feed\?sort=top$/);
+  await selectAction(page, blockedArticle, 'Block source');
+  await refetch;
+
+  await scrollToCard(page, lastArticle);
+
+  await expect(getCard(page, lastArticle)).toBeVisible();
 });
 
 test('a tap on the Home tab scrolls to the top, and another refreshes', async ({

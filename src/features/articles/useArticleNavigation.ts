@@ -4,7 +4,6 @@ import type {RootStackParamList} from 'types/navigation';
 interface ArticleNavigation {
   openArticle: (articleId: string) => void;
   openFullCoverage: (clusterId: string) => void;
-  openBlockedList: () => void;
 }
 
 export function useArticleNavigation(): ArticleNavigation {
@@ -24,11 +23,5 @@ export function useArticleNavigation(): ArticleNavigation {
   return {
     openArticle: articleId => pushScene('Article', {articleId}),
     openFullCoverage: clusterId => pushScene('FullCoverage', {clusterId}),
-    openBlockedList: () =>
-      navigation.navigate(
-        'Tabs',
-        {screen: 'Topics', params: {section: 'blocked'}},
-        {pop: true},
-      ),
   };
 }

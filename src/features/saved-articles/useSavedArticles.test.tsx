@@ -1,13 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {Button} from 'components/Button';
 import {Text} from 'components/Text';
-import {editPreferences} from 'data/redux/preferences/slice';
 import {MAX_SAVED_ARTICLES, saveArticle} from 'data/redux/savedArticles/slice';
+import {BLOCK_CASES, BLOCKED_FIELDS} from 'test/blockCases';
 import {createArticle} from 'test/factories/articles';
 import {renderScene} from 'test/renderScene';
 import {useSavedArticles} from './useSavedArticles';
 
-const article = createArticle({sourceId: 'tour-wire', topicIds: ['betting']});
+const article = createArticle(BLOCKED_FIELDS);
 
 function SavedScene() {
   const {items, toggleSaved} = useSavedArticles();
@@ -31,16 +31,16 @@ test('Undo restores a removed article', async () => {
   expect(screen.getByText('1 saved')).toBeOnTheScreen();
 });
 
-test.each([
-  {type: 'blockSource', sourceId: 'tour-wire'},
-  {type: 'blockTopic', topicId: 'betting'},
-] as const)('%j hides a saved article', async edit => {
-  await renderScene(SavedScene, {
-    actions: [saveArticle(article), editPreferences(edit)],
-  });
+test.each(BLOCK_CASES)(
+  'a blocked $target hides a saved article',
+  async ({action}) => {
+    await renderScene(SavedScene, {
+      actions: [saveArticle(article), action],
+    });
 
-  expect(screen.getByText('0 saved')).toBeOnTheScreen();
-});
+    expect(screen.getByText('0 saved')).toBeOnTheScreen();
+  },
+);
 
 test('a full list refuses another article with a message', async () => {
   const actions = Array.from({length: MAX_SAVED_ARTICLES}, () =>

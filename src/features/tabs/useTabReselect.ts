@@ -1,7 +1,7 @@
 import type {BottomTabNavigationProp} from '@react-navigation/bottom-tabs';
 import {useNavigation} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef, type RefObject} from 'react';
+import {useEffect, useEffectEvent, useRef, type RefObject} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import type {TabParamList} from 'types/navigation';
 
@@ -15,20 +15,21 @@ export function useTabReselect<Item>(
   const listRef = useRef<FlashListRef<Item>>(null);
   const isMotionReduced = useReducedMotion();
 
+  const handleTabPress = useEffectEvent(() => {
+    if (!navigation.isFocused()) {
+      return;
+    }
+    const list = listRef.current;
+    if (list && list.getAbsoluteLastScrollOffset() > TOP_OFFSET_TOLERANCE) {
+      list.scrollToOffset({offset: 0, animated: !isMotionReduced});
+    } else {
+      onRefresh();
+    }
+  });
+
   useEffect(
-    () =>
-      navigation.addListener('tabPress', () => {
-        if (!navigation.isFocused()) {
-          return;
-        }
-        const list = listRef.current;
-        if (list && list.getAbsoluteLastScrollOffset() > TOP_OFFSET_TOLERANCE) {
-          list.scrollToOffset({offset: 0, animated: !isMotionReduced});
-        } else {
-          onRefresh();
-        }
-      }),
-    [isMotionReduced, navigation, onRefresh],
+    () => navigation.addListener('tabPress', () => handleTabPress()),
+    [navigation],
   );
 
   return listRef;

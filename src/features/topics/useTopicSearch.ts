@@ -1,8 +1,6 @@
 import {useListTopicsQuery} from 'data/api/topicsApi';
-import {
-  useRetainedResults,
-  useSearchArgument,
-} from 'features/query-state/searchHooks';
+import {useRetainedResults} from 'features/query-state/useRetainedResults';
+import {useSearchArgument} from 'features/query-state/useSearchArgument';
 
 /** Searches as the user types. While `isActive` and `topics` is undefined, pass `query` to `QueryFallback`. */
 export function useTopicSearch(input: string) {

@@ -1,8 +1,9 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {screen} from '@testing-library/react-native';
+import type {Article} from 'data/api/generated/client';
 import {cacheArticles} from 'data/redux/articleCache/slice';
-import {editPreferences} from 'data/redux/preferences/slice';
 import {saveArticle} from 'data/redux/savedArticles/slice';
+import {BLOCK_CASES, BLOCKED_FIELDS} from 'test/blockCases';
 import {
   createTestDependencies,
   type TestDependencies,
@@ -110,24 +111,30 @@ test('Save marks the article as saved', async () => {
   expect(screen.getByLabelText('Remove from Saved')).toBeOnTheScreen();
 });
 
-test.each([
-  ['the same cluster', {clusterId: article.clusterId}],
-  ['a blocked source', {sourceId: 'tour-wire'}],
-  ['a blocked topic', {topicIds: ['betting']}],
-])('related articles omit %s', async (_name, fields) => {
-  const omitted = createArticle(fields);
-  dependencies.server.setResponse(
-    'GET /feed',
-    createFeedPage([omitted, related]),
-  );
+describe('related articles', () => {
+  async function renderWithRelated(
+    fields: Partial<Article>,
+    actions: UnknownAction[] = [],
+  ) {
+    dependencies.server.setResponse(
+      'GET /feed',
+      createFeedPage([createArticle({title: 'Omitted', ...fields}), related]),
+    );
+    await renderArticle(actions);
+    await screen.findByText(related.title);
+  }
 
-  await renderArticle([
-    editPreferences({type: 'blockSource', sourceId: 'tour-wire'}),
-    editPreferences({type: 'blockTopic', topicId: 'betting'}),
-  ]);
+  test('omit the same cluster', async () => {
+    await renderWithRelated({clusterId: article.clusterId});
 
-  await screen.findByText(related.title);
-  expect(screen.queryByText(omitted.title)).toBeNull();
+    expect(screen.queryByText('Omitted')).toBeNull();
+  });
+
+  test.each(BLOCK_CASES)('omit a blocked $target', async ({action}) => {
+    await renderWithRelated(BLOCKED_FIELDS, [action]);
+
+    expect(screen.queryByText('Omitted')).toBeNull();
+  });
 });
 
 describe('offline', () => {

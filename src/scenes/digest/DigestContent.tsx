@@ -11,7 +11,7 @@ import {translate} from 'i18n';
 import {DigestFooter} from './DigestFooter';
 import {DigestHeader} from './DigestHeader';
 import {
-  followsResult,
+  hasEarlierResult,
   listSections,
   type DigestSectionName,
 } from './digestRules';
@@ -40,7 +40,7 @@ function SectionItems({digest, section}: SectionItemsProps) {
       return (
         <MatchRows
           matches={digest[section]}
-          isLaterRound={match => followsResult(match, digest.results)}
+          isLaterRound={match => hasEarlierResult(match, digest.results)}
         />
       );
   }

@@ -118,7 +118,7 @@ test('a digest that fits the screen is marked as read without scrolling', async 
 });
 
 test.each(BLOCK_CASES)(
-  'a blocked $target vanishes at once',
+  'a blocked $target is removed before the refetch',
   async ({action}) => {
     const {store} = await renderDigest();
     expect(screen.getAllByText(/^Odds/)).toHaveLength(2);

@@ -1,22 +1,14 @@
-import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {Text} from 'components/Text';
 import type {Digest} from 'data/api/generated/client';
+import {useOpenTopicsSection} from 'features/tabs/useOpenTopicsSection';
 import {translate} from 'i18n';
 import {listSections} from './digestRules';
 import {styles} from './styles';
 
 function EmptySummary() {
-  const navigation = useNavigation();
-
-  function openDiscover(): void {
-    navigation.navigate(
-      'Tabs',
-      {screen: 'Topics', params: {section: 'discover'}},
-      {pop: true},
-    );
-  }
+  const openDiscover = useOpenTopicsSection('discover');
 
   return (
     <View style={styles.emptySummary}>

@@ -13,8 +13,8 @@ function listPlayerIds({sideA, sideB}: Match): string[] {
   return [...sideA.players, ...sideB.players].map(player => player.topicId);
 }
 
-/** Whether a player of `match` came through one of `results`, which are newest first. */
-export function followsResult(match: Match, results: Match[]): boolean {
+/** Whether a player of `match` has an earlier result in its event. `results` are newest first. */
+export function hasEarlierResult(match: Match, results: Match[]): boolean {
   const playerIds = listPlayerIds(match);
   const earlierResults = results.slice(results.indexOf(match) + 1);
   return earlierResults.some(

@@ -7,7 +7,7 @@ import {QueryFallback} from 'features/query-state/QueryFallback';
 import {translate} from 'i18n';
 import {DigestContent} from './DigestContent';
 import {DigestSkeleton} from './DigestSkeleton';
-import {ProgressBar} from './ProgressBar';
+import {ReadingProgressBar} from './ReadingProgressBar';
 import {styles} from './styles';
 import {useDigestViewModel} from './useDigestViewModel';
 
@@ -26,7 +26,7 @@ export function DigestScene() {
       <OfflineBanner />
       {digest ? (
         <>
-          <ProgressBar percent={percent} />
+          <ReadingProgressBar percent={percent} />
           <ScrollView testID="digest" {...scrollProps}>
             <DigestContent digest={digest} />
           </ScrollView>

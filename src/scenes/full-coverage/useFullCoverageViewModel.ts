@@ -3,11 +3,11 @@ import {useGetClusterQuery} from 'data/api/feedApi';
 import type {Article} from 'data/api/generated/client';
 import {selectIsOnline} from 'data/redux/device/slice';
 import {useAppSelector} from 'data/redux/hooks';
-import {useArticleNavigation} from 'features/articles/useArticleNavigation';
 import {useLocalArticles} from 'features/articles/useLocalArticles';
 import {useShareLink} from 'features/articles/useShareLink';
 import {useUnblockedItems} from 'features/articles/useUnblockedItems';
 import {useRefresh} from 'features/query-state/useRefresh';
+import {useOpenTopicsSection} from 'features/tabs/useOpenTopicsSection';
 import {buildCoverage} from './buildCoverage';
 
 /** Part of a cluster is shown only offline, and only if it is more than the feed's card. */
@@ -22,7 +22,6 @@ export function useFullCoverageViewModel(clusterId: string) {
   const query = useGetClusterQuery({clusterId});
   const localArticles = useLocalArticles('clusterId', clusterId);
   const isOnline = useAppSelector(selectIsOnline);
-  const {openBlockedList} = useArticleNavigation();
 
   const loadedArticles =
     query.currentData?.articles ??
@@ -41,6 +40,6 @@ export function useFullCoverageViewModel(clusterId: string) {
     query,
     refresh: useRefresh(query.refetch),
     shareLink: useShareLink(),
-    openBlockedList,
+    openBlockedList: useOpenTopicsSection('blocked'),
   };
 }

@@ -3,10 +3,8 @@ import {useSearchContentQuery} from 'data/api/searchApi';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectBlockedTopicIds} from 'data/redux/preferences/slice';
 import {useUnblockedItems} from 'features/articles/useUnblockedItems';
-import {
-  useRetainedResults,
-  useSearchArgument,
-} from 'features/query-state/searchHooks';
+import {useRetainedResults} from 'features/query-state/useRetainedResults';
+import {useSearchArgument} from 'features/query-state/useSearchArgument';
 import {useDebouncedValue} from 'utils/useDebouncedValue';
 
 /** Searches as the user types. Blocks also apply here, so that they take effect before the refetch. */

@@ -63,7 +63,7 @@ test('a search matches topics and sources', async () => {
   expect(screen.queryByText('Jannik Sinner')).toBeNull();
 });
 
-test('a search without a match says so', async () => {
+test('shows the empty state for a search without results', async () => {
   const {user} = await renderDiscover();
 
   await user.type(screen.getByRole('searchbox'), 'xyz');

@@ -52,7 +52,7 @@ test('a topic chip requests that topic’s videos', async () => {
 });
 
 test.each(BLOCK_CASES)(
-  'a blocked $target vanishes at once',
+  'a blocked $target is removed before the refetch',
   async ({action}) => {
     const {store} = await renderVideos();
     expect(screen.getByText('Best bets')).toBeOnTheScreen();

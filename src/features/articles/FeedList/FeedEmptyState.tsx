@@ -3,15 +3,15 @@ import {EmptyState, type EmptyStateProps} from 'components/EmptyState';
 import {useListSourcesQuery} from 'data/api/sourcesApi';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectBlocks} from 'data/redux/preferences/blocks';
+import {useOpenTopicsSection} from 'features/tabs/useOpenTopicsSection';
 import {translate} from 'i18n';
-import {useArticleNavigation} from '../useArticleNavigation';
 
 /** Links to the blocked list if every active source is blocked, and otherwise shows `emptyState`. */
 export function FeedEmptyState({
   skeleton,
   ...emptyState
 }: EmptyStateProps & {skeleton: ReactNode}) {
-  const {openBlockedList} = useArticleNavigation();
+  const openBlockedList = useOpenTopicsSection('blocked');
   const {sourceIds: blockedIds} = useAppSelector(selectBlocks);
   const {currentData: sources, isLoading} = useListSourcesQuery(undefined, {
     skip: blockedIds.size === 0,

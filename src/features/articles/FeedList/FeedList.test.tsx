@@ -86,7 +86,7 @@ describe('while the list is scrolled', () => {
     });
   }
 
-  test('a follow costs one request, however many pages are loaded', async () => {
+  test('a follow sends one request, however many pages are loaded', async () => {
     const createPage = () => Array.from({length: 30}, () => createArticle());
     const {applyEdit, countRequests} = await renderScrolledFeed(
       createPage(),

@@ -8,9 +8,7 @@ const firstPage = Array.from({length: 30}, () => createArticle());
 function updateLockedOrder(nextItems: Article[]) {
   const {result, rerender} = renderHook(
     (items: Article[]) => useStableOrder(items, true),
-    {
-      initialProps: firstPage,
-    },
+    {initialProps: firstPage},
   );
   rerender(nextItems);
   return result.current;

@@ -1,13 +1,4 @@
-import {skipToken, type SkipToken} from '@reduxjs/toolkit/query';
 import {useState} from 'react';
-import {useDebouncedValue} from 'utils/useDebouncedValue';
-
-/** Returns the argument of a query that runs as the user types. Blank input skips it at once. */
-export function useSearchArgument(input: string): {q: string} | SkipToken {
-  const text = input.trim();
-  const debouncedText = useDebouncedValue(text);
-  return text && debouncedText ? {q: debouncedText} : skipToken;
-}
 
 interface SearchQuery<Results> {
   currentData?: Results;

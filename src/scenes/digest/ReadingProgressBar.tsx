@@ -3,7 +3,7 @@ import {Icon} from 'components/Icon';
 import {translate} from 'i18n';
 import {styles} from './styles';
 
-export function ProgressBar({percent}: {percent: number}) {
+export function ReadingProgressBar({percent}: {percent: number}) {
   return (
     <View
       accessible

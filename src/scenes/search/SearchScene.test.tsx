@@ -35,7 +35,7 @@ function renderSearch(
 }
 
 /** Sets the input, then waits for the debounce delay and for the response. */
-async function enterText(text: string) {
+async function enterSearchText(text: string) {
   fireEvent.changeText(screen.getByRole('searchbox'), text);
   await advanceTime(200);
   await advanceTime(100);
@@ -56,7 +56,7 @@ describe('results', () => {
   test('are grouped by kind', async () => {
     await renderSearch();
 
-    await enterText('sin');
+    await enterSearchText('sin');
 
     const titles = screen
       .getAllByRole('heading')
@@ -64,7 +64,7 @@ describe('results', () => {
     expect(titles).toEqual(['Players', 'Tournaments', 'Stories', 'Videos']);
   });
 
-  test('take one request for a run of keystrokes', async () => {
+  test('are requested once for consecutive keystrokes', async () => {
     const {user, dependencies} = await renderSearch();
 
     await user.type(screen.getByRole('searchbox'), 'sinner ');
@@ -77,10 +77,10 @@ describe('results', () => {
 
   test('stay, with a spinner, while the next search is pending', async () => {
     const {dependencies} = await renderSearch();
-    await enterText('sin');
+    await enterSearchText('sin');
     dependencies.server.setPending('GET /search');
 
-    await enterText('sinn');
+    await enterSearchText('sinn');
 
     expect(screen.getByText(ARTICLE.title)).toBeOnTheScreen();
     expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
@@ -88,11 +88,11 @@ describe('results', () => {
 
   test('do not return after the input was cleared', async () => {
     const {dependencies} = await renderSearch();
-    await enterText('sin');
-    await enterText('');
+    await enterSearchText('sin');
+    await enterSearchText('');
     dependencies.server.setPending('GET /search');
 
-    await enterText('gauff');
+    await enterSearchText('gauff');
 
     expect(screen.getByRole('progressbar')).toBeOnTheScreen();
     expect(screen.queryByText(ARTICLE.title)).toBeNull();
@@ -100,10 +100,10 @@ describe('results', () => {
 
   test('are replaced by Retry when the next search fails', async () => {
     const {dependencies} = await renderSearch();
-    await enterText('sin');
+    await enterSearchText('sin');
     dependencies.server.setError('GET /search');
 
-    await enterText('gauff');
+    await enterSearchText('gauff');
 
     expect(getButton('Retry')).toBeOnTheScreen();
     expect(screen.queryByText(ARTICLE.title)).toBeNull();
@@ -114,7 +114,7 @@ describe('results', () => {
     [{type: 'blockTopic', topicId: SINNER.id}, SINNER.name],
   ] as const)('obey %j at once', async (edit, text) => {
     const {store} = await renderSearch();
-    await enterText('sin');
+    await enterSearchText('sin');
     expect(screen.getByText(text)).toBeOnTheScreen();
 
     await act(async () => store.dispatch(editPreferences(edit)));
@@ -125,7 +125,7 @@ describe('results', () => {
   test('"See all" shows the whole group', async () => {
     const articles = Array.from({length: 7}, () => createArticle());
     const {user} = await renderSearch({...NO_RESULTS, articles});
-    await enterText('head');
+    await enterSearchText('head');
     expect(screen.getAllByText(/^Headline/)).toHaveLength(5);
 
     await user.press(getButton('See all'));
@@ -135,17 +135,17 @@ describe('results', () => {
 });
 
 describe('without results', () => {
-  test('says that nothing matched', async () => {
+  test('shows the empty state', async () => {
     await renderSearch(NO_RESULTS);
 
-    await enterText('xyz');
+    await enterSearchText('xyz');
 
     expect(screen.getByText('No results')).toBeOnTheScreen();
   });
 
   test('an empty group leads to the other results', async () => {
     const {user} = await renderSearch({...RESULTS, videos: []});
-    await enterText('sin');
+    await enterSearchText('sin');
     await user.press(screen.getByRole('radio', {name: 'Videos'}));
 
     await user.press(getButton('Show all results'));
@@ -156,7 +156,7 @@ describe('without results', () => {
   test('an offline search runs when the network returns', async () => {
     const {dependencies} = await renderSearch();
     act(() => dependencies.networkMonitor.setOnline(false));
-    await enterText('sin');
+    await enterSearchText('sin');
     await screen.findByText('You’re offline');
 
     act(() => dependencies.networkMonitor.setOnline(true));
@@ -170,7 +170,7 @@ describe('recent searches', () => {
 
   test('opening a result records the search', async () => {
     const {user, store} = await renderSearch();
-    await enterText('sin');
+    await enterSearchText('sin');
 
     await user.press(getButton(ARTICLE.title));
 
@@ -189,7 +189,7 @@ describe('recent searches', () => {
 
   test('going back records nothing', async () => {
     const {user, store} = await renderSearch();
-    await enterText('sin');
+    await enterSearchText('sin');
 
     await user.press(getButton('Back'));
 

@@ -10,8 +10,6 @@ interface TopicRowProps {
   topic: TopicSummary;
   /** Controls after the name, such as `FollowButton`. */
   trailing?: ReactNode;
-  /** Replaces the default, which opens the topic's page. */
-  onPress?: () => void;
 }
 
 /** The `AvatarRow` props that show `topic`. */
@@ -24,17 +22,14 @@ export function getTopicRowContent(topic: TopicSummary) {
   };
 }
 
-/** It includes the screen margin. */
-export function TopicRow({topic, trailing, onPress}: TopicRowProps) {
+/** Opens the topic's page. It includes the screen margin. */
+export function TopicRow({topic, trailing}: TopicRowProps) {
   const navigation = useNavigation();
   return (
     <AvatarRow
       {...getTopicRowContent(topic)}
       trailing={trailing}
-      onPress={
-        onPress ??
-        (() => navigation.navigate('TopicDetail', {topicId: topic.id}))
-      }
+      onPress={() => navigation.navigate('TopicDetail', {topicId: topic.id})}
     />
   );
 }

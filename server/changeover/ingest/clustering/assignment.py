@@ -12,7 +12,9 @@ from changeover.ingest.clustering.rules import MAX_CLUSTER_DURATION, has_conflic
 # The mean similarity to a cluster's members with which an article joins that cluster.
 MIN_JOIN_SIMILARITY = 0.35
 # Merging a further cluster needs more, because an error affects all the members of both.
-MIN_MERGE_SIMILARITY = 0.7
+MIN_MERGE_SIMILARITY = 0.5
+# Added to the member count in the mean, because one similar article is weaker evidence than many.
+MEMBER_COUNT_SMOOTHING = 0.5
 MAX_CONFLICT_FRACTION = 0.5
 
 
@@ -74,10 +76,7 @@ class ClusterAssignment:
             # An article is absent if it was deleted or its cluster was not loaded.
             if cluster := self.clusters_by_article_id.get(article_id):
                 totals[cluster] += similarity
-        means = (
-            (total / min(len(cluster.members), MAX_CANDIDATE_COUNT), cluster)
-            for cluster, total in totals.items()
-        )
+        means = ((compute_mean(total, cluster), cluster) for cluster, total in totals.items())
         return sorted(
             ((mean, cluster) for mean, cluster in means if mean >= MIN_JOIN_SIMILARITY),
             key=lambda item: (item[0], item[1].start_time, item[1].id),
@@ -93,6 +92,11 @@ class ClusterAssignment:
         for member in merged.members:
             self.clusters_by_article_id[member.document.article_id] = survivor
         return survivor
+
+
+def compute_mean(total_similarity: float, cluster: ClusterState) -> float:
+    member_count = min(len(cluster.members), MAX_CANDIDATE_COUNT)
+    return total_similarity / (member_count + MEMBER_COUNT_SMOOTHING)
 
 
 def can_merge_clusters(first: ClusterState, second: ClusterState) -> bool:

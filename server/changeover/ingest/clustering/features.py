@@ -13,7 +13,9 @@ from changeover.ingest.clustering.vectors import TermVector, build_vector
 from changeover.topics.matching.matcher import AnnotatedArticle, AnnotatedText, Mention
 
 YEARS = frozenset(map(str, range(2000, 2100)))
-INSIGNIFICANT_WORDS = word_lists.STOP_WORDS | word_lists.TEMPLATE_WORDS | YEARS
+INSIGNIFICANT_WORDS = (
+    word_lists.STOP_WORDS | word_lists.TEMPLATE_WORDS | word_lists.DATE_WORDS | YEARS
+)
 # Relative to a word or player in the title.
 EXCERPT_WEIGHT = 0.5
 SUFFIX_PATTERN = re.compile(r"(?<=...)(ing|ed|es|e|s)$")
@@ -26,6 +28,8 @@ class Subject(NamedTuple):
 
     genre: Genre
     title_player_ids: frozenset[str]
+    title_tournament_ids: frozenset[str]
+    title_dates: frozenset[str]
 
 
 @dataclass(frozen=True, slots=True)
@@ -33,7 +37,6 @@ class Features:
     subject: Subject
     # The significant words, with each player as one word: the topic id.
     title_words: frozenset[str]
-    title_tournament_ids: frozenset[str]
     event_types: frozenset[str]
     # The topic id of the player whom the title quotes.
     speaker_id: str | None
@@ -47,10 +50,15 @@ def extract_features(article: AnnotatedArticle) -> Features:
     genre = classify_genre(title)
     title_words = extract_significant_words(title)
     title_player_ids = list_player_ids(title, genre)
-    return Features(
-        subject=Subject(genre, frozenset(title_player_ids)),
-        title_words=title_words | {player.topic.id for player in title.players},
+    subject = Subject(
+        genre=genre,
+        title_player_ids=frozenset(title_player_ids),
         title_tournament_ids=frozenset(mention.topic.id for mention in title.tournaments),
+        title_dates=extract_dates(title.tokens.words),
+    )
+    return Features(
+        subject=subject,
+        title_words=title_words | {player.topic.id for player in title.players},
         event_types=extract_event_types(title),
         speaker_id=title_player_ids[0] if is_quotation(title) else None,
         word_vector=build_word_vector(title_words, extract_significant_words(excerpt)),
@@ -64,6 +72,14 @@ def extract_significant_words(text: AnnotatedText) -> frozenset[str]:
     for mention in text.players + text.tournaments:
         words[mention.start : mention.end] = [""] * (mention.end - mention.start)
     return frozenset(filter(None, words)) - INSIGNIFICANT_WORDS
+
+
+def extract_dates(words: list[str]) -> frozenset[str]:
+    return frozenset(
+        f"{word} {number}"
+        for word, number in pairwise(words)
+        if word in word_lists.DATE_WORDS and number.isdigit() and number not in YEARS
+    )
 
 
 def extract_event_types(title: AnnotatedText) -> frozenset[str]:

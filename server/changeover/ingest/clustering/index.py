@@ -1,4 +1,4 @@
-"""An inverted index, so that an article is compared only with its possible links."""
+"""An inverted index, so that an article is compared only with related articles."""
 
 import math
 import uuid
@@ -92,6 +92,6 @@ def collect_terms(features: Features) -> set[str]:
     player_ids = features.player_vector.weights
     terms = {*features.title_words, *features.event_types, *player_ids}
     if player_ids and features.subject.genre is not Genre.NEWS:
-        # Two reports or previews of one match may share nothing but their first player.
+        # Two articles about one match may share nothing but their genre and first player.
         terms.add(f"{features.subject.genre}:{next(iter(player_ids))}")
     return terms

@@ -17,10 +17,19 @@ def has_matching_title(first: Features, second: Features) -> bool:
 
 
 def has_conflict(first: Subject, second: Subject) -> bool:
-    """Return True for a preview and another genre, and for titles about different players."""
+    """Return True for a preview and another genre, and for titles about different subjects."""
     if (first.genre is Genre.PREVIEW) != (second.genre is Genre.PREVIEW):
         return True
-    return has_different_members(first.title_player_ids, second.title_player_ids)
+    if first.title_player_ids or second.title_player_ids:
+        return has_different_members(first.title_player_ids, second.title_player_ids)
+    # Daily schedules and recaps differ in nothing else.
+    if has_different_members(first.title_dates, second.title_dates):
+        return True
+    return has_different_tournaments(first, second)
+
+
+def has_different_tournaments(first: Subject, second: Subject) -> bool:
+    return has_different_members(first.title_tournament_ids, second.title_tournament_ids)
 
 
 def has_different_members(first: frozenset[str], second: frozenset[str]) -> bool:

@@ -9,7 +9,7 @@ from typing import NamedTuple
 
 from changeover.ingest.clustering.features import Features
 from changeover.ingest.clustering.genres import Genre
-from changeover.ingest.clustering.rules import has_conflict, has_different_members
+from changeover.ingest.clustering.rules import has_conflict, has_different_tournaments
 from changeover.ingest.clustering.vectors import compute_cosine
 
 
@@ -21,14 +21,14 @@ class Weights(NamedTuple):
 
 
 WEIGHTS_BY_GENRES = {
-    (Genre.PREVIEW, Genre.PREVIEW): Weights(bias=-6.4, words=1.0, players=9.5, time=-0.2),
-    (Genre.REPORT, Genre.REPORT): Weights(bias=-2.4, words=6.6, players=7.1, time=-2.0),
-    (Genre.REPORT, Genre.NEWS): Weights(bias=-5.3, words=4.0, players=5.1, time=-0.7),
-    (Genre.REPORT, Genre.COMMENTARY): Weights(bias=-6.4, words=4.0, players=5.1, time=-0.7),
+    (Genre.PREVIEW, Genre.PREVIEW): Weights(bias=-5.8, words=1.5, players=9.5, time=-0.5),
+    (Genre.REPORT, Genre.REPORT): Weights(bias=-2.6, words=6.6, players=7.1, time=-1.4),
+    (Genre.REPORT, Genre.NEWS): Weights(bias=-5.3, words=4.0, players=5.1, time=-0.55),
+    (Genre.REPORT, Genre.COMMENTARY): Weights(bias=-6.4, words=4.0, players=5.1, time=-0.55),
 }
 WEIGHTS_BY_GENRES |= {(second, first): row for (first, second), row in WEIGHTS_BY_GENRES.items()}
 # For news and commentary, where the same players occur in many stories at once.
-DEFAULT_WEIGHTS = Weights(bias=-8.0, words=8.5, players=6.5, time=-0.4)
+DEFAULT_WEIGHTS = Weights(bias=-7.75, words=8.5, players=6.5, time=-0.4)
 COMMON_EVENT_TYPE_WEIGHT = 2.7
 SAME_SPEAKER_WEIGHT = 1.5
 # Replaces the player term, which is 0 if either article names no player.
@@ -45,7 +45,7 @@ def compute_similarity(first: Features, second: Features, interval: timedelta) -
     log_odds = (
         weights.bias
         + weights.words * compute_cosine(first.word_vector, second.word_vector)
-        + weights.time * math.log1p(interval.total_seconds() / SECONDS_PER_HOUR)
+        + weights.time * math.sqrt(interval.total_seconds() / SECONDS_PER_HOUR)
     )
     if first.player_vector.weights and second.player_vector.weights:
         log_odds += weights.players * compute_cosine(first.player_vector, second.player_vector)
@@ -55,6 +55,6 @@ def compute_similarity(first: Features, second: Features, interval: timedelta) -
         log_odds += COMMON_EVENT_TYPE_WEIGHT
     if first.speaker_id and first.speaker_id == second.speaker_id:
         log_odds += SAME_SPEAKER_WEIGHT
-    if has_different_members(first.title_tournament_ids, second.title_tournament_ids):
+    if has_different_tournaments(first.subject, second.subject):
         log_odds += DIFFERENT_TOURNAMENTS_WEIGHT
     return 1 / (1 + math.exp(-log_odds))

@@ -49,6 +49,7 @@ def read_phrase_groups(file_name: str) -> dict[str, str]:
     }
 
 
+DATE_WORDS = read_word_list(DATA_DIRECTORY / "date_words.txt")
 STOP_WORDS = read_word_list(DATA_DIRECTORY / "stop_words.txt")
 TEMPLATE_WORDS = read_word_list(DATA_DIRECTORY / "template_words.txt")
 

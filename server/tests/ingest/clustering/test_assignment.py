@@ -29,10 +29,14 @@ def add_article(clusters, similarities, title=TITLE):
 
 @pytest.mark.parametrize(
     ("similarities", "expected_size"),
-    [([0.4, 0.4, 0.4], 4), ([0.9], 1), ([TITLE_MATCH_SIMILARITY], 4)],
+    [([0.45] * 3, 4), ([0.9], 1), ([TITLE_MATCH_SIMILARITY], 4)],
 )
 def test_mean_similarity_or_title_match_joins_cluster(similarities, expected_size):
     assert add_article([build_cluster([TITLE] * 3)], similarities) == expected_size
+
+
+def test_single_article_needs_higher_similarity():
+    assert add_article([build_cluster([TITLE])], [0.45]) == 1
 
 
 def test_members_beyond_candidate_limit_do_not_lower_mean():
@@ -41,7 +45,7 @@ def test_members_beyond_candidate_limit_do_not_lower_mean():
     assert add_article([cluster], [0.5] * MAX_CANDIDATE_COUNT) == 100
 
 
-@pytest.mark.parametrize(("second_similarity", "expected_size"), [(0.5, 2), (0.8, 3)])
+@pytest.mark.parametrize(("second_similarity", "expected_size"), [(0.6, 2), (0.8, 3)])
 def test_merge_needs_higher_similarity_than_join(second_similarity, expected_size):
     clusters = [build_cluster([TITLE]), build_cluster([TITLE])]
 

@@ -18,8 +18,11 @@ DIFFERENT_TITLES = {
         "Council backs stadium despite loud protests",
     ),
     "template words": ("Wimbledon odds and betting tips: Ruud", "Wimbledon odds and betting tips"),
+    "round name": ("Final: Ruud v Rublev – live", "Ruud and Rublev share taxi home after final"),
     "different players": ("Ruud opens new school in Spain", "Rublev opens new school in Spain"),
     "different opponents": ("Ruud beats Rublev in three sets", "Ruud beats Fritz in three sets"),
+    "different dates": ("Matches to follow, June 3", "Matches to follow, June 4"),
+    "different tournaments": ("Wimbledon raises prize money", "US Open raises prize money"),
     "preview and report": ("Ruud vs Rublev preview", "Ruud beats Rublev"),
     "preview and commentary": ("Ruud vs Rublev preview", "Ruud praises Rublev"),
 }

@@ -4,6 +4,7 @@ import pytest
 
 from changeover.production.app import create_production_app
 from changeover.production.settings import ConfigurationError
+from dev.settings import DevSettings
 
 
 def get_startup_error():
@@ -60,8 +61,9 @@ def test_malformed_credential_file_is_named(monkeypatch, tmp_path, name):
 
 
 def test_env_example_lists_every_setting(setting_names, pytestconfig):
+    dev_names = {f"DEV_{field_name.upper()}" for field_name in DevSettings.model_fields}
     example = (pytestconfig.rootpath.parent / ".env.example").read_text()
 
     listed_names = set(re.findall(r"^(?:# )?(\w+)=", example, re.MULTILINE))
 
-    assert (setting_names | {"WEB_CONCURRENCY"}) - listed_names == set()
+    assert (setting_names | dev_names | {"WEB_CONCURRENCY"}) - listed_names == set()

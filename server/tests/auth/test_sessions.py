@@ -11,7 +11,8 @@ from changeover.core.database import db
 from changeover.core.rate_limits import RateLimitEvent
 from tests.factories.members import create_auth_headers, create_member
 
-FOREIGN_TOKEN = jwt.encode({"sub": str(uuid.UUID(int=1))}, "another-key-of-at-least-32-characters")
+FOREIGN_KEY = jwt.Key.load("another-key-of-at-least-32-characters", "HS256")
+FOREIGN_TOKEN = jwt.encode({"sub": str(uuid.UUID(int=1))}, FOREIGN_KEY, "HS256")
 
 
 @pytest.mark.parametrize(

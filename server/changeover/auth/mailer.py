@@ -16,6 +16,7 @@ from changeover.core.mail import MailDeliveryError, RecipientRefusedError
 
 SENDER_NAME = "Changeover"
 APP_REQUEST_TIMEOUT_SECONDS = 10
+MIN_PERMANENT_SMTP_CODE = 500
 
 
 class SmtpSettings(BaseSettings):
@@ -92,7 +93,9 @@ def convert_error(error: OSError, settings: SmtpSettings) -> MailDeliveryError:
     server = f"SMTP server host={settings.host} port={settings.port}"
     if isinstance(error, smtplib.SMTPRecipientsRefused):
         [(smtp_code, _reply)] = error.recipients.values()
-        return RecipientRefusedError(f"{server} refused the recipient with smtp_code={smtp_code}")
+        is_permanent = smtp_code >= MIN_PERMANENT_SMTP_CODE
+        error_class = RecipientRefusedError if is_permanent else MailDeliveryError
+        return error_class(f"{server} refused the recipient with smtp_code={smtp_code}")
     if isinstance(error, smtplib.SMTPResponseException):
         return MailDeliveryError(f"{server} answered with smtp_code={error.smtp_code}")
     return MailDeliveryError(f"{server} failed with {error!r}")

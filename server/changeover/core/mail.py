@@ -6,7 +6,7 @@ class MailDeliveryError(Exception):
 
 
 class RecipientRefusedError(MailDeliveryError):
-    """The mail server refused the recipient's address."""
+    """The mail server permanently refused the recipient's address."""
 
 
 class Mailer(Protocol):

@@ -1,4 +1,3 @@
-from dataclasses import replace
 from datetime import timedelta
 from types import SimpleNamespace
 
@@ -8,6 +7,7 @@ from changeover.auth.service import CLIENT_CODE_LIMIT
 from changeover.core.database import db
 from changeover.core.mail import MailDeliveryError, RecipientRefusedError
 from tests.factories.members import create_member
+from tests.support.dependencies import replace_dependencies
 from tests.support.rate_limits import exhaust_rate_limit
 
 
@@ -17,10 +17,6 @@ class FailingMailer:
 
     def send(self, *_message):
         raise self.error
-
-
-def set_mailer(app, mailer):
-    app.extensions["dependencies"] = replace(app.extensions["dependencies"], mailer=mailer)
 
 
 def post_request(client, email="kim@example.com"):
@@ -90,13 +86,13 @@ def test_codes_are_limited_per_client(client):
 
 
 def test_mail_outage_gets_503(app, client):
-    set_mailer(app, FailingMailer(MailDeliveryError()))
+    replace_dependencies(app, mailer=FailingMailer(MailDeliveryError()))
 
     assert post_request(client).status_code == 503
 
 
 def test_refused_recipient_is_field_error(app, client):
-    set_mailer(app, FailingMailer(RecipientRefusedError()))
+    replace_dependencies(app, mailer=FailingMailer(RecipientRefusedError()))
 
     response = post_request(client)
 
@@ -104,9 +100,9 @@ def test_refused_recipient_is_field_error(app, client):
 
 
 def test_failed_delivery_allows_immediate_retry(app, client, mailer):
-    set_mailer(app, FailingMailer(MailDeliveryError()))
+    replace_dependencies(app, mailer=FailingMailer(MailDeliveryError()))
     post_request(client)
-    set_mailer(app, mailer)
+    replace_dependencies(app, mailer=mailer)
 
     assert post_request(client).status_code == 200
 
@@ -117,7 +113,7 @@ def test_delivery_holds_no_database_connection(app, client):
     def record_connection_count(*_message):
         connection_counts.append(db.engine.pool.checkedout())
 
-    set_mailer(app, SimpleNamespace(send=record_connection_count))
+    replace_dependencies(app, mailer=SimpleNamespace(send=record_connection_count))
     post_request(client)
 
     assert connection_counts == [0]

@@ -13,9 +13,11 @@ from pydantic import ValidationError
 
 from changeover.auth.mailer import SmtpMailer, SmtpSettings
 from changeover.core.mail import MailDeliveryError, RecipientRefusedError
+from tests.support.ports import find_free_port
 
 HOST = "127.0.0.1"
 UNKNOWN_RECIPIENT = "unknown@example.com"
+DEFERRED_RECIPIENT = "deferred@example.com"
 
 
 class RecordingHandler:
@@ -25,6 +27,8 @@ class RecordingHandler:
     async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802 (aiosmtpd hook)
         if address == UNKNOWN_RECIPIENT:
             return f"550 no mailbox {address}"
+        if address == DEFERRED_RECIPIENT:
+            return "451 try again later"
         envelope.rcpt_tos.append(address)
         return "250 OK"
 
@@ -49,8 +53,7 @@ def start_server():
     controllers = []
 
     def start_controller(**options):
-        with socket.create_server((HOST, 0)) as listener:
-            port = listener.getsockname()[1]
+        port = find_free_port()
         controllers.append(Controller(RecordingHandler(), hostname=HOST, port=port, **options))
         controllers[-1].start()
         return controllers[-1]
@@ -137,6 +140,15 @@ def test_refused_recipient_error_omits_address(start_server, authority, ca_file)
         send_message(server.port, UNKNOWN_RECIPIENT, ca_file=ca_file)
 
     assert UNKNOWN_RECIPIENT not in str(error_info.value)
+
+
+def test_temporary_refusal_is_not_recipient_error(start_server, authority, ca_file):
+    server = start_server(tls_context=create_server_context(authority))
+
+    with pytest.raises(MailDeliveryError, match="smtp_code=451") as error_info:
+        send_message(server.port, DEFERRED_RECIPIENT, ca_file=ca_file)
+
+    assert error_info.type is MailDeliveryError
 
 
 def test_username_requires_password():

@@ -1,5 +1,6 @@
 """Validates and assigns display names, which are unique ignoring case."""
 
+import re
 import secrets
 import unicodedata
 
@@ -15,6 +16,10 @@ GENERATED_NAME_NUMBERS = range(100_000, 1_000_000)
 # Unicode's letters, combining marks and numbers.
 ALLOWED_CATEGORY_PREFIXES = ("L", "M", "N")
 ALLOWED_PUNCTUATION = " _.-'’"
+# The letters and marks among Unicode's default ignorable code points, which have no glyph.
+INVISIBLE_CHARACTER_PATTERN = re.compile(
+    r"[\u034f\u115f\u1160\u17b4\u17b5\u180b-\u180f\u3164\ufe00-\ufe0f\uffa0\U000e0100-\U000e01ef]"
+)
 RESERVED_NAMES = {"admin", "changeover", "deleteduser", "moderator", "removed", "support"}
 
 
@@ -31,6 +36,8 @@ def validate_display_name(display_name: str) -> str:
 
 
 def is_allowed_character(character: str) -> bool:
+    if INVISIBLE_CHARACTER_PATTERN.match(character):
+        return False
     category = unicodedata.category(character)
     return category.startswith(ALLOWED_CATEGORY_PREFIXES) or character in ALLOWED_PUNCTUATION
 

@@ -75,6 +75,15 @@ def test_invalid_name_is_field_error(client, headers, name):
     assert (response.status_code, response.json["field"]) == (422, "displayName")
 
 
+@pytest.mark.parametrize(
+    "character", ["\N{HANGUL FILLER}", "\N{VARIATION SELECTOR-16}", "\N{COMBINING GRAPHEME JOINER}"]
+)
+def test_invisible_character_cannot_imitate_name(client, headers, other_member, character):
+    response = update_profile(client, headers, displayName=other_member.display_name + character)
+
+    assert (response.status_code, response.json["field"]) == (422, "displayName")
+
+
 def test_name_is_unique_ignoring_case(client, headers):
     create_member(display_name="Świątek fan")
 

@@ -45,7 +45,7 @@ def lock_next_batch() -> Sequence[Notification]:
 
 
 def claim_batch(notifications: Sequence[Notification]) -> list[Claim]:
-    """Delete the rows that are expired, over the cap or without a token, and claim the others."""
+    """Delete the rows that are expired, over the cap or without a recipient. Claim the others."""
     now = get_current_time()
     claims = build_claims([row for row in notifications if row.message.expires_at > now], now)
     claimed_ids = {claim.notification_id for claim in claims}
@@ -66,7 +66,10 @@ def build_claims(notifications: Sequence[Notification], now: datetime) -> list[C
     for notification in notifications:
         message_id = notification.message_id
         push_token = push_tokens.get(notification.device_id)
-        if push_token and daily_cap.is_message_allowed(message_id, push_token):
+        # A member's pending notification must not reach a phone that has since signed out.
+        if push_token is None or notification.member_id not in (None, push_token.member_id):
+            continue
+        if daily_cap.is_message_allowed(message_id, push_token):
             daily_cap.record_claim(message_id, push_token.device_id, push_token.member_id, now)
             claims.append(build_claim(notification, push_token))
     return claims

@@ -3,10 +3,11 @@ from http import HTTPStatus
 from apiflask import APIBlueprint
 from flask import Response
 
-from changeover.auth.sessions import get_optional_member
+from changeover.auth.sessions import get_optional_member_id
 from changeover.core.access import AccessLevel, require_access
 from changeover.core.database import db
 from changeover.core.dependencies import get_dependencies
+from changeover.core.rate_limits import get_client_address
 from changeover.notifications import tokens
 from changeover.notifications.schemas import (
     DeletePushTokenRequest,
@@ -23,8 +24,7 @@ blueprint = APIBlueprint("notifications", __name__)
 @blueprint.output({}, status_code=204)
 def register_push_token(body: RegisterPushTokenRequest) -> Response:
     """Create or replace a phone's registration. A bearer token links it to the member."""
-    member = get_optional_member()
-    tokens.register_push_token(body, member.id if member else None)
+    tokens.register_push_token(body, get_optional_member_id(), get_client_address())
     db.session.commit()
     return Response(status=HTTPStatus.NO_CONTENT)
 

@@ -11,27 +11,39 @@ from changeover.core.database import acquire_transaction_lock, db
 from changeover.core.dependencies import get_current_time, get_dependencies
 from changeover.core.errors import InvalidInputError
 from changeover.core.push import DeviceToken, PushPlatform
+from changeover.core.rate_limits import RateLimit, consume_rate_limit
+from changeover.members.service import lock_member
 from changeover.notifications.models import PushToken
 from changeover.notifications.schemas import RegisterPushTokenRequest
 
 APNS_SERVICE = "apns"
 # The app registers at every launch, so an older row belongs to an abandoned installation.
 MAX_TOKEN_AGE = timedelta(days=270)
+# Registration needs no account, and each row adds a send to every later notification.
+NEW_DEVICE_RATE_LIMIT = RateLimit(
+    "push_devices_per_client", 100, timedelta(hours=1), "We can’t turn on notifications just now."
+)
 
 
-def register_push_token(request: RegisterPushTokenRequest, member_id: uuid.UUID | None) -> None:
+def register_push_token(
+    request: RegisterPushTokenRequest, member_id: uuid.UUID | None, client_address: str
+) -> None:
     """Replace the device's row, and a row that holds the same token from before a reinstall."""
     if request.platform is PushPlatform.ANDROID and request.web_push_keys is None:
         raise InvalidInputError("webPushKeys is required for platform=android", field="webPushKeys")
     push_token = build_push_token(request, member_id)
     get_dependencies().push_sender.validate_token(build_device_token(push_token))
+    if member_id is not None:
+        lock_member(member_id)
     lock_device(request.device_id)
     acquire_transaction_lock(f"push-token:{request.token}")
-    db.session.execute(
-        delete(PushToken).where(
-            (PushToken.device_id == request.device_id) | (PushToken.token == request.token)
-        )
-    )
+    replaced_ids = db.session.scalars(
+        delete(PushToken)
+        .where((PushToken.device_id == request.device_id) | (PushToken.token == request.token))
+        .returning(PushToken.device_id)
+    ).all()
+    if not replaced_ids:
+        consume_rate_limit(NEW_DEVICE_RATE_LIMIT, client_address)
     db.session.add(push_token)
 
 

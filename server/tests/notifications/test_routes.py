@@ -5,15 +5,17 @@ from changeover.core.database import db
 from changeover.core.push import DeviceToken, PushPlatform
 from changeover.notifications.models import PushToken
 from changeover.notifications.queueing import queue_match_notifications
-from changeover.notifications.tokens import unlink_device
+from changeover.notifications.tokens import NEW_DEVICE_RATE_LIMIT, unlink_device
 from tests.factories.members import create_auth_headers
 from tests.factories.notifications import (
     build_match_event,
     build_registration,
+    create_push_token,
     create_subscribed_member,
 )
 from tests.support.concurrency import run_concurrently
 from tests.support.notifications import deliver_match_event, list_sent_tokens, run_delivery
+from tests.support.rate_limits import exhaust_rate_limit
 from tests.support.signing_keys import encode_public_key, generate_signing_key
 
 ANDROID = {"platform": "android", "token": "https://push.example/1"}
@@ -71,12 +73,36 @@ def test_concurrent_registrations_of_one_token_store_one_row(app):
     assert db.session.scalars(select(PushToken.token)).all() == ["ab" * 32]
 
 
+def test_new_devices_are_limited_per_client(client):
+    exhaust_rate_limit(NEW_DEVICE_RATE_LIMIT, "127.0.0.1")
+
+    assert client.put("/push/token", json=build_registration()).status_code == 429
+
+
+def test_renewal_is_not_rate_limited(client):
+    registration = build_registration(deviceId=create_push_token().device_id)
+    exhaust_rate_limit(NEW_DEVICE_RATE_LIMIT, "127.0.0.1")
+
+    assert client.put("/push/token", json=registration).status_code == 204
+
+
 def test_unlinked_device_gets_no_push(client, push_sender):
     member = create_subscribed_member()
     registration = register_device(client, member)
 
     unlink_device(registration["deviceId"], member.id)
     deliver_match_event(is_prominent=True)
+
+    assert push_sender.list_pushes() == []
+
+
+def test_sign_out_drops_pending_push(client, push_sender):
+    member = create_subscribed_member()
+    registration = register_device(client, member)
+    queue_match_notifications(build_match_event())
+
+    unlink_device(registration["deviceId"], member.id)
+    run_delivery()
 
     assert push_sender.list_pushes() == []
 

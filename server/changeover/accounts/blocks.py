@@ -9,7 +9,7 @@ from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
 from changeover.core.errors import InvalidInputError
 from changeover.members.models import Member, MemberBlock
-from changeover.members.service import lock_member
+from changeover.members.service import lock_members
 
 MAX_BLOCK_COUNT = 200
 
@@ -30,9 +30,7 @@ def is_member_blocked(member_id: uuid.UUID, blocked_member_id: uuid.UUID) -> boo
 def create_block(member_id: uuid.UUID, blocked_member_id: uuid.UUID) -> None:
     if member_id == blocked_member_id:
         raise InvalidInputError("You can’t block yourself.")
-    # A fixed lock order keeps two members who block each other from deadlocking.
-    for locked_id in sorted([member_id, blocked_member_id]):
-        lock_member(locked_id)
+    lock_members({member_id, blocked_member_id})
     if is_member_blocked(member_id, blocked_member_id):
         return
     if count_blocks(member_id) >= MAX_BLOCK_COUNT:

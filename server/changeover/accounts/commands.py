@@ -15,6 +15,6 @@ cli = AppGroup("accounts", help="Handle account requests that arrive by email.")
 def delete_account(email: str, erase_content: bool) -> None:
     """Delete the account of the member who signs in with EMAIL."""
     member = load_member_by_email(email)
-    delete_member(member.id, erase_content=erase_content)
+    delete_member(member, erase_content=erase_content)
     db.session.commit()
     click.echo(f"deleted member display_name={member.display_name!r}")

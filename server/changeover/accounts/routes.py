@@ -58,7 +58,7 @@ def export_account() -> AccountExportSchema:
 @blueprint.output({}, status_code=204)
 def delete_account(query: AccountDeletionQuery) -> Response:
     """Delete the account at once and revoke all of its tokens."""
-    delete_member(get_current_member().id, erase_content=query.erase_content)
+    delete_member(get_current_member(), erase_content=query.erase_content)
     db.session.commit()
     return Response(status=HTTPStatus.NO_CONTENT)
 

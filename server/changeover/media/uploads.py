@@ -11,7 +11,7 @@ from flask import current_app, request
 from gevent.util import wrap_errors
 from werkzeug.exceptions import RequestEntityTooLarge
 
-from changeover.auth.sessions import get_optional_member_id
+from changeover.auth.sessions import get_optional_member
 from changeover.core.database import db
 from changeover.core.errors import ApiError, PayloadTooLargeError
 from changeover.core.rate_limits import RateLimit, consume_rate_limit, get_client_address
@@ -47,8 +47,8 @@ def limit_upload(view: Callable[Parameters, Result]) -> Callable[Parameters, Res
 
 
 def consume_upload_limit() -> None:
-    if member_id := get_optional_member_id():
-        consume_rate_limit(MEMBER_UPLOAD_LIMIT, member_id)
+    if member := get_optional_member():
+        consume_rate_limit(MEMBER_UPLOAD_LIMIT, member.rate_limit_key)
     else:
         consume_rate_limit(READER_UPLOAD_LIMIT, get_client_address())
 

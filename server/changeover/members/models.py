@@ -45,6 +45,11 @@ class Member(Base):
     def avatar_url(self) -> str | None:
         return build_media_url(self.avatar_id) if self.avatar_id else None
 
+    @property
+    def rate_limit_key(self) -> str:
+        """Not the id, which deleting the account and signing in again would change."""
+        return self.email
+
     @validates("display_name")
     def update_display_name_key(self, _attribute: str, display_name: str) -> str:
         self.display_name_key = build_display_name_key(display_name)

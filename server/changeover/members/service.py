@@ -19,13 +19,22 @@ def load_member(member_id: uuid.UUID) -> Member:
 
 
 def lock_member(member_id: uuid.UUID) -> Member:
-    """Reload the row and block its update or deletion until the transaction ends."""
-    member = db.session.get(
-        Member, member_id, populate_existing=True, with_for_update={"key_share": True}
-    )
-    if member is None:
+    return lock_members({member_id})[member_id]
+
+
+def lock_members(member_ids: set[uuid.UUID]) -> dict[uuid.UUID, Member]:
+    """Reload the rows and lock them until the transaction ends, in id order to avoid deadlocks."""
+    members = db.session.scalars(
+        select(Member)
+        .where(Member.id.in_(member_ids))
+        .order_by(Member.id)
+        # FOR NO KEY UPDATE does not conflict with inserts of rows that reference the member.
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    ).all()
+    if len(members) < len(member_ids):
         raise NotFoundError(NOT_FOUND_MESSAGE)
-    return member
+    return {member.id: member for member in members}
 
 
 def find_member_by_email(email: str) -> Member | None:

@@ -8,51 +8,52 @@ from changeover.core.errors import ForbiddenError, InvalidInputError
 from changeover.media.avatars import set_avatar
 from changeover.members.display_names import assign_generated_name
 from changeover.members.models import Member
+from changeover.members.service import lock_member
 from changeover.moderation.models import ReportStatus
-from changeover.moderation.reports import close_reports, count_open_reports
+from changeover.moderation.reports import close_reports, has_open_report
 from changeover.moderation.schemas import TargetRequest
-from changeover.moderation.targets import lock_content, lock_profile, lock_target
+from changeover.moderation.targets import lock_content, lock_target
 from changeover.posts.lifecycle import hide_content, restore_content
-from changeover.posts.locks import acquire_shared_community_lock
+from changeover.posts.locks import lock_community_writes
 from changeover.posts.models import Content
 
 MAX_SUSPENSION_YEARS = 10
 
 
 def hide_item(moderator: Member, request: TargetRequest) -> None:
-    acquire_shared_community_lock(moderator)
+    lock_community_writes(moderator)
     content = lock_content(request)
     hide_content(content)
     close_reports(content, ReportStatus.ACTIONED)
 
 
 def restore_item(moderator: Member, request: TargetRequest) -> None:
-    acquire_shared_community_lock(moderator)
+    lock_community_writes(moderator)
     content = lock_content(request)
     restore_content(content)
     close_reports(content, ReportStatus.DISMISSED)
 
 
 def dismiss_reports(moderator: Member, request: TargetRequest) -> None:
-    acquire_shared_community_lock(moderator)
+    lock_community_writes(moderator)
     target = lock_target(request)
     # An item that a moderator hid has no open reports, so only an auto-hidden one is restored.
-    if isinstance(target, Content) and count_open_reports(target) > 0:
+    if isinstance(target, Content) and has_open_report(target):
         restore_content(target)
     close_reports(target, ReportStatus.DISMISSED)
 
 
 def reset_name(moderator: Member, member_id: uuid.UUID) -> Member:
-    acquire_shared_community_lock(moderator)
-    member = lock_profile(member_id)
+    lock_community_writes(moderator)
+    member = lock_member(member_id)
     assign_generated_name(member)
     close_reports(member, ReportStatus.ACTIONED)
     return member
 
 
 def reset_avatar(moderator: Member, member_id: uuid.UUID) -> Member:
-    acquire_shared_community_lock(moderator)
-    member = lock_profile(member_id)
+    lock_community_writes(moderator)
+    member = lock_member(member_id)
     set_avatar(member, None)
     close_reports(member, ReportStatus.ACTIONED)
     return member
@@ -63,8 +64,8 @@ def suspend_member(moderator: Member, member_id: uuid.UUID, end_time: datetime) 
     if not now < end_time <= now + timedelta(days=366 * MAX_SUSPENSION_YEARS):
         message = f"Choose a date in the next {MAX_SUSPENSION_YEARS} years."
         raise InvalidInputError(message, field="until")
-    acquire_shared_community_lock(moderator)
-    member = lock_profile(member_id)
+    lock_community_writes(moderator)
+    member = lock_member(member_id)
     if member.is_moderator:
         raise ForbiddenError("Moderators can’t be suspended.")
     member.suspended_until = end_time.astimezone(UTC)
@@ -73,7 +74,7 @@ def suspend_member(moderator: Member, member_id: uuid.UUID, end_time: datetime) 
 
 
 def lift_suspension(moderator: Member, member_id: uuid.UUID) -> Member:
-    acquire_shared_community_lock(moderator)
-    member = lock_profile(member_id)
+    lock_community_writes(moderator)
+    member = lock_member(member_id)
     member.suspended_until = None
     return member

@@ -16,7 +16,7 @@ from changeover.moderation.models import Report, ReportStatus
 from changeover.moderation.schemas import CreateReportRequest
 from changeover.moderation.targets import Target, TargetNotFoundError
 from changeover.posts.lifecycle import hide_content
-from changeover.posts.locks import acquire_shared_community_lock
+from changeover.posts.locks import lock_community_writes
 from changeover.posts.models import Content, ContentStatus
 from changeover.posts.signals import content_deleted
 
@@ -28,8 +28,8 @@ IS_OPEN = Report.status == ReportStatus.OPEN
 
 
 def create_report(reporter: Member, request: CreateReportRequest) -> Report:
-    acquire_shared_community_lock(reporter)
-    consume_rate_limit(REPORT_RATE_LIMIT, reporter.id)
+    lock_community_writes(reporter)
+    consume_rate_limit(REPORT_RATE_LIMIT, reporter.rate_limit_key)
     target = targets.lock_target(request)
     check_reporter(reporter, target)
     if isinstance(target, Content) and target.status is not ContentStatus.VISIBLE:
@@ -43,7 +43,7 @@ def create_report(reporter: Member, request: CreateReportRequest) -> Report:
         created_at=get_current_time(),
     )
     db.session.add(report)
-    if isinstance(target, Content) and count_open_reports(target) >= AUTO_HIDE_REPORT_COUNT:
+    if isinstance(target, Content) and count_open_reporters(target) >= AUTO_HIDE_REPORT_COUNT:
         hide_content(target)
     return report
 
@@ -62,8 +62,14 @@ def has_target(target: Target) -> ColumnElement[bool]:
     return (Report.target_type == target_type) & (Report.target_id == target_id)
 
 
-def count_open_reports(target: Target) -> int:
-    return db.session.execute(select(func.count()).where(has_target(target), IS_OPEN)).scalar_one()
+def has_open_report(target: Target) -> bool:
+    return db.session.scalars(select(exists().where(has_target(target), IS_OPEN))).one()
+
+
+def count_open_reporters(target: Target) -> int:
+    """Omit deleted accounts, because one email address can register and report repeatedly."""
+    query = select(func.count(Report.reporter_id)).where(has_target(target), IS_OPEN)
+    return db.session.scalars(query).one()
 
 
 def close_reports(target: Target, status: ReportStatus) -> None:

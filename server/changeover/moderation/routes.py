@@ -8,7 +8,7 @@ from changeover.auth.sessions import get_current_member
 from changeover.core.access import AccessLevel, require_access
 from changeover.core.database import db
 from changeover.core.pagination import PageQuery
-from changeover.moderation import actions, queries, reports, targets
+from changeover.moderation import actions, queries, reports
 from changeover.moderation.schemas import (
     CreateReportRequest,
     ModeratedMemberSchema,
@@ -81,14 +81,6 @@ def restore_item(body: TargetRequest) -> Response:
     actions.restore_item(get_current_member(), body)
     db.session.commit()
     return Response(status=HTTPStatus.NO_CONTENT)
-
-
-@blueprint.get("/moderation/members/<uuid:member_id>")
-@require_access(AccessLevel.MODERATOR)
-@blueprint.output(ModeratedMemberSchema)
-def get_moderated_member(member_id: uuid.UUID) -> ModeratedMemberSchema:
-    """Get a member with the suspension that the public profile omits."""
-    return ModeratedMemberSchema.model_validate(targets.get_profile(member_id))
 
 
 @blueprint.delete("/moderation/members/<uuid:member_id>/name")

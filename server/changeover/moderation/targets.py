@@ -8,13 +8,13 @@ from sqlalchemy import select
 from changeover.core.database import db
 from changeover.core.errors import InvalidInputError, NotFoundError
 from changeover.members.models import Member
+from changeover.members.service import lock_member
 from changeover.moderation.models import ReportTargetType, TargetKey
 from changeover.moderation.schemas import TargetRequest, TextSnapshotSchema
 from changeover.posts.comment_queries import select_comments
 from changeover.posts.locks import lock_comment, lock_post
 from changeover.posts.models import Comment, ContentStatus, Post
 from changeover.posts.post_queries import select_posts
-from changeover.reputation.service import lock_members
 
 Target = Post | Comment | Member
 
@@ -36,20 +36,8 @@ def get_target_key(target: Target) -> TargetKey:
 
 def lock_target(request: TargetRequest) -> Target:
     if request.target_type is ReportTargetType.PROFILE:
-        return lock_profile(request.target_id)
+        return lock_member(request.target_id)
     return lock_content(request)
-
-
-def lock_profile(member_id: uuid.UUID) -> Member:
-    lock_members({member_id})
-    return get_profile(member_id)
-
-
-def get_profile(member_id: uuid.UUID) -> Member:
-    member = db.session.get(Member, member_id)
-    if member is None:
-        raise TargetNotFoundError(ReportTargetType.PROFILE)
-    return member
 
 
 def lock_content(request: TargetRequest) -> Post | Comment:

@@ -9,7 +9,7 @@ from changeover.members.models import Member
 from changeover.posts import authorship
 from changeover.posts.events import publish_comment_change
 from changeover.posts.lifecycle import add_comment, erase_comments
-from changeover.posts.locks import acquire_shared_community_lock, lock_comment
+from changeover.posts.locks import lock_comment, lock_community_writes
 from changeover.posts.models import Comment
 from changeover.posts.request_schemas import CreateCommentRequest
 from changeover.posts.visibility import lock_visible_post
@@ -20,11 +20,11 @@ COMMENT_RATE_LIMIT = RateLimit(
 
 
 def create_comment(author: Member, request: CreateCommentRequest) -> Comment:
-    acquire_shared_community_lock(author)
+    lock_community_writes(author)
     if existing_comment := authorship.reserve_content_id(Comment, request.id, author):
         return existing_comment
     authorship.check_rules_accepted(author)
-    consume_rate_limit(COMMENT_RATE_LIMIT, author.id)
+    consume_rate_limit(COMMENT_RATE_LIMIT, author.rate_limit_key)
     post = lock_visible_post(request.post_id, author)
     comment = Comment(
         id=request.id,
@@ -38,7 +38,7 @@ def create_comment(author: Member, request: CreateCommentRequest) -> Comment:
 
 
 def edit_comment(member: Member, comment_id: uuid.UUID, body: str) -> Comment:
-    acquire_shared_community_lock(member)
+    lock_community_writes(member)
     comment = lock_comment(comment_id)
     authorship.check_editable(comment, member, get_current_time())
     if comment.body != body:
@@ -49,7 +49,7 @@ def edit_comment(member: Member, comment_id: uuid.UUID, body: str) -> Comment:
 
 
 def delete_comment(member: Member, comment_id: uuid.UUID) -> None:
-    acquire_shared_community_lock(member)
+    lock_community_writes(member)
     comment = lock_comment(comment_id)
     authorship.check_author(comment, member)
     erase_comments([comment])

@@ -3,11 +3,12 @@
 import uuid
 from collections.abc import Sequence
 
-from sqlalchemy import Select, delete, func, select, update
+from sqlalchemy import Select, delete, func, select, union, update
 from sqlalchemy.orm import selectinload
 
 from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
+from changeover.members.service import lock_members
 from changeover.posts.export_schemas import PostsExportSchema
 from changeover.posts.lifecycle import erase_comments, erase_posts
 from changeover.posts.models import (
@@ -49,16 +50,26 @@ def export_member_data(member_id: uuid.UUID) -> PostsExportSchema:
 
 
 def delete_member_data(member_id: uuid.UUID, *, erase_content: bool) -> None:
-    """The caller holds the exclusive community lock and then deletes the member's row.
-
-    Foreign keys anonymize the remaining posts and comments, and the votes in closed polls.
-    """
+    """Foreign keys anonymize the remaining posts and comments, and the votes in closed polls."""
+    lock_related_posts(member_id)
     remove_upvotes(member_id)
     remove_open_poll_votes(member_id)
     if erase_content:
         query = select_undeleted_content(Comment, member_id).options(selectinload(Comment.post))
         erase_comments(db.session.scalars(query).all())
         erase_posts(load_posts(member_id))
+
+
+def lock_related_posts(member_id: uuid.UUID) -> None:
+    """The caller holds the member's community lock, so this set of posts cannot grow."""
+    post_ids = union(
+        select(Post.id).filter_by(author_id=member_id),
+        select(Comment.post_id).filter_by(author_id=member_id),
+        select(PollVote.post_id).filter_by(member_id=member_id),
+        select(Upvote.post_id).filter_by(member_id=member_id),
+    )
+    query = select(Post.id).where(Post.id.in_(post_ids)).order_by(Post.id)
+    db.session.execute(query.with_for_update())
 
 
 def select_undeleted_content(
@@ -77,8 +88,10 @@ def load_posts(member_id: uuid.UUID) -> Sequence[Post]:
 
 
 def remove_upvotes(member_id: uuid.UUID) -> None:
-    posts = db.session.scalars(select(Post).join(Upvote).where(Upvote.member_id == member_id))
-    adjust_scores(list(posts), -1)
+    posts = list(db.session.scalars(select(Post).join(Upvote).where(Upvote.member_id == member_id)))
+    # The deletion changes the member's row later, so it must be in the same ordered lock.
+    lock_members({member_id, *(post.author_id for post in posts if post.author_id)})
+    adjust_scores(posts, -1)
     db.session.execute(delete(Upvote).filter_by(member_id=member_id))
 
 

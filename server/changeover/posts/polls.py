@@ -9,7 +9,7 @@ from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
 from changeover.core.errors import ConflictError, InvalidInputError
 from changeover.members.models import Member
-from changeover.posts.locks import acquire_shared_community_lock
+from changeover.posts.locks import lock_community_writes
 from changeover.posts.models import PollOption, PollVote, Post, PostType
 from changeover.posts.visibility import lock_visible_post
 
@@ -32,7 +32,7 @@ def replace_poll_options(post: Post, texts: list[str]) -> None:
 
 def cast_vote(member: Member, post_id: uuid.UUID, option_id: uuid.UUID) -> Post:
     """Record the member's one vote, or move it to `option_id`."""
-    acquire_shared_community_lock(member)
+    lock_community_writes(member)
     post = lock_visible_post(post_id, member)
     options = {option.id: option for option in post.poll_options}
     if option_id not in options:

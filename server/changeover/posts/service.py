@@ -12,7 +12,7 @@ from changeover.media.service import attach_media
 from changeover.members.models import Member
 from changeover.posts import authorship
 from changeover.posts.lifecycle import add_post, erase_posts
-from changeover.posts.locks import acquire_shared_community_lock, lock_post
+from changeover.posts.locks import lock_community_writes, lock_post
 from changeover.posts.models import Post
 from changeover.posts.polls import build_poll_options, replace_poll_options
 from changeover.posts.request_schemas import CreatePostRequest, EditPostRequest
@@ -21,11 +21,11 @@ POST_RATE_LIMIT = RateLimit("post", 5, timedelta(days=1), "You’ve reached the 
 
 
 def create_post(author: Member, request: CreatePostRequest) -> Post:
-    acquire_shared_community_lock(author)
+    lock_community_writes(author)
     if existing_post := authorship.reserve_content_id(Post, request.id, author):
         return existing_post
     authorship.check_rules_accepted(author)
-    consume_rate_limit(POST_RATE_LIMIT, author.id)
+    consume_rate_limit(POST_RATE_LIMIT, author.rate_limit_key)
     if request.linked_article_id is not None:
         lock_linked_article(request.linked_article_id)
     post = Post(
@@ -44,7 +44,7 @@ def create_post(author: Member, request: CreatePostRequest) -> Post:
 
 
 def edit_post(member: Member, post_id: uuid.UUID, request: EditPostRequest) -> Post:
-    acquire_shared_community_lock(member)
+    lock_community_writes(member)
     post = lock_post(post_id)
     authorship.check_editable(post, member, get_current_time())
     previous_values = get_editable_values(post)
@@ -62,7 +62,7 @@ def edit_post(member: Member, post_id: uuid.UUID, request: EditPostRequest) -> P
 
 
 def delete_post(member: Member, post_id: uuid.UUID) -> None:
-    acquire_shared_community_lock(member)
+    lock_community_writes(member)
     post = lock_post(post_id)
     authorship.check_author(post, member)
     erase_posts([post])

@@ -7,7 +7,7 @@ from changeover.core.dependencies import get_current_time
 from changeover.core.errors import ForbiddenError
 from changeover.members.models import Member
 from changeover.posts.lifecycle import build_reputation_change
-from changeover.posts.locks import acquire_shared_community_lock
+from changeover.posts.locks import lock_community_writes
 from changeover.posts.models import Post, Upvote
 from changeover.posts.visibility import lock_visible_post
 from changeover.reputation.models import ReputationReason
@@ -15,7 +15,7 @@ from changeover.reputation.service import apply_reputation_changes
 
 
 def add_upvote(member: Member, post_id: uuid.UUID) -> Post:
-    acquire_shared_community_lock(member)
+    lock_community_writes(member)
     post = lock_visible_post(post_id, member)
     if post.is_authored_by(member):
         raise ForbiddenError("You can’t upvote your own post.")
@@ -26,7 +26,7 @@ def add_upvote(member: Member, post_id: uuid.UUID) -> Post:
 
 
 def withdraw_upvote(member: Member, post_id: uuid.UUID) -> Post:
-    acquire_shared_community_lock(member)
+    lock_community_writes(member)
     post = lock_visible_post(post_id, member)
     if upvote := db.session.get(Upvote, (member.id, post.id)):
         db.session.delete(upvote)

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from apiflask import APIBlueprint
 
-from changeover.auth.sessions import get_optional_member
+from changeover.auth.sessions import get_optional_member_id
 from changeover.core.access import AccessLevel, require_access
 from changeover.core.database import db
 from changeover.core.rate_limits import RateLimit, consume_rate_limit, get_client_address
@@ -12,7 +12,7 @@ from changeover.purchases.schemas import PurchaseVerificationSchema, VerifyPurch
 
 # The route needs no account, and each call uses the store's API quota.
 VERIFICATION_RATE_LIMIT = RateLimit(
-    "purchase-verification", 60, timedelta(minutes=1), "Too many purchase checks."
+    "purchase_verification", 60, timedelta(minutes=1), "Too many purchase checks."
 )
 
 blueprint = APIBlueprint("purchases", __name__)
@@ -24,14 +24,14 @@ blueprint = APIBlueprint("purchases", __name__)
 @blueprint.output(PurchaseVerificationSchema)
 def verify_purchase(body: VerifyPurchaseRequest) -> PurchaseVerificationSchema:
     """Verify or restore ad removal. An invalid receipt gets 422, and a store outage 503."""
-    member = get_optional_member()
+    member_id = get_optional_member_id()
     consume_rate_limit(VERIFICATION_RATE_LIMIT, get_client_address())
     # Also returns the connection to the pool, which a slow store would otherwise exhaust.
     db.session.commit()
     transaction = service.verify_receipt(body.store, body.receipt)
-    purchase = service.record_purchase(body.store, transaction, member.id if member else None)
+    purchase = service.record_purchase(body.store, transaction, member_id)
     is_ad_free = (
-        service.is_ad_free(member.id) if member else purchase.status is PurchaseStatus.ACTIVE
+        service.is_ad_free(member_id) if member_id else purchase.status is PurchaseStatus.ACTIVE
     )
     db.session.commit()
     return PurchaseVerificationSchema(status=purchase.status, ad_free=is_ad_free)

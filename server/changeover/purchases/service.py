@@ -15,6 +15,7 @@ from changeover.core.receipts import (
     StoreTransaction,
     StoreUnavailableError,
 )
+from changeover.members.service import lock_member
 from changeover.purchases.models import Purchase
 
 STORE_NAMES = {PurchaseStore.APP_STORE: "the App Store", PurchaseStore.GOOGLE_PLAY: "Google Play"}
@@ -44,6 +45,8 @@ def record_purchase(
     store: PurchaseStore, transaction: StoreTransaction, member_id: uuid.UUID | None
 ) -> Purchase:
     """Store the verdict. A member takes over the purchase; a signed-out reader leaves its link."""
+    if member_id is not None:
+        lock_member(member_id)
     acquire_transaction_lock(f"purchase:{store}:{transaction.id}")
     purchase = db.session.get(Purchase, (store, transaction.id))
     if purchase is None:

@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
 from changeover.members.models import Member
+from changeover.members.service import lock_members
 from changeover.reputation.badges import grant_badges
 from changeover.reputation.models import ReputationEvent, ReputationReason
 
@@ -36,18 +37,6 @@ def apply_reputation_changes(*changes: ReputationChange) -> None:
     for change in changes:
         if change.member_id is not None and change.quantity != 0:
             append_event(members[change.member_id], change)
-
-
-def lock_members(member_ids: set[uuid.UUID]) -> dict[uuid.UUID, Member]:
-    members = db.session.scalars(
-        select(Member)
-        .where(Member.id.in_(member_ids))
-        .order_by(Member.id)
-        # FOR NO KEY UPDATE does not conflict with inserts of rows that reference the member.
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return {member.id: member for member in members}
 
 
 def append_event(member: Member, change: ReputationChange) -> None:

@@ -8,9 +8,9 @@ from changeover.articles.service import NOT_FOUND_MESSAGE, add_article_topic, ge
 from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
 from changeover.core.errors import ConflictError, InvalidInputError, NotFoundError
-from changeover.core.rate_limits import RateLimit, consume_rate_limit, refund_rate_limit
+from changeover.core.rate_limits import RateLimit, consume_rate_limit
 from changeover.members.models import Member
-from changeover.posts.locks import acquire_shared_community_lock
+from changeover.posts.locks import lock_community_writes
 from changeover.reputation.models import ReputationReason
 from changeover.reputation.service import ReputationChange, apply_reputation_changes
 from changeover.tags.models import ArticleTag
@@ -23,15 +23,15 @@ TAG_RATE_LIMIT = RateLimit("tag", 30, timedelta(days=1), "You’ve reached the d
 
 def apply_tag(member: Member, article_id: uuid.UUID, topic_id: str) -> None:
     """Applying the same tag again changes nothing."""
-    acquire_shared_community_lock(member)
-    consume_rate_limit(TAG_RATE_LIMIT, member.id)
+    lock_community_writes(member)
     article = lock_article(article_id)
     query = select(ArticleTag).filter_by(article_id=article.id, topic_id=topic_id)
-    existing_tags = db.session.scalars(query).all()
+    # Locked, because an account deletion removes pending tags without locking their articles.
+    existing_tags = db.session.scalars(query.with_for_update()).all()
     if any(tag.member_id == member.id for tag in existing_tags):
-        refund_rate_limit(TAG_RATE_LIMIT, member.id)
         return
 
+    consume_rate_limit(TAG_RATE_LIMIT, member.rate_limit_key)
     topic = get_taggable_topic(article, topic_id)
     tag = ArticleTag(
         article_id=article.id, topic_id=topic.id, member_id=member.id, created_at=get_current_time()

@@ -71,7 +71,7 @@ def test_refused_uploads_count_toward_reader_limit(client):
 
 def test_member_uploads_are_limited(client):
     member = create_member()
-    exhaust_rate_limit(MEMBER_UPLOAD_LIMIT, member.id)
+    exhaust_rate_limit(MEMBER_UPLOAD_LIMIT, member.rate_limit_key)
 
     assert upload_file(client, encode_image(), create_auth_headers(member)).status_code == 429
 

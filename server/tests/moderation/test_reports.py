@@ -1,6 +1,7 @@
 import pytest
 
 from changeover.moderation.models import Report
+from changeover.moderation.reports import REPORT_RATE_LIMIT
 from changeover.posts.models import ContentStatus
 from tests.factories.members import create_member
 from tests.factories.posts import create_comment, create_post
@@ -12,7 +13,9 @@ from tests.support.community import (
     send_decision,
     send_report,
     send_reports,
+    send_request,
 )
+from tests.support.rate_limits import exhaust_rate_limit
 
 
 def test_third_report_moves_post_from_feed_to_queue(client):
@@ -61,6 +64,24 @@ def test_dismissed_reports_do_not_count_toward_auto_hide(client):
     send_reports(client, post, 2)
 
     assert post.status is ContentStatus.VISIBLE
+
+
+def test_reports_of_deleted_accounts_do_not_count_toward_auto_hide(client):
+    post = create_post()
+
+    for _ in range(3):
+        reporter = create_member(email="kim@example.com")
+        send_report(client, post, reporter)
+        send_request(client, reporter, "DELETE", "/me")
+
+    assert (count_rows(Report), post.status) == (3, ContentStatus.VISIBLE)
+
+
+def test_reports_are_limited_per_day(client):
+    reporter = create_member()
+    exhaust_rate_limit(REPORT_RATE_LIMIT, reporter.rate_limit_key)
+
+    assert send_report(client, create_post(), reporter).status_code == 429
 
 
 def test_member_cannot_report_own_post_or_profile(client):

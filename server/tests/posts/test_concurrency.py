@@ -110,11 +110,11 @@ def test_reports_hide_and_penalize_once(send_concurrently):
 
 def test_moderators_penalize_and_refund_once(send_concurrently):
     post = create_post(create_member(reputation=50))
-    moderator, body = create_moderator(), build_target_body(post)
+    moderators, body = [create_moderator() for _ in range(4)], build_target_body(post)
 
-    send_concurrently([(moderator, "POST", "/moderation/hide", body)] * 4)
+    send_concurrently([(member, "POST", "/moderation/hide", body) for member in moderators])
     assert post.author.reputation == 45
-    send_concurrently([(moderator, "POST", "/moderation/restore", body)] * 4)
+    send_concurrently([(member, "POST", "/moderation/restore", body) for member in moderators])
     assert post.author.reputation == 55
 
 

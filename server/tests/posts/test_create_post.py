@@ -130,3 +130,14 @@ def test_deleted_posts_count_toward_daily_limit(client, send_post, author):
         send_request(client, author, "DELETE", f"/posts/{send_post().json['id']}")
 
     assert send_post().status_code == 429
+
+
+def test_account_deletion_does_not_reset_daily_limit(client, send_post, author):
+    email = author.email
+    for _ in range(5):
+        send_post()
+
+    send_request(client, author, "DELETE", "/me")
+
+    response = send_request(client, create_member(email=email), "POST", "/posts", STORY_BODY)
+    assert response.status_code == 429

@@ -2,19 +2,15 @@ from datetime import timedelta
 
 import pytest
 
-from changeover.core.database import db
-from changeover.posts.member_data import delete_member_data, export_member_data
+from changeover.posts.member_data import export_member_data
 from tests.factories.members import create_member
 from tests.factories.posts import create_comment, create_poll, create_post
-from tests.support.community import list_items, send_upvote, send_vote
+from tests.support.community import list_items, send_request, send_upvote, send_vote
 from tests.support.community_invariants import assert_counters_equal_rows
 
 
-def delete_member(member, *, erase_content=False):
-    delete_member_data(member.id, erase_content=erase_content)
-    db.session.delete(member)
-    db.session.commit()
-    db.session.expire_all()
+def delete_account(client, member, *, erase_content=False):
+    send_request(client, member, "DELETE", f"/me?eraseContent={erase_content}")
 
 
 def test_export_holds_only_own_records(client):
@@ -30,7 +26,7 @@ def test_export_holds_only_own_records(client):
 
 
 def test_deletion_anonymizes_content(client):
-    delete_member(create_post(title="Kept title").author)
+    delete_account(client, create_post(title="Kept title").author)
 
     [post] = list_items(client, "/posts", create_member())
     assert (post["title"], post["author"]) == ("Kept title", None)
@@ -40,7 +36,7 @@ def test_deletion_can_erase_content(client):
     post = create_comment().post
     create_comment(post, post.author)
 
-    delete_member(post.author, erase_content=True)
+    delete_account(client, post.author, erase_content=True)
 
     [item] = list_items(client, "/posts")
     assert (item["title"], item["commentCount"]) == ("[removed]", 1)
@@ -50,7 +46,7 @@ def test_deletion_withdraws_upvotes(client):
     post, voter = create_post(), create_member()
     send_upvote(client, post, voter)
 
-    delete_member(voter)
+    delete_account(client, voter)
 
     assert (post.score, post.author.reputation) == (0, 5)
 
@@ -61,7 +57,7 @@ def test_deletion_keeps_vote_only_in_closed_poll(client, clock, age_days, expect
     send_vote(client, poll, 0, voter)
     clock.advance_time(timedelta(days=age_days))
 
-    delete_member(voter)
+    delete_account(client, voter)
 
     assert poll.poll_vote_count == expected_vote_count
     assert_counters_equal_rows()

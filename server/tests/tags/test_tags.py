@@ -2,12 +2,15 @@ import uuid
 
 import pytest
 
+from changeover.core.rate_limits import refund_rate_limit
 from changeover.tags.member_data import delete_member_data
 from changeover.tags.models import ArticleTag
+from changeover.tags.service import TAG_RATE_LIMIT
 from tests.factories.articles import create_article
 from tests.factories.members import create_member
 from tests.factories.topics import create_topic
 from tests.support.community import count_rows, list_items, send_request
+from tests.support.rate_limits import exhaust_rate_limit
 
 
 @pytest.fixture
@@ -57,6 +60,21 @@ def test_existing_topic_cannot_be_tagged(send_tag, article):
     article.topic_ids = ["coco-gauff"]
 
     assert send_tag(create_member()).status_code == 409
+
+
+def test_tags_are_limited_per_day(send_tag):
+    member = create_member()
+    exhaust_rate_limit(TAG_RATE_LIMIT, member.rate_limit_key)
+
+    assert send_tag(member).status_code == 429
+
+
+def test_retry_of_last_daily_tag_is_not_rate_limited(send_tag):
+    member = create_member()
+    exhaust_rate_limit(TAG_RATE_LIMIT, member.rate_limit_key)
+    refund_rate_limit(TAG_RATE_LIMIT, member.rate_limit_key)
+
+    assert [send_tag(member).status_code for _ in range(2)] == [200, 200]
 
 
 def test_unknown_topic_is_refused(send_tag):

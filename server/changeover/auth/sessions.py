@@ -4,11 +4,13 @@ import uuid
 from datetime import timedelta
 from typing import Any
 
+import jwt
 from flask import Flask, Response
 from flask_jwt_extended import JWTManager, create_access_token, get_current_user, get_jwt_identity
 from sqlalchemy import delete, select
 
 from changeover.auth.models import AuthSession
+from changeover.core.config import get_settings
 from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
 from changeover.core.error_handlers import handle_api_error
@@ -53,11 +55,17 @@ def get_optional_member_id() -> uuid.UUID | None:
 
 def register_token_loaders(app: Flask) -> None:
     manager = JWTManager(app)
+    manager.encode_key_loader(load_token_key)
+    manager.decode_key_loader(load_token_key)
     manager.user_lookup_loader(load_session_member)
     manager.expired_token_loader(reject_token)
     manager.invalid_token_loader(reject_token)
     manager.unauthorized_loader(reject_token)
     manager.user_lookup_error_loader(reject_token)
+
+
+def load_token_key(*_details: object) -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), "HS256")
 
 
 def load_session_member(_header: dict[str, Any], claims: dict[str, Any]) -> Member | None:

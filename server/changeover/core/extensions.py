@@ -2,7 +2,6 @@
 
 from pathlib import Path
 
-import jwt
 from apiflask import APIFlask
 from flask_compress import Compress
 from flask_migrate import Migrate
@@ -40,7 +39,6 @@ def configure_database(app: APIFlask, settings: Settings) -> None:
 
 
 def configure_http(app: APIFlask, settings: Settings) -> None:
-    app.config["JWT_SECRET_KEY"] = jwt.Key.load(settings.secret_key.get_secret_value(), "HS256")
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
     app.request_class = JsonRequest
     app.url_map.converters["slug"] = SlugConverter

@@ -21,7 +21,6 @@ def create_services_app(api_app: Flask, state: ServicesState) -> APIFlask:
     app.extensions["settings"] = api_app.extensions["settings"]
     app.extensions["dependencies"] = api_app.extensions["dependencies"]
     app.extensions["services_state"] = state
-    app.secret_key = api_app.secret_key
     configure_database(app, app.extensions["settings"])
     register_error_handlers(app)
     register_token_loaders(app)

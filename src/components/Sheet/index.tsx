@@ -93,7 +93,10 @@ export function Sheet({label, isVisible, onClose, children}: SheetProps) {
           aria-modal
           aria-label={label}
           onAccessibilityEscape={onClose}
-          style={{paddingBottom: insets.bottom + spacing.lg}}>
+          style={[
+            {paddingBottom: insets.bottom + spacing.lg},
+            !isVisible && styles.closing,
+          ]}>
           {children}
         </View>
       </BottomSheetScrollView>

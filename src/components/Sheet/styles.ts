@@ -9,6 +9,8 @@ export const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.sheet,
   },
+  // The second tap of a double tap would repeat or reverse the action that closed the sheet.
+  closing: {pointerEvents: 'none'},
   handle: {
     width: 40,
     height: 4,

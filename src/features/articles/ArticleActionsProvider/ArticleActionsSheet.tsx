@@ -31,11 +31,8 @@ export function ArticleActionsSheet({
   const isItemSaved = isSaved(item.id);
 
   function closeAndRun(action: () => void): void {
-    // A second tap can arrive while the sheet closes, and would reverse the first.
-    if (isVisible) {
-      onClose();
-      action();
-    }
+    onClose();
+    action();
   }
 
   return (

@@ -91,6 +91,19 @@ describe('Following', () => {
     });
   });
 
+  test('a double tap on Block does not unblock the topic', async () => {
+    const {user, store} = await renderSection(
+      'following',
+      createFollowActions(BETTING),
+    );
+    await user.press(await findButton('More options for Betting'));
+
+    await user.press(await findButton('Block'));
+    await user.press(await findButton('Unblock'));
+
+    expect(store.getState().preferences.blockedTopicIds).toEqual(['betting']);
+  });
+
   test('the empty state leads to Discover', async () => {
     const {user} = await renderSection('following');
 

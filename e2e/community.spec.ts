@@ -9,7 +9,6 @@ import {
   selectPostAction,
   submitReport,
   uploadArtwork,
-  waitForStoredText,
   voteForFirstOption,
 } from './support/posts';
 import {expect, test} from './support/test';
@@ -72,9 +71,9 @@ test('acceptance 10: in airplane mode, cached articles show and the comment box 
     await scrollToPost(page, post.title);
     await page.getByRole('button', {name: post.title}).click();
   }
-  await waitForStoredText(page, 'articleCache', article.id);
+  await phone.waitUntilStored('articleCache', article.id);
   await openPost();
-  await waitForStoredText(page, 'postCache', comment.id);
+  await phone.waitUntilStored('postCache', comment.id);
 
   await phone.setOffline(true);
   await phone.restart();

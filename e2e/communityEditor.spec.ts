@@ -17,7 +17,6 @@ import {
   openEditor,
   selectPostAction,
   submitPost,
-  waitForStoredText,
 } from './support/posts';
 import {findStatistic} from './support/profile';
 import {expect, test} from './support/test';
@@ -44,7 +43,7 @@ test('acceptance 6: Compose prompts a reader to sign in, and the draft is kept',
     await api.post('/auth/sign-out', {headers: member.headers, data: {}});
     await submitPost(page);
     await expect(findField(page, 'Email')).toBeVisible();
-    await waitForStoredText(page, 'drafts', title);
+    await phone.waitUntilStored('drafts', title);
     await phone.restart();
   });
 
@@ -139,7 +138,7 @@ test('a story and its photos survive a failed upload and a restart', async ({
   await submitPost(page);
   await expect(page.getByText('A photo didn’t upload.')).toBeVisible();
 
-  await waitForStoredText(page, 'drafts', title);
+  await phone.waitUntilStored('drafts', title);
   await phone.restoreRequests();
   await phone.restart();
   await openEditor(phone);

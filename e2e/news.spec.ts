@@ -11,8 +11,6 @@ import {
   readHeadlines,
   scrollFeed,
   scrollToCard,
-  setForeground,
-  waitUntilStored,
 } from './support/newsFeed';
 import {completeOnboarding} from './support/onboarding';
 import {expect, test} from './support/test';
@@ -126,7 +124,7 @@ test('acceptance 10: cached articles show and open under the Offline banner', as
 }) => {
   const article = (await fetchFeed(api))[0]!;
   await phone.launch();
-  await waitUntilStored(page, 'articleCache', article.id);
+  await phone.waitUntilStored('articleCache', article.id);
 
   await phone.setOffline(true);
   await phone.restart();
@@ -153,8 +151,8 @@ test('Full Coverage opens offline after it has been read', async ({
   await phone.launch();
   await openFullCoverage(page, article);
   await expect(page.getByText(/^3 articles/)).toBeVisible();
-  await setForeground(page, false);
-  await waitUntilStored(page, 'articleCache', otherArticle.id);
+  await phone.setForeground(false);
+  await phone.waitUntilStored('articleCache', otherArticle.id);
 
   await phone.setOffline(true);
   await phone.restart();
@@ -242,7 +240,7 @@ test('a saved story opens signed out and offline after a restart', async ({
   const link = `changeover://article/${article.id}`;
   await phone.launch({link});
   await getButton(page, 'Save for later').click();
-  await waitUntilStored(page, 'savedArticles', article.id);
+  await phone.waitUntilStored('savedArticles', article.id);
 
   await phone.setOffline(true);
   await phone.restart();
@@ -257,7 +255,7 @@ test('follows and blocks survive a restart', async ({phone, page, api}) => {
   await phone.launch({isFirstRun: true});
   await completeOnboarding(page, ['Wimbledon']);
   await selectAction(page, article, 'Block source');
-  await waitUntilStored(page, 'preferences', article.sourceId);
+  await phone.waitUntilStored('preferences', article.sourceId);
 
   await phone.restart();
 

@@ -1,5 +1,5 @@
 import {createMember, launchSignedIn, openFromProfile} from './support/members';
-import {fetchFeed, getCard, waitUntilStored} from './support/newsFeed';
+import {fetchFeed, getCard} from './support/newsFeed';
 import {
   createComment,
   createPost,
@@ -128,7 +128,7 @@ test('Profile lists a saved story while signed out and offline', async ({
   const article = (await fetchFeed(api)).at(-1)!;
   await phone.launch({link: `changeover://article/${article.id}`});
   await page.getByRole('button', {name: 'Save for later'}).click();
-  await waitUntilStored(page, 'savedArticles', article.id);
+  await phone.waitUntilStored('savedArticles', article.id);
   await phone.setOffline(true);
   await phone.restart();
 

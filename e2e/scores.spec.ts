@@ -7,7 +7,6 @@ import {
   startMatch,
   updateMatch,
 } from './support/matches';
-import {waitUntilStored} from './support/newsFeed';
 import {interceptSocket} from './support/socket';
 import {expect, test} from './support/test';
 
@@ -130,7 +129,7 @@ test('the last scores open offline', async ({phone, page, devServices}) => {
   await updateMatch(devServices, match, {...NEW_SCORE, court});
   await expect(row).toHaveAccessibleName(/5–2/);
   await phone.setOffline(true);
-  await waitUntilStored(page, 'scoreCache', court);
+  await phone.waitUntilStored('scoreCache', court);
 
   await phone.restart();
   await phone.openTab('Scores');

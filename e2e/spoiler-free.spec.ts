@@ -4,7 +4,6 @@ import {
   getMatchRow,
   openFollowedScores,
 } from './support/matches';
-import {waitUntilStored} from './support/newsFeed';
 import {expect, test} from './support/test';
 
 test('the switch masks results, and a tap reveals one', async ({
@@ -40,7 +39,7 @@ test('the mode survives a restart, on Home and in Match detail', async ({
   const match = await createMatch(devServices);
   await openFollowedScores(phone, [match]);
   await page.getByRole('switch', {name: 'Spoiler-free mode'}).click();
-  await waitUntilStored(page, 'settings', '"isSpoilerFree":"true"');
+  await phone.waitUntilStored('settings', '"isSpoilerFree":"true"');
 
   await phone.restart();
 

@@ -1,13 +1,7 @@
 import type {Page} from '@playwright/test';
 import type {SourceList} from '../../src/data/api/generated/client';
 import {captureScreen} from '../support/captureScreen';
-import {
-  fetchFeed,
-  getCard,
-  getCards,
-  scrollToCard,
-  waitUntilStored,
-} from '../support/newsFeed';
+import {fetchFeed, getCard, getCards, scrollToCard} from '../support/newsFeed';
 import {expect, test} from '../support/test';
 
 const state = {
@@ -75,7 +69,7 @@ test('home states', async ({phone, page}) => {
 
   await phone.restoreRequests();
   await pressButton(page, 'Refresh');
-  await waitUntilStored(page, 'articleCache', 'clusterId');
+  await phone.waitUntilStored('articleCache', 'clusterId');
   await phone.setError('/feed');
   await phone.restart();
   await captureWithText(page, 'Can’t update', 'news-feed-outdated');
@@ -113,7 +107,7 @@ test('article states', async ({phone, page, api}) => {
   const openArticle = (index: number) =>
     phone.openLink(`changeover://article/${articles.at(index)!.id}`);
   await phone.launch();
-  await waitUntilStored(page, 'articleCache', 'clusterId');
+  await phone.waitUntilStored('articleCache', 'clusterId');
 
   await phone.setPending('/articles/*');
   await openArticle(-1);

@@ -1,4 +1,5 @@
-import type {Locator, Page, Route} from '@playwright/test';
+import {expect, type Locator, type Page, type Route} from '@playwright/test';
+import {TOKEN_STORAGE_KEY} from '../../dev/preview/fakes/tokenStorage';
 import {PREVIEW_URL} from './environment';
 
 const LONG_PRESS_DURATION_MS = 800;
@@ -44,7 +45,7 @@ export class Phone {
       serializeSlice(fields),
     ]);
     if (token) {
-      items.push(['preview:keychain', token]);
+      items.push([TOKEN_STORAGE_KEY, token]);
     }
     // The script also runs at each restart, which must keep what the app has stored since.
     await this.page.addInitScript(initialItems => {
@@ -60,6 +61,32 @@ export class Phone {
 
   async restart() {
     await this.page.reload();
+  }
+
+  /** Waits until the persisted slice `sliceName` contains `text`, so that a restart keeps it. */
+  async waitUntilStored(sliceName: string, text: string) {
+    await expect
+      .poll(() =>
+        this.page.evaluate(
+          key => localStorage.getItem(key) ?? '',
+          `persist:${sliceName}`,
+        ),
+      )
+      .toContain(text);
+  }
+
+  /** Moves the app to the background or back, as `AppState` reports it in a browser. */
+  async setForeground(isForeground: boolean) {
+    await this.page.evaluate(
+      value => {
+        Object.defineProperty(document, 'visibilityState', {
+          value,
+          configurable: true,
+        });
+        document.dispatchEvent(new Event('visibilitychange'));
+      },
+      isForeground ? 'visible' : 'hidden',
+    );
   }
 
   /** Erases the app's data and launches it. The store account keeps its purchase. */

@@ -65,29 +65,3 @@ export async function scrollToCard(page: Page, article: Article) {
   await getCard(page, article).scrollIntoViewIfNeeded();
   return steps;
 }
-
-/** Moves the app to the background or back, as `AppState` reports it in a browser. */
-export async function setForeground(page: Page, isForeground: boolean) {
-  await page.evaluate(
-    value => {
-      Object.defineProperty(document, 'visibilityState', {
-        value,
-        configurable: true,
-      });
-      document.dispatchEvent(new Event('visibilitychange'));
-    },
-    isForeground ? 'visible' : 'hidden',
-  );
-}
-
-export async function waitUntilStored(
-  page: Page,
-  sliceName: string,
-  text: string,
-) {
-  await expect
-    .poll(() =>
-      page.evaluate(name => localStorage.getItem(`persist:${name}`), sliceName),
-    )
-    .toContain(text);
-}

@@ -122,22 +122,6 @@ export async function submitPost(page: Page) {
   await page.getByRole('button', {name: 'Post', exact: true}).click();
 }
 
-/** Waits until the persisted slice `sliceName` contains `text`, so that a restart keeps it. */
-export async function waitForStoredText(
-  page: Page,
-  sliceName: string,
-  text: string,
-) {
-  await expect
-    .poll(() =>
-      page.evaluate(
-        key => localStorage.getItem(key) ?? '',
-        `persist:${sliceName}`,
-      ),
-    )
-    .toContain(text);
-}
-
 export async function voteForFirstOption(
   api: APIRequestContext,
   voter: TestMember,

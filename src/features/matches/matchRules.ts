@@ -22,30 +22,14 @@ export function hasResult(match: Match): boolean {
   return match.status !== 'scheduled' && !isInPlay(match);
 }
 
-export function hasFollowedPlayer(
-  match: Match,
-  followedTopicIds: string[],
-): boolean {
+/** Whether one of the players of `match` is in `topicIds`. */
+export function hasAnyPlayer(match: Match, topicIds: string[]): boolean {
   return [...match.sideA.players, ...match.sideB.players].some(player =>
-    followedTopicIds.includes(player.topicId),
+    topicIds.includes(player.topicId),
   );
 }
 
 /** Returns the server time after which a live match is "Delayed", in epoch milliseconds. */
 export function getDelayDeadline(match: Match): number {
   return Date.parse(match.updatedAt) + DELAY_THRESHOLD_MS;
-}
-
-/** Removes everything that tells how the match went, a retirement or walkover included. */
-export function maskMatch(match: Match): Match {
-  return {
-    ...match,
-    ...(hasResult(match) && {status: 'finished', statusNote: null}),
-    sets: [],
-    setWinners: [],
-    gamePoints: null,
-    pointLabel: null,
-    server: 'none',
-    winner: 'none',
-  };
 }

@@ -7,7 +7,8 @@ import {translate} from 'i18n';
 import {formatClockTime, formatTimeAgo} from 'utils/dates';
 import {describeMatch} from './describeMatch';
 import {formatStartDay, formatStartTime} from './labels';
-import {getDelayDeadline, hasResult, maskMatch} from './matchRules';
+import {getDelayDeadline, hasResult} from './matchRules';
+import {maskMatch} from './spoilerRules';
 import {useIsMatchDelayed} from './useIsMatchDelayed';
 import {useSpoilerMask} from './useSpoilerMask';
 

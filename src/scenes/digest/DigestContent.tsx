@@ -6,15 +6,12 @@ import {Text} from 'components/Text';
 import type {Digest} from 'data/api/generated/client';
 import {ArticleRows} from 'features/articles/ArticleRows';
 import {MatchRows} from 'features/matches/MatchRows';
+import {hasEarlierResult} from 'features/matches/spoilerRules';
 import {VideoCards} from 'features/videos/VideoCards';
 import {translate} from 'i18n';
 import {DigestFooter} from './DigestFooter';
 import {DigestHeader} from './DigestHeader';
-import {
-  hasEarlierResult,
-  listSections,
-  type DigestSectionName,
-} from './digestRules';
+import {listSections, type DigestSectionName} from './digestRules';
 import {styles} from './styles';
 
 const ICONS: Record<DigestSectionName, IconName> = {

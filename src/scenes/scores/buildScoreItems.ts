@@ -4,7 +4,7 @@ import type {
   TournamentCategory,
   TournamentMatches,
 } from 'data/api/generated/client';
-import {hasFollowedPlayer} from 'features/matches/matchRules';
+import {hasAnyPlayer} from 'features/matches/matchRules';
 
 export type ScoreFilter = 'all' | 'following' | 'men' | 'women';
 
@@ -67,9 +67,7 @@ function isExpandedByDefault(
     (index === 0 ||
       !MINOR_CATEGORIES.includes(tournament.category) ||
       followedTopicIds.includes(tournament.topicId) ||
-      tournament.matches.some(match =>
-        hasFollowedPlayer(match, followedTopicIds),
-      ))
+      tournament.matches.some(match => hasAnyPlayer(match, followedTopicIds)))
   );
 }
 

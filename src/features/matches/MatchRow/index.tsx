@@ -6,7 +6,7 @@ import {joinDetails} from 'utils/text';
 import {formatRound, formatShortEventType, formatShortRound} from '../labels';
 import {MaskedPairing} from '../MaskedPairing';
 import {MatchCaption} from '../MatchCaption';
-import {hasFollowedPlayer} from '../matchRules';
+import {hasAnyPlayer} from '../matchRules';
 import {MatchTouchable} from '../MatchTouchable';
 import {Scoreboard} from '../Scoreboard';
 import {useMatchDisplay, type MatchDisplay} from '../useMatchDisplay';
@@ -49,7 +49,7 @@ export const MatchRow = memo(function MatchRowContent({
   const display = useMatchDisplay(match);
   const {isMasked} = useSpoilerMask(match.id);
   const isFollowed = useAppSelector(state =>
-    hasFollowedPlayer(display.match, selectFollowedTopicIds(state)),
+    hasAnyPlayer(display.match, selectFollowedTopicIds(state)),
   );
   const caption = formatCaption(display, hasTournamentName);
 

@@ -3,13 +3,18 @@
 import os
 import subprocess
 import sys
+from http import HTTPStatus
 
 import gevent
 from gunicorn.arbiter import Arbiter
+from gunicorn.http.message import Request
+from gunicorn.http.wsgi import Response
 from psycogreen.gevent import patch_psycopg
 
 DEFAULT_WORKER_COUNT = 4
 REQUEST_YIELD_SECONDS = 0.001
+# Some clients read a 413 only after sending the whole body, so one of this size is still received.
+MAX_DISCARDED_BODY_BYTES = 20 * 1024 * 1024
 
 wsgi_app = "wsgi:app"
 workers = int(os.environ.get("WEB_CONCURRENCY") or DEFAULT_WORKER_COUNT)
@@ -45,6 +50,13 @@ def post_fork(_server: object, _worker: object) -> None:
     patch_psycopg()
 
 
-def post_request(_worker: object, _request: object, _environ: object, _response: object) -> None:
-    """Yield, because a keep-alive connection whose requests do no I/O would starve the others."""
+def post_request(
+    _worker: object, request: Request, environ: dict[str, str], response: Response | None
+) -> None:
+    # To reuse a connection, gunicorn would read and discard a refused body of any length.
+    if getattr(response, "status_code", None) == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+        content_length = environ.get("CONTENT_LENGTH")
+        if content_length is None or int(content_length) > MAX_DISCARDED_BODY_BYTES:
+            request.force_close()
+    # Yield, because a keep-alive connection whose requests do no I/O would starve the others.
     gevent.sleep(REQUEST_YIELD_SECONDS)

@@ -1,48 +1,19 @@
 """Real WebSockets to gunicorn, because the Socket.IO test client sends no frames."""
 
 import json
-import secrets
-import sys
 from contextlib import ExitStack, closing
 
 import pytest
 import websocket
 from websocket import ABNF
 
-from benchmarks.deployment.processes import ChildProcess
 from changeover.core.realtime.socket_guard import MAX_MESSAGE_LENGTH
-from dev.settings import LOOPBACK_HOST, SERVER_DIRECTORY
-from dev.stack.ports import is_port_open
-from dev.stack.processes import Command
+from dev.settings import LOOPBACK_HOST
 from tests.factories.scores import create_match, create_operator_headers
 from tests.support.operator import OperatorClient
-from tests.support.ports import find_free_port
 
 TIMEOUT_SECONDS = 120
 PING, PONG, CONNECT = "2", "3", "40"
-
-
-@pytest.fixture(scope="module")
-def port():
-    return find_free_port()
-
-
-@pytest.fixture(scope="module")
-def gunicorn(migrated_app, base_settings, tmp_path_factory, port):
-    environment = {name.upper(): str(value) for name, value in base_settings} | {
-        "CELERY_BROKER_URL": "redis://broker.invalid/0",
-        "SECRET_KEY": secrets.token_hex(),
-        "SMTP_HOST": "mail.invalid",
-        "SMTP_SENDER": "codes@example.com",
-    }
-    arguments = [sys.executable, "-m", "gunicorn", f"--bind={LOOPBACK_HOST}:{port}", "--workers=1"]
-    command = Command("gunicorn", arguments, SERVER_DIRECTORY, environment)
-    process = ChildProcess(command, tmp_path_factory.mktemp("gunicorn") / "output.log")
-    try:
-        process.wait_until(lambda: is_port_open(LOOPBACK_HOST, port), "gunicorn")
-        yield process
-    finally:
-        process.kill()
 
 
 @pytest.fixture

@@ -1,13 +1,15 @@
 import uuid
+from unittest.mock import DEFAULT, Mock
 
 import pytest
-from sqlalchemy import func, select, text
+from sqlalchemy import exc, func, select, text
 
 from changeover.app import create_app
 from changeover.core.database import db
 from changeover.core.realtime.events import NOTIFY_CHANNEL, publish_event
 from changeover.core.realtime.server import MAX_SUBSCRIPTION_COUNT
 from changeover.scores.events import MATCH_UPDATED
+from changeover.scores.serializers import serialize_match
 from tests.factories.scores import create_match
 from tests.support.sockets import connect_socket, wait_for_events
 
@@ -77,6 +79,13 @@ def test_listener_reconnects_and_emits_resync(socket):
     )
 
     wait_for_events(socket, "resync")
+
+    assert_only_next_event_is_received(socket)
+
+
+def test_event_is_emitted_after_a_pool_timeout(socket, monkeypatch):
+    serializer = Mock(wraps=serialize_match, side_effect=[exc.TimeoutError(), DEFAULT])
+    monkeypatch.setattr("changeover.scores.events.serialize_match", serializer)
 
     assert_only_next_event_is_received(socket)
 

@@ -2,13 +2,15 @@
 
 import logging
 from collections.abc import Sequence
-from contextlib import closing
+from contextlib import closing, suppress
 
 import gevent
 import psycopg2
 from flask import Flask
 from flask_socketio import SocketIO
 from gevent.select import select
+from pydantic import BaseModel
+from sqlalchemy import exc
 
 from changeover.core.database import db
 from changeover.core.realtime.events import NOTIFY_CHANNEL, EventMessage, EventType
@@ -74,11 +76,16 @@ class EventListener:
         room = f"{event_type.room_prefix}:{message.room_id}"
         if not self._has_subscribers(room):
             return
-        with self._app.app_context():
-            payload = event_type.load_payload(message.room_id, message.record_id)
+        payload = self._load_payload(event_type, message)
         if payload is not None:
             data = payload.model_dump(mode="json", by_alias=True)
             self._socketio.emit(event_type.name, data, to=room)
+
+    def _load_payload(self, event_type: EventType, message: EventMessage) -> BaseModel | None:
+        """Retry while the pool is exhausted, because a resync would add to the load."""
+        while True:
+            with suppress(exc.TimeoutError), self._app.app_context():
+                return event_type.load_payload(message.room_id, message.record_id)
 
     def _has_subscribers(self, room: str) -> bool:
         manager = self._app.extensions["socketio"].server.manager

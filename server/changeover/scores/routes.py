@@ -6,6 +6,7 @@ from werkzeug import Response
 
 from changeover.articles.content_filter import ContentFilter, accept_content_filter
 from changeover.core.access import AccessLevel, require_access
+from changeover.core.coalescing import coalesce_read
 from changeover.scores.operator_api import routes as operator_routes
 from changeover.scores.reads import details, draws, featured, scoreboard, topic_pages
 from changeover.scores.reads.schemas import (
@@ -37,7 +38,8 @@ def add_etag(response: Response) -> Response:
 @blueprint.output(ScoreboardSchema)
 def list_scores(query: ScoreboardQuery) -> ScoreboardSchema:
     """List matches by tournament, most important first. A matching If-None-Match gets 304."""
-    result = scoreboard.build_scoreboard(query)
+    key = ("scoreboard", query.model_dump_json())
+    result = coalesce_read(key, lambda: scoreboard.build_scoreboard(query))
     after_this_request(add_etag)
     return result
 

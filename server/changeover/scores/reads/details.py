@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, tuple_
 
 from changeover.articles.content_filter import ContentFilter
 from changeover.articles.related import list_related_articles
+from changeover.core.coalescing import coalesce_read
 from changeover.core.database import db
 from changeover.core.errors import NotFoundError
 from changeover.scores.enums import MatchRound, MatchStatus, Side
@@ -23,6 +24,17 @@ CHRONOLOGICAL_KEY = (Tournament.start_date, ROUND_RANK, Match.start_time)
 
 
 def get_match_detail(match_id: uuid.UUID, content_filter: ContentFilter) -> MatchDetailSchema:
+    detail = coalesce_read(("match", match_id), lambda: load_detail_without_articles(match_id))
+    related_articles = list_related_articles(
+        [player.topic_id for player in detail.match.side_a.players],
+        [player.topic_id for player in detail.match.side_b.players],
+        detail.match.start_time,
+        content_filter,
+    )
+    return detail.model_copy(update={"related_articles": related_articles})
+
+
+def load_detail_without_articles(match_id: uuid.UUID) -> MatchDetailSchema:
     match = db.session.get(Match, match_id)
     if match is None:
         raise NotFoundError("This match is no longer on the schedule.")
@@ -31,12 +43,7 @@ def get_match_detail(match_id: uuid.UUID, content_filter: ContentFilter) -> Matc
         head_to_head=build_head_to_head(match),
         recent_results_a=list_recent_results(match, match.players_a),
         recent_results_b=list_recent_results(match, match.players_b),
-        related_articles=list_related_articles(
-            [player.id for player in match.players_a],
-            [player.id for player in match.players_b],
-            match.start_time,
-            content_filter,
-        ),
+        related_articles=[],
     )
 
 

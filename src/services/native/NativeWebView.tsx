@@ -5,6 +5,8 @@ import type {WebViewProps} from '../webView';
 
 // The library passes any URL outside this list to another app, without asking the user.
 const ALL_ORIGINS = ['*'];
+// The rate of an iOS scroll view. Android's native view rejects its alias, `normal`.
+const DECELERATION_RATE = 0.998;
 
 /** Embedded frames start at `about:blank` or `about:srcdoc`. */
 function isRequestAllowed({url}: {url: string}): boolean {
@@ -30,6 +32,8 @@ export function NativeWebView({
       source={{uri: url}}
       aria-label={title}
       allowsInlineMediaPlayback
+      decelerationRate={DECELERATION_RATE}
+      mediaCapturePermissionGrantType="deny"
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={isRequestAllowed}
       onLoadProgress={event => onProgress(event.nativeEvent.progress)}

@@ -87,6 +87,7 @@ test('Swift declares the fields of WidgetSettings', () => {
     url: 'URL',
     headers: '[String: String]',
     snapshotKey: 'String',
+    timeZone: 'String?',
   };
   assert.deepEqual(readSwiftMembers('WidgetSettings'), expectedFields);
 });

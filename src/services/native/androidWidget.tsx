@@ -18,6 +18,9 @@ export function registerAndroidWidget(View: WidgetView): HomeWidget {
 
   async function drawWidgets(): Promise<void> {
     const content = await store.loadContent();
+    const settings = await store.loadSettings();
+    const locale = nativeDeviceInfo.getLocale();
+    const timeZone = settings?.timeZone ?? locale.timeZone;
     await requestWidgetUpdate({
       widgetName: WIDGET_NAME,
       renderWidget: ({height}) => (
@@ -25,7 +28,7 @@ export function registerAndroidWidget(View: WidgetView): HomeWidget {
           content={content}
           height={height}
           now={Date.now()}
-          timeFormat={nativeDeviceInfo.getLocale()}
+          timeFormat={{...locale, timeZone}}
         />
       ),
     });

@@ -6,6 +6,7 @@ const SETTINGS = {
   url: 'https://api.example.com/widget',
   headers: {'X-Blocked-Source-Ids': 'wire'},
   snapshotKey: 'first',
+  timeZone: null,
 };
 const ROUTE = `GET ${SETTINGS.url}`;
 const RESPONSE_DELAY_MS = 1000;

@@ -25,10 +25,14 @@ export class WidgetStore {
     await this.storage.setItem(SETTINGS_KEY, JSON.stringify(settings));
   }
 
+  loadSettings(): Promise<WidgetSettings | null> {
+    return this.loadValue(SETTINGS_KEY);
+  }
+
   /** Returns the last response, unless the blocks or spoiler-free mode have changed since. */
   async loadContent(): Promise<Widget | null> {
     const snapshot = await this.loadValue<WidgetSnapshot>(SNAPSHOT_KEY);
-    const settings = await this.loadValue<WidgetSettings>(SETTINGS_KEY);
+    const settings = await this.loadSettings();
     return snapshot && snapshot.key === settings?.snapshotKey
       ? snapshot.content
       : null;
@@ -37,7 +41,7 @@ export class WidgetStore {
   /** Requests new content. A failed or superseded request leaves the snapshot unchanged. */
   async refreshSnapshot(): Promise<void> {
     const requestId = ++this.latestRequestId;
-    const settings = await this.loadValue<WidgetSettings>(SETTINGS_KEY);
+    const settings = await this.loadSettings();
     if (!settings) {
       return;
     }

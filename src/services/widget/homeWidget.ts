@@ -9,6 +9,8 @@ export interface WidgetSettings {
   headers: Record<string, string>;
   /** A widget shows a stored response only if it was requested under the current key. */
   snapshotKey: string;
+  /** The location's time zone. With null, a widget follows the phone's. */
+  timeZone: string | null;
 }
 
 export interface HomeWidget {

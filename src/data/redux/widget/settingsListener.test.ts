@@ -4,7 +4,7 @@ import {createTestStore} from 'test/createTestStore';
 import {createWidget} from 'test/factories/widget';
 import {setForeground, setOnline} from '../device/slice';
 import {editPreferences} from '../preferences/slice';
-import {setSpoilerFree} from '../settings/slice';
+import {setLocationLocale, setSpoilerFree} from '../settings/slice';
 import {completeStartup} from '../startup';
 
 const WIDGET_URL = 'https://api.example.com/widget';
@@ -33,6 +33,14 @@ test('passes follows, blocks and spoiler-free mode to the widgets', async () => 
     'X-Blocked-Topic-Ids': 'wta',
     'X-Blocked-Source-Ids': 'wire',
   });
+});
+
+test("passes the location's time zone to the widgets", async () => {
+  const {store, homeWidget} = await setUpStartedApp();
+
+  store.dispatch(setLocationLocale({timeZone: 'Asia/Tokyo', region: 'JP'}));
+
+  expect(homeWidget.settings?.timeZone).toBe('Asia/Tokyo');
 });
 
 test('saves no settings before startup is complete', async () => {

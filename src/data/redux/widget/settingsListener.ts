@@ -16,6 +16,7 @@ function buildWidgetSettings(
       preferences.blockedTopicIds,
       preferences.blockedSourceIds,
     ]),
+    timeZone: settings.locationLocale?.timeZone ?? null,
   };
 }
 
@@ -29,12 +30,14 @@ function shouldUpdateWidgets(state: RootState, previous: RootState): boolean {
   return (
     state.preferences !== previous.preferences ||
     state.settings.isSpoilerFree !== previous.settings.isSpoilerFree ||
+    state.settings.locationLocale?.timeZone !==
+      previous.settings.locationLocale?.timeZone ||
     (!state.device.isForeground && previous.device.isForeground) ||
     (state.device.isOnline && !previous.device.isOnline)
   );
 }
 
-/** Passes follows, blocks and spoiler-free mode to the home-screen widgets. */
+/** Passes follows, blocks, spoiler-free mode and the time zone to the home-screen widgets. */
 export function addWidgetSettingsListener(
   startListening: StartListening,
 ): void {

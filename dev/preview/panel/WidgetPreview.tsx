@@ -18,7 +18,11 @@ interface WidgetPreviewProps extends Omit<WidgetRowsProps, 'content'> {
 }
 
 /** Requests `GET /widget` as a phone's widget does: with the settings that the app last saved. */
-export function WidgetPreview({homeWidget, ...props}: WidgetPreviewProps) {
+export function WidgetPreview({
+  homeWidget,
+  timeFormat,
+  onOpenLink,
+}: WidgetPreviewProps) {
   const loadContent = useCallback(async () => {
     if (!homeWidget.settings) {
       return null;
@@ -35,6 +39,7 @@ export function WidgetPreview({homeWidget, ...props}: WidgetPreviewProps) {
     () => homeWidget.addListener(reloadValue),
     [homeWidget, reloadValue],
   );
+  const timeZone = homeWidget.settings?.timeZone ?? timeFormat.timeZone;
 
   return (
     <View role="group" aria-label="Widget" style={styles.group}>
@@ -44,7 +49,11 @@ export function WidgetPreview({homeWidget, ...props}: WidgetPreviewProps) {
       <View style={styles.widget}>
         <Gradient name="glow" direction="fromTopRight" />
         {content && (content.match || content.headlines.length > 0) ? (
-          <WidgetRows content={content} {...props} />
+          <WidgetRows
+            content={content}
+            timeFormat={{...timeFormat, timeZone}}
+            onOpenLink={onOpenLink}
+          />
         ) : (
           <View style={styles.widgetRow}>
             <View style={styles.row}>

@@ -1,3 +1,4 @@
+import {shallowEqual} from 'react-redux';
 import {buildContentFilterHeaders} from 'data/api/contentFilterHeaders';
 import type {WidgetSettings} from 'services/widget/homeWidget';
 import {completeStartup} from '../startup';
@@ -25,13 +26,20 @@ function updateWidgets(): AppThunk<Promise<void>> {
     homeWidget.saveSettings(buildWidgetSettings(getState(), apiBaseUrl));
 }
 
+function selectWidgetInputs({preferences, settings}: RootState): unknown[] {
+  return [
+    preferences.followedTopicIds,
+    preferences.blockedTopicIds,
+    preferences.blockedSourceIds,
+    settings.isSpoilerFree,
+    settings.locationLocale?.timeZone,
+  ];
+}
+
 /** Leaving the app counts, so that the home screen shows the score that the user has just seen. */
 function shouldUpdateWidgets(state: RootState, previous: RootState): boolean {
   return (
-    state.preferences !== previous.preferences ||
-    state.settings.isSpoilerFree !== previous.settings.isSpoilerFree ||
-    state.settings.locationLocale?.timeZone !==
-      previous.settings.locationLocale?.timeZone ||
+    !shallowEqual(selectWidgetInputs(state), selectWidgetInputs(previous)) ||
     (!state.device.isForeground && previous.device.isForeground) ||
     (state.device.isOnline && !previous.device.isOnline)
   );

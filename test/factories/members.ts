@@ -6,6 +6,7 @@ import type {
   OwnProfile,
 } from 'data/api/generated/client';
 import {startSession} from 'data/redux/session/actions';
+import {signIn} from 'data/redux/session/thunks';
 import type {AppStore} from 'data/redux/store';
 import {closeSignInPrompt} from 'features/sign-in/useRequireSignIn';
 import type {RootStackParamList} from 'types/navigation';
@@ -65,7 +66,7 @@ export async function completeSignIn(
   overrides: Partial<Account> = {},
 ) {
   await act(async () => {
-    store.dispatch(createSignInAction(overrides));
+    store.dispatch(signIn(createSignInAction(overrides).payload));
     navigation.goBack();
   });
   await act(async () => store.dispatch(closeSignInPrompt()));

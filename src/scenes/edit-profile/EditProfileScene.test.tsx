@@ -1,5 +1,10 @@
 import {act, screen} from '@testing-library/react-native';
-import {createOwnProfile, createSignInAction} from 'test/factories/members';
+import {expireSession} from 'data/api/responseActions';
+import {
+  completeSignIn,
+  createOwnProfile,
+  createSignInAction,
+} from 'test/factories/members';
 import {enterText, pressControl} from 'test/interactions';
 import {renderScene} from 'test/renderScene';
 import {EditProfileScene} from '.';
@@ -100,6 +105,22 @@ test.each([
   expect(screen.getByText('Server message')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('dropshot_dan')).toBeOnTheScreen();
 });
+
+test.each([
+  {id: 'member-1', expectedBodies: [{displayName: 'dropshot_dan'}]},
+  {id: 'member-9', expectedBodies: []},
+])(
+  'a pending save sends $expectedBodies.length requests after $id signs in',
+  async ({id, expectedBodies}) => {
+    const rendered = await renderForm();
+    await act(async () => rendered.store.dispatch(expireSession()));
+    await saveName('dropshot_dan');
+
+    await completeSignIn(rendered, {id});
+
+    expect(getSentBodies(rendered.server)).toEqual(expectedBodies);
+  },
+);
 
 test.each([
   ['Keep editing', 'Scene'],

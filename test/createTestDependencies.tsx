@@ -80,6 +80,10 @@ export function createTestDependencies() {
       loadToken: () => keychain.getItem('token'),
       saveToken: (token: string) => keychain.setItem('token', token),
       deleteToken: () => keychain.removeItem('token'),
+      loadPendingRevocations: async () =>
+        JSON.parse((await keychain.getItem('revocations')) ?? '[]'),
+      savePendingRevocations: (tokens: string[]) =>
+        keychain.setItem('revocations', JSON.stringify(tokens)),
     },
     WebView: FakeWebView,
   } satisfies AppDependencies;

@@ -9,6 +9,7 @@ import {addPermissionListener} from './push/permission';
 import {addRegistrationListener} from './push/registrationListener';
 import {addScoreCacheListeners} from './scoreCache/listeners';
 import {addSessionListeners} from './session/listeners';
+import {addRevocationListeners} from './session/revocationListeners';
 import {addLocationListener} from './settings/location';
 import type {StartListening} from './types';
 import {addWidgetSettingsListener} from './widget/settingsListener';
@@ -25,6 +26,7 @@ export function addListeners(startListening: StartListening): void {
   addRegistrationListener(startListening);
   addVerificationListeners(startListening);
   addRealtimeListener(startListening);
+  addRevocationListeners(startListening);
   addScoreCacheListeners(startListening);
   addSessionListeners(startListening);
   addWidgetSettingsListener(startListening);

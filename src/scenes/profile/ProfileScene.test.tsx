@@ -1,5 +1,6 @@
 import {act, screen, within} from '@testing-library/react-native';
 import type {OwnProfile} from 'data/api/generated/client';
+import {editPreferences} from 'data/redux/preferences/slice';
 import {saveArticle} from 'data/redux/savedArticles/slice';
 import {createTestDependencies} from 'test/createTestDependencies';
 import {createArticle} from 'test/factories/articles';
@@ -12,6 +13,7 @@ import {
   OWN_CONTENT,
 } from 'test/factories/posts';
 import {createBadge, EARNED_BADGE} from 'test/factories/profiles';
+import {FakePreferencesServer} from 'test/FakePreferencesServer';
 import {pressControl} from 'test/interactions';
 import {advanceTime, renderScene} from 'test/renderScene';
 import {ProfileScene} from '.';
@@ -26,6 +28,7 @@ async function renderProfile(
 ) {
   const dependencies = createTestDependencies();
   const {server} = dependencies;
+  const account = new FakePreferencesServer(server);
   server.setResponse(
     'GET /me',
     createOwnProfile({
@@ -42,7 +45,7 @@ async function renderProfile(
   const actions = [createSignInAction(), saveArticle(ARTICLE)];
   const rendered = await renderScene(ProfileScene, {dependencies, actions});
   await advanceTime(100);
-  return {...rendered, server};
+  return {...rendered, account, server};
 }
 
 test('a reader can open the sign-in prompt', async () => {
@@ -207,4 +210,17 @@ test('signs out after a confirmation', async () => {
   );
 
   expect(await screen.findByText('Join the conversation')).toBeOnTheScreen();
+});
+
+test('Sign out warns while a follow is not synchronized', async () => {
+  const {account, store} = await renderProfile();
+  await pressControl('Sign out');
+  expect(screen.queryByText(/haven’t reached your account/)).toBeNull();
+  account.onWrite.mockReturnValue(new Promise(() => {}));
+
+  await act(async () =>
+    store.dispatch(editPreferences({type: 'followTopic', topicId: 'clay'})),
+  );
+
+  expect(screen.getByText(/haven’t reached your account/)).toBeOnTheScreen();
 });

@@ -1,13 +1,15 @@
 import {useState} from 'react';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {MenuRow} from 'components/MenuRow';
-import {useAppDispatch} from 'data/redux/hooks';
+import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
+import {selectPendingEdits} from 'data/redux/preferenceSync/slice';
 import {signOut} from 'data/redux/session/actions';
 import {translate} from 'i18n';
 import {showToast} from 'utils/toast';
 
 export function SignOutRow({email}: {email: string}) {
   const dispatch = useAppDispatch();
+  const hasPendingEdits = useAppSelector(selectPendingEdits).length > 0;
   const [isConfirming, setConfirming] = useState(false);
 
   function confirmSignOut() {
@@ -26,7 +28,9 @@ export function SignOutRow({email}: {email: string}) {
       />
       <ConfirmSheet
         title={translate('profile.signOut.title')}
-        message={translate('profile.signOut.message')}
+        message={translate(
+          `profile.signOut.${hasPendingEdits ? 'pendingEditsMessage' : 'message'}`,
+        )}
         confirmLabel={translate('profile.signOut.label')}
         isVisible={isConfirming}
         onConfirm={confirmSignOut}

@@ -3,7 +3,7 @@ import type {Session} from 'data/api/generated/client';
 
 export const startSession = createAction<Session>('session/startSession');
 
-/** Revokes the token and dispatches `clearMemberData`. It takes effect at once, also offline. */
+/** Dispatches `clearMemberData` at once, also offline, and queues the token for revocation. */
 export const signOut = createAction('session/signOut');
 
 /**

@@ -1,14 +1,12 @@
 import {accountApi} from 'data/api/accountApi';
 import {baseApi, refetchQueries} from 'data/api/baseApi';
 import {expireSession} from 'data/api/responseActions';
-import {selectIsOnline} from '../device/slice';
-import {selectPushDeviceId} from '../push/slice';
 import {isResumeAction} from '../startup';
 import type {StartListening} from '../types';
 import {clearMemberData, signOut, startSession} from './actions';
-import {selectIsSignedIn, selectToken} from './slice';
+import {enqueueRevocation, selectIsSignedIn, selectToken} from './slice';
 
-/** Keeps `TokenStorage`, the caches and the server consistent with the session. */
+/** Keeps `TokenStorage` and the caches consistent with the session. */
 export function addSessionListeners(startListening: StartListening): void {
   startListening({
     actionCreator: startSession,
@@ -25,17 +23,12 @@ export function addSessionListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: signOut,
-    effect: async (_action, {condition, dispatch, getState}) => {
+    effect: (_action, {dispatch, getState}) => {
       const token = selectToken(getState());
-      const deviceId = selectPushDeviceId(getState());
       dispatch(clearMemberData());
-      if (token === null) {
-        return;
+      if (token !== null) {
+        dispatch(enqueueRevocation(token));
       }
-      if (!selectIsOnline(getState())) {
-        await condition((_nextAction, state) => selectIsOnline(state));
-      }
-      dispatch(accountApi.endpoints.revokeSession.initiate({token, deviceId}));
     },
   });
 

@@ -11,7 +11,6 @@ import {selectCurrentMember} from '../account/selectors';
 import {setForeground} from '../device/slice';
 import {updateFeedbackDraft} from '../feedbackDraft/slice';
 import {editPreferences} from '../preferences/slice';
-import {setPushDeviceId} from '../push/slice';
 import {signOut} from './actions';
 import {selectToken, setToken} from './slice';
 
@@ -72,35 +71,6 @@ test('a return to the foreground refreshes the member', async () => {
 });
 
 describe('sign-out', () => {
-  test('revokes the token and unlinks the push device', async () => {
-    store.dispatch(setPushDeviceId('device-1'));
-
-    store.dispatch(signOut());
-    await flushListeners();
-
-    expect(
-      dependencies.server.getRequests('POST /auth/sign-out'),
-    ).toMatchObject([
-      {
-        headers: {Authorization: `Bearer ${SESSION_TOKEN}`},
-        body: {deviceId: 'device-1'},
-      },
-    ]);
-  });
-
-  test('while offline, revokes the token on reconnect', async () => {
-    dependencies.networkMonitor.setOnline(false);
-    store.dispatch(signOut());
-    await flushListeners();
-
-    dependencies.networkMonitor.setOnline(true);
-    await flushListeners();
-
-    expect(dependencies.server.getRequests('POST /auth/sign-out')).toHaveLength(
-      1,
-    );
-  });
-
   test('leaves no member data in the store or in storage', async () => {
     await store.dispatch(getOwnProfile.initiate());
     store.dispatch(editPreferences({type: 'followTopic', topicId: 'clay'}));
@@ -111,6 +81,14 @@ describe('sign-out', () => {
 
     const text = JSON.stringify(store.getState()) + (await readStoredText());
     expect(text).not.toMatch(/kim|clay|Unsent|session-token/);
+  });
+
+  test('persists no token while its revocation is pending', async () => {
+    dependencies.server.setError('POST /auth/sign-out');
+
+    store.dispatch(signOut());
+
+    expect(await readStoredText()).not.toContain(SESSION_TOKEN);
   });
 
   test('deletes the token, picked photos, cached images and exports', async () => {

@@ -6,11 +6,17 @@ interface SessionState {
   token: string | null;
   /** True from a 401 until the next sign-in. */
   hasExpired: boolean;
+  /** The tokens of ended sessions that the server has not revoked yet. */
+  pendingRevocations: string[];
 }
 
-const initialState: SessionState = {token: null, hasExpired: false};
+const initialState: SessionState = {
+  token: null,
+  hasExpired: false,
+  pendingRevocations: [],
+};
 
-/** Never persisted: the stored copy of the token is in `TokenStorage`. */
+/** Never persisted: the stored copy of each token is in `TokenStorage`. */
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
@@ -18,23 +24,50 @@ export const sessionSlice = createSlice({
     setToken(state, {payload}: PayloadAction<string>) {
       state.token = payload;
     },
+    enqueueRevocation(state, {payload: token}: PayloadAction<string>) {
+      state.pendingRevocations.push(token);
+    },
+    dequeueRevocation(state, {payload}: PayloadAction<string>) {
+      state.pendingRevocations = state.pendingRevocations.filter(
+        token => token !== payload,
+      );
+    },
+    restoreRevocations(state, {payload: tokens}: PayloadAction<string[]>) {
+      state.pendingRevocations = tokens;
+    },
   },
   extraReducers: builder => {
     builder
-      .addCase(startSession, (_state, {payload}) => ({
-        token: payload.token,
-        hasExpired: false,
-      }))
-      .addCase(expireSession, () => ({token: null, hasExpired: true}))
-      .addCase(clearMemberData, () => initialState);
+      .addCase(startSession, (state, {payload}) => {
+        state.token = payload.token;
+        state.hasExpired = false;
+      })
+      .addCase(expireSession, state => {
+        state.token = null;
+        state.hasExpired = true;
+      })
+      .addCase(clearMemberData, ({pendingRevocations}) => ({
+        ...initialState,
+        pendingRevocations,
+      }));
   },
   selectors: {
     selectToken: state => state.token,
     selectIsSignedIn: state => state.token !== null,
     selectHasSessionExpired: state => state.hasExpired,
+    selectPendingRevocations: state => state.pendingRevocations,
   },
 });
 
-export const {setToken} = sessionSlice.actions;
-export const {selectToken, selectIsSignedIn, selectHasSessionExpired} =
-  sessionSlice.selectors;
+export const {
+  setToken,
+  enqueueRevocation,
+  dequeueRevocation,
+  restoreRevocations,
+} = sessionSlice.actions;
+export const {
+  selectToken,
+  selectIsSignedIn,
+  selectHasSessionExpired,
+  selectPendingRevocations,
+} = sessionSlice.selectors;

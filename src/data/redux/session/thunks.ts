@@ -3,12 +3,16 @@ import type {Session} from 'data/api/generated/client';
 import {selectStoredMember} from '../account/slice';
 import type {AppThunk} from '../types';
 import {clearMemberData, startSession} from './actions';
-import {setToken} from './slice';
+import {enqueueRevocation, restoreRevocations, setToken} from './slice';
 
-/** Loads the token of the stored member. */
+/** Loads the token of the stored member, and those that await revocation. */
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {tokenStorage}) => {
-    const token = await tokenStorage.loadToken();
+    const [token, pendingRevocations] = await Promise.all([
+      tokenStorage.loadToken(),
+      tokenStorage.loadPendingRevocations(),
+    ]);
+    dispatch(restoreRevocations(pendingRevocations));
     if (token === null) {
       return;
     }
@@ -16,6 +20,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
       dispatch(setToken(token));
     } else {
       // The iOS Keychain outlives the app, so this token belongs to an earlier installation.
+      dispatch(enqueueRevocation(token));
       await tokenStorage.deleteToken();
     }
   };

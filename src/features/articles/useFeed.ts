@@ -10,6 +10,7 @@ import {useUnblockedItems} from './useUnblockedItems';
 export interface Feed {
   /** Differs for each combination of `FeedParams`. */
   key: string;
+  kind: FeedParams['kind'];
   /** One unblocked article per cluster. */
   items: Article[];
   query: {
@@ -36,6 +37,7 @@ export function useFeed({sort = 'top', kind, topicId}: FeedParams): Feed {
 
   return {
     key: [sort, kind, topicId].join(':'),
+    kind,
     items: useUnblockedItems(data),
     query: {
       data,

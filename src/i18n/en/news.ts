@@ -3,6 +3,7 @@ export const news = {
   sourceCount: {one: '1 source', other: '%{count} sources'},
   articleCount: {one: '1 article', other: '%{count} articles'},
   videoLabel: 'Video: %{title}',
+  newItems: {article: 'New stories', video: 'New videos'},
   actions: {
     title: 'Story options',
     open: 'More options',
@@ -31,7 +32,6 @@ export const news = {
     offline: 'showing stories from %{time}',
     refreshFailed: 'Can’t update',
     updatedAt: 'stories from %{time}',
-    newStories: 'New stories',
     emptyTitle: 'No stories yet',
     emptyMessage: 'News lands here as soon as it breaks.',
     refresh: 'Refresh',

@@ -102,7 +102,9 @@ export function FeedList({
         onScroll={handleScroll}
         {...props}
       />
-      {hasNewItems && <NewItemsButton onPress={showNewItems} />}
+      {hasNewItems && (
+        <NewItemsButton kind={feed.kind} onPress={showNewItems} />
+      )}
     </View>
   );
 }

@@ -53,6 +53,15 @@ def test_results_are_within_period_and_newest_first(client):
     assert list_players(client, "results") == ["Taylor Fritz", "Ben Shelton"]
 
 
+def test_results_list_followed_players_then_singles_then_doubles(client):
+    pair = "Max Voss / Ben Cole"
+    create_result(pair, player_b="Ian Holt / Sam Roth", event_type="mens_doubles", round="F")
+    create_result("Taylor Fritz", age_hours=2, round="QF")
+    create_result("Ben Shelton", age_hours=3)
+
+    assert list_players(client, "results", ["ben-shelton"]) == ["Ben Shelton", "Taylor Fritz", pair]
+
+
 def test_result_limit_keeps_followed_players(client):
     create_result("Ben Shelton", age_hours=20)
     for number in range(MAX_RESULTS):
@@ -60,18 +69,19 @@ def test_result_limit_keeps_followed_players(client):
 
     players = list_players(client, "results", ["ben-shelton"])
 
-    assert (len(players), players[-1]) == (MAX_RESULTS, "Ben Shelton")
+    assert (len(players), players[0]) == (MAX_RESULTS, "Ben Shelton")
 
 
-def test_upcoming_matches_are_relevant_and_soonest_first(client):
+def test_upcoming_matches_list_followed_players_then_soonest_first(client):
     create_upcoming_match("Ben Shelton", 20)
+    create_upcoming_match("Tommy Paul", 6, round="F")
     create_upcoming_match("Taylor Fritz", 3, round="SF")
     create_upcoming_match("Casper Ruud", 1)
     create_upcoming_match("Holger Rune", -72, round="SF")
 
     players = list_players(client, "upcomingMatches", ["ben-shelton"])
 
-    assert players == ["Taylor Fritz", "Ben Shelton"]
+    assert players == ["Ben Shelton", "Taylor Fritz", "Tommy Paul"]
 
 
 def test_match_with_blocked_topic_never_appears(client):

@@ -25,13 +25,17 @@ def build_rank(
 ROUND_RANK = build_rank(Match.round, MatchRound)
 STATUS_RANK = build_rank(Match.status, [*IN_PLAY_STATUSES, MatchStatus.SCHEDULED])
 CATEGORY_RANK = build_rank(Tournament.category, TournamentCategory)
+IS_DOUBLES = Match.partner_a_id.is_not(None)
+IS_MAIN_TOUR = Tournament.category.not_in(
+    [TournamentCategory.CHALLENGER, TournamentCategory.ITF, TournamentCategory.OTHER]
+)
 # In play, then scheduled (soonest first), then results (newest first). Ties go to singles,
 # later rounds and better seeds.
 MATCH_ORDER = (
     STATUS_RANK,
     case((Match.status == MatchStatus.SCHEDULED, Match.start_time)),
     Match.finished_at.desc(),
-    Match.partner_a_id.is_not(None),
+    IS_DOUBLES,
     ROUND_RANK.desc(),
     func.least(Match.seed_a, Match.seed_b),
     Match.id,

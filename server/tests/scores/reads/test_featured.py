@@ -11,14 +11,39 @@ def list_first_players(client, headers=None):
     ]
 
 
-def test_followed_players_precede_live_and_next_matches(client):
+def test_followed_player_starting_within_an_hour_precedes_live_matches(client, clock):
     create_match("Tom Berg")
     create_match("Leo Marsh", status="live")
-    create_match("Max Voss / Ben Cole", "Ian Holt / Sam Roth", event_type="mens_doubles")
+    create_match(
+        "Max Voss / Ben Cole",
+        "Ian Holt / Sam Roth",
+        event_type="mens_doubles",
+        start_time=clock.get_time() + timedelta(hours=1),
+    )
 
     players = list_first_players(client, {"X-Followed-Topic-Ids": "ben-cole,mens-tour"})
 
     assert players == ["Max Voss / Ben Cole", "Leo Marsh", "Tom Berg"]
+
+
+def test_live_tour_singles_precede_a_followed_player_starting_later(client, clock):
+    create_match("Tom Berg", start_time=clock.get_time() + timedelta(hours=2))
+    create_match("Leo Marsh", status="live")
+
+    players = list_first_players(client, {"X-Followed-Topic-Ids": "tom-berg"})
+
+    assert players == ["Leo Marsh", "Tom Berg"]
+
+
+def test_followed_player_starting_later_precedes_live_doubles_and_challengers(client, clock):
+    challenger = create_tournament("Quimper", category="challenger")
+    create_match("Leo Marsh", status="live", tournament=challenger)
+    create_match(
+        "Max Voss / Ben Cole", "Ian Holt / Sam Roth", event_type="mens_doubles", status="live"
+    )
+    create_match("Tom Berg", start_time=clock.get_time() + timedelta(hours=20))
+
+    assert list_first_players(client, {"X-Followed-Topic-Ids": "tom-berg"})[0] == "Tom Berg"
 
 
 def test_followed_tournament_precedes_a_more_important_one(client):

@@ -26,6 +26,7 @@ class ChangeTrackingMixin:
 
 class Cluster(ChangeTrackingMixin, Base):
     __tablename__ = "clusters"
+    __table_args__ = (Index(None, "article_count", "updated_at"),)
 
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
     lead_article_id: Mapped[uuid.UUID | None]
@@ -44,7 +45,16 @@ class Article(ChangeTrackingMixin, Base):
         Index(None, "source_id", "published_at"),
         Index(None, "kind", "published_at"),
         Index(None, "topic_ids", postgresql_using="gin"),
-        Index(None, "search_vector", postgresql_using="gin"),
+        # One per kind, so that a search of the few videos reads no matching article.
+        *(
+            Index(
+                f"ix_articles_search_vector_{kind}",
+                "search_vector",
+                postgresql_using="gin",
+                postgresql_where=f"kind = '{kind}'",
+            )
+            for kind in ArticleKind
+        ),
     )
 
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)

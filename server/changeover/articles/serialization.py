@@ -15,17 +15,10 @@ from changeover.topics.models import Topic
 
 SiblingArticle = aliased(Article, name="sibling_articles")
 
-# Materialized, so that the topics table is scanned once and not once per article.
-TOPIC_SURFACES = (
-    select(Topic.id, Topic.surface)
-    .where(Topic.surface.is_not(None))
-    .cte()
-    .prefix_with("MATERIALIZED")
-)
 SURFACE_QUERY = (
-    select(TOPIC_SURFACES.c.surface)
-    .where(TOPIC_SURFACES.c.id == any_(Article.topic_ids))
-    .order_by(func.array_position(Article.topic_ids, TOPIC_SURFACES.c.id))
+    select(Topic.surface)
+    .where(Topic.id == any_(Article.topic_ids), Topic.surface.is_not(None))
+    .order_by(func.array_position(Article.topic_ids, Topic.id))
     .limit(1)
 )
 CLUSTER_COUNTS = (
@@ -58,8 +51,12 @@ def load_article_schemas(
     `content_filter` applies to the counts only: a blocked article is still returned.
     """
     parameters = content_filter.build_parameters() | {"article_ids": list(article_ids)}
+    result = db.session.execute(ARTICLE_QUERY, parameters)
+    # Pydantic reads a dict much faster than the attributes of a row.
+    column_names = list(result.keys())
+    records = (dict(zip(column_names, row, strict=True)) for row in result)
     schemas = {
-        row.id: ArticleSchema.model_validate(row, by_alias=False, by_name=True)
-        for row in db.session.execute(ARTICLE_QUERY, parameters)
+        record["id"]: ArticleSchema.model_validate(record, by_alias=False, by_name=True)
+        for record in records
     }
     return [schemas[article_id] for article_id in article_ids if article_id in schemas]

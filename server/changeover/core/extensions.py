@@ -11,13 +11,18 @@ from changeover.core.config import Settings
 from changeover.core.database import build_driver_url, db
 from changeover.core.error_handlers import register_error_handlers
 from changeover.core.json_request import JsonRequest
+from changeover.core.json_response import JsonProvider
 from changeover.core.logs import register_request_logging
 from changeover.core.openapi import configure_openapi
 from changeover.core.response_headers import add_default_headers
 from changeover.core.routing import SlugConverter
 
 MAX_JSON_BODY_BYTES = 256 * 1024
+# The default level, 6, takes an eighth of a feed request's CPU time.
+GZIP_LEVEL = 2
 DATABASE_TIMEOUT_SECONDS = 5
+# The default page cost, 4, models a spinning disk: it makes a scoreboard scan all topics four times.
+SESSION_OPTIONS = "-c timezone=UTC -c random_page_cost=1.1"
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 
 
@@ -32,7 +37,7 @@ def configure_database(app: APIFlask, settings: Settings) -> None:
         "pool_pre_ping": True,
         # Statement parameters hold email addresses and tokens, which must not reach the logs.
         "hide_parameters": True,
-        "connect_args": {"connect_timeout": DATABASE_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        "connect_args": {"connect_timeout": DATABASE_TIMEOUT_SECONDS, "options": SESSION_OPTIONS},
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
@@ -40,6 +45,8 @@ def configure_database(app: APIFlask, settings: Settings) -> None:
 
 def configure_http(app: APIFlask, settings: Settings) -> None:
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
+    app.config["COMPRESS_LEVEL"] = GZIP_LEVEL
+    app.json = JsonProvider(app)
     app.request_class = JsonRequest
     app.url_map.converters["slug"] = SlugConverter
     proxy_count = settings.trusted_proxy_count

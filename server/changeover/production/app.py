@@ -1,3 +1,4 @@
+import gc
 import sys
 
 import httpx
@@ -25,6 +26,9 @@ from changeover.purchases.stores.app_store import AppStoreClient, AppStoreSettin
 from changeover.purchases.stores.google_play import GooglePlayClient, GooglePlaySettings
 from changeover.purchases.stores.verifier import StoreClient, StoreReceiptVerifier
 
+# At Python's default of 700, the collector traverses the feed window and the clustering index so
+# often that it sets the feed's p99 and takes much of a poll's CPU time.
+GC_THRESHOLD = 10_000
 REQUIRED_SETTINGS: list[type[BaseSettings]] = [ProductionSettings, SmtpSettings]
 # Setting one variable of a group makes the whole group required.
 OPTIONAL_SETTINGS: list[type[BaseSettings]] = [
@@ -55,6 +59,9 @@ def initialize_process() -> APIFlask:
     except ConfigurationError as error:
         sys.exit(str(error))
     configure_logging(app.extensions["settings"].log_level)
+    # Modules and the application live as long as the process, so no collection needs to visit them.
+    gc.freeze()
+    gc.set_threshold(GC_THRESHOLD)
     return app
 
 

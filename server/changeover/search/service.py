@@ -1,6 +1,7 @@
 import uuid
+from datetime import timedelta
 
-from sqlalchemy import Select, Text, bindparam, select
+from sqlalchemy import Select, Text, bindparam, select, union_all
 
 from changeover.articles.content_filter import ContentFilter
 from changeover.articles.full_text import build_prefix_query, extract_title_vector
@@ -8,12 +9,14 @@ from changeover.articles.models import Article, ArticleKind
 from changeover.articles.relevance import select_ids_by_relevance
 from changeover.articles.serialization import load_article_schemas
 from changeover.core.database import db
+from changeover.core.dependencies import get_current_time
 from changeover.search.schemas import SearchResultsSchema
 from changeover.topics.models import Topic, TopicType
 from changeover.topics.search import search_topics
 
 # Only the newest matches are ordered by relevance, so a common word costs no more than a rare one.
 MAX_ARTICLE_CANDIDATES = 200
+RECENT_PERIOD = timedelta(days=2)
 MAX_TOPIC_CANDIDATES = 50
 MAX_TOPICS_PER_TYPE = 8
 
@@ -21,14 +24,17 @@ MAX_TOPICS_PER_TYPE = 8
 def select_matching_ids() -> Select[uuid.UUID]:
     """Select one unblocked match per cluster: title matches first, then the newest."""
     text_query = build_prefix_query(bindparam("text", type_=Text))
-    candidates = (
+    newest_matches = (
         select(Article.id, Article.cluster_id, Article.published_at, Article.search_vector)
         .where(Article.search_vector.bool_op("@@")(text_query), Article.kind == bindparam("kind"))
         .where(ContentFilter().build_unblocked_condition())
         .order_by(Article.published_at.desc())
         .limit(MAX_ARTICLE_CANDIDATES)
-        .subquery()
     )
+    is_recent = Article.published_at >= bindparam("recent_time")
+    # PostgreSQL runs the branches in order, and skips the second if the first fills the limit.
+    branches = union_all(newest_matches.where(is_recent), newest_matches.where(~is_recent))
+    candidates = branches.limit(MAX_ARTICLE_CANDIDATES).subquery()
     is_title_match = extract_title_vector(candidates.c.search_vector).bool_op("@@")(text_query)
     return select_ids_by_relevance(candidates, is_title_match).limit(bindparam("limit"))
 
@@ -38,7 +44,11 @@ MATCHING_IDS_QUERY = select_matching_ids()
 
 
 def search_content(text: str, limit: int, content_filter: ContentFilter) -> SearchResultsSchema:
-    parameters = content_filter.build_parameters() | {"text": text, "limit": limit}
+    parameters = content_filter.build_parameters() | {
+        "text": text,
+        "limit": limit,
+        "recent_time": get_current_time() - RECENT_PERIOD,
+    }
     article_ids = [
         article_id
         for kind in ArticleKind

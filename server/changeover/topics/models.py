@@ -51,6 +51,8 @@ class Topic(Base):
     __table_args__ = (
         Index(None, "sort_order", "id"),
         Index(None, "type", "sort_order", "id"),
+        # Finds an article's tournament among its topics.
+        Index(None, "id", "surface", postgresql_where="surface IS NOT NULL"),
         # Without fastupdate, a lookup of many keys has no pending list to scan for each key.
         Index(None, "name_keys", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
         Index(None, "search_vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),

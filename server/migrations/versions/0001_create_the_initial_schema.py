@@ -31,6 +31,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clusters")),
     )
     op.create_index(
+        op.f("ix_clusters_article_count_updated_at"),
+        "clusters",
+        ["article_count", "updated_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_clusters_merged_into_id"), "clusters", ["merged_into_id"], unique=False
     )
     op.create_index(
@@ -1111,4 +1117,5 @@ def downgrade() -> None:
     op.drop_table("deduplication_keys")
     op.drop_index(op.f("ix_clusters_transaction_id"), table_name="clusters")
     op.drop_index(op.f("ix_clusters_merged_into_id"), table_name="clusters")
+    op.drop_index(op.f("ix_clusters_article_count_updated_at"), table_name="clusters")
     op.drop_table("clusters")

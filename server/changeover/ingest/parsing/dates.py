@@ -48,6 +48,7 @@ DEFAULT_DATE = datetime(1970, 1, 1, tzinfo=UTC)
 MIN_YEAR = 1990
 
 RFC_822_PATTERN = re.compile(r" \d\d [A-Z][a-z]{2} 2\d{3} \d\d:\d\d:\d\d (?:GMT|\+\d{4})")
+RFC_3339_PATTERN = re.compile(r"\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:Z|[+-]\d\d:\d\d)")
 WEEKDAY_PATTERN = re.compile(r"^[^\W\d]+\.?,")
 # dateutil reads "GMT+2" as POSIX does, with the sign inverted.
 OFFSET_PREFIX_PATTERN = re.compile(r"(?:GMT|UTC) ?(?=[+-]\d)")
@@ -66,9 +67,11 @@ def parse_date(text: str) -> datetime | None:
 
 
 def parse_aware_datetime(text: str) -> datetime:
-    # The standard library reads the most common form much faster than dateutil.
+    # The standard library reads the most common forms much faster than dateutil.
     if RFC_822_PATTERN.fullmatch(text):
         return parsedate_to_datetime(text)
+    if RFC_3339_PATTERN.fullmatch(text):
+        return datetime.fromisoformat(text)
     return parser.parse(text, default=DEFAULT_DATE, tzinfos=get_zone_offset)
 
 

@@ -1,11 +1,25 @@
 """The SQLAlchemy extension, the declarative base and PostgreSQL helpers."""
 
 import enum
+import uuid
+from collections.abc import Iterable, Sequence
 from datetime import datetime
 from typing import Any, ClassVar
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, func, make_url, select
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Enum,
+    MetaData,
+    Text,
+    Uuid,
+    cast,
+    func,
+    literal,
+    make_url,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase
 
@@ -43,6 +57,11 @@ def build_driver_url(database_url: str) -> str:
     """Select psycopg2, because SQLAlchemy maps a plain `postgresql://` URL to psycopg 3."""
     url = make_url(database_url).set(drivername="postgresql+psycopg2")
     return url.render_as_string(hide_password=False)
+
+
+def build_uuid_array(ids: Iterable[uuid.UUID]) -> ColumnElement[Sequence[uuid.UUID]]:
+    """Bind `ids` as one literal, which is faster to send and to plan than hundreds of them."""
+    return cast(literal("{" + ",".join(item.hex for item in ids) + "}"), ARRAY(Uuid))
 
 
 def acquire_transaction_lock(key: str) -> None:

@@ -5,11 +5,11 @@ import uuid
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, field
 
-from sqlalchemy import Uuid, cast, func, select, update
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import func, select, update
+from sqlalchemy.dialects.postgresql import insert
 
 from changeover.articles.models import Article
-from changeover.core.database import db
+from changeover.core.database import build_uuid_array, db
 from changeover.ingest.models import DeduplicationKey
 from changeover.ingest.parsing.entries import FeedEntry
 from changeover.ingest.parsing.urls import normalize_url
@@ -70,7 +70,7 @@ def insert_keys(article_ids_by_key: Mapping[uuid.UUID, uuid.UUID]) -> set[uuid.U
     # Polls that share keys lock them in the same order, so they cannot deadlock.
     keys = sorted(article_ids_by_key)
     article_ids = [article_ids_by_key[key] for key in keys]
-    rows = select(func.unnest(cast(keys, ARRAY(Uuid))), func.unnest(cast(article_ids, ARRAY(Uuid))))
+    rows = select(func.unnest(build_uuid_array(keys)), func.unnest(build_uuid_array(article_ids)))
     statement = (
         insert(DeduplicationKey)
         .from_select(["key", "article_id"], rows)

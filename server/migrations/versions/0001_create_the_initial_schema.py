@@ -177,6 +177,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_topics")),
     )
     op.create_index(
+        op.f("ix_topics_id_surface"),
+        "topics",
+        ["id", "surface"],
+        unique=False,
+        postgresql_where="surface IS NOT NULL",
+    )
+    op.create_index(
         op.f("ix_topics_name_keys"),
         "topics",
         ["name_keys"],
@@ -249,11 +256,20 @@ def upgrade() -> None:
         op.f("ix_articles_published_at_id"), "articles", ["published_at", "id"], unique=False
     )
     op.create_index(
-        op.f("ix_articles_search_vector"),
+        "ix_articles_search_vector_article",
         "articles",
         ["search_vector"],
         unique=False,
         postgresql_using="gin",
+        postgresql_where="kind = 'article'",
+    )
+    op.create_index(
+        "ix_articles_search_vector_video",
+        "articles",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where="kind = 'video'",
     )
     op.create_index(
         op.f("ix_articles_source_id_published_at"),
@@ -1085,7 +1101,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_articles_transaction_id"), table_name="articles")
     op.drop_index(op.f("ix_articles_topic_ids"), table_name="articles", postgresql_using="gin")
     op.drop_index(op.f("ix_articles_source_id_published_at"), table_name="articles")
-    op.drop_index(op.f("ix_articles_search_vector"), table_name="articles", postgresql_using="gin")
+    op.drop_index(
+        "ix_articles_search_vector_video",
+        table_name="articles",
+        postgresql_using="gin",
+        postgresql_where="kind = 'video'",
+    )
+    op.drop_index(
+        "ix_articles_search_vector_article",
+        table_name="articles",
+        postgresql_using="gin",
+        postgresql_where="kind = 'article'",
+    )
     op.drop_index(op.f("ix_articles_published_at_id"), table_name="articles")
     op.drop_index(op.f("ix_articles_kind_published_at"), table_name="articles")
     op.drop_index(op.f("ix_articles_cluster_id"), table_name="articles")
@@ -1104,6 +1131,9 @@ def downgrade() -> None:
         table_name="topics",
         postgresql_using="gin",
         postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_index(
+        op.f("ix_topics_id_surface"), table_name="topics", postgresql_where="surface IS NOT NULL"
     )
     op.drop_table("topics")
     op.drop_table("sources")

@@ -1,45 +1,81 @@
 """Loads and saves the state of clusters."""
 
 import uuid
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import any_, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from changeover.articles.models import Article, Cluster
-from changeover.core.database import db
+from changeover.core.database import build_uuid_array, db
 from changeover.core.dependencies import get_current_time
 from changeover.ingest.clustering.assignment import ClusterMember, ClusterState
-from changeover.ingest.clustering.documents import DOCUMENT_COLUMNS, parse_document
+from changeover.ingest.clustering.documents import load_documents
+from changeover.ingest.clustering.index import Document
 from changeover.ingest.clustering.lead import select_lead
 from changeover.ingest.clustering.models import ArticleFeatures
 
 UPDATED_COLUMNS = ("lead_article_id", "article_count", "updated_at", "transaction_id")
 
 
+MembersByCluster = dict[uuid.UUID, list[ClusterMember]]
+
+
+class ClusterLoader:
+    """Loads a cluster's members a second time only if another transaction has changed it."""
+
+    def __init__(self, known_documents: Mapping[uuid.UUID, Document]) -> None:
+        self.known_documents = known_documents
+        self.transaction_ids: dict[uuid.UUID, int] = {}
+        self.members: MembersByCluster = {}
+
+    def load_clusters_of_articles(self, article_ids: Collection[uuid.UUID]) -> list[ClusterState]:
+        query = (
+            select(Cluster.id, Cluster.transaction_id)
+            .join(Article)
+            .where(Article.id == any_(build_uuid_array(article_ids)))
+            .distinct()
+        )
+        transaction_ids = dict(db.session.execute(query).all())
+        changed_ids = dict(transaction_ids.items() - self.transaction_ids.items()).keys()
+        self.transaction_ids = transaction_ids
+        self.members |= load_members(changed_ids, self.known_documents)
+        return build_states(
+            {cluster_id: self.members[cluster_id] for cluster_id in transaction_ids}
+        )
+
+
 def load_clusters(cluster_ids: Collection[uuid.UUID]) -> list[ClusterState]:
-    return load_matching_clusters(Article.cluster_id.in_(cluster_ids))
+    return build_states(load_members(cluster_ids, known_documents={}))
 
 
-def load_clusters_of_articles(article_ids: Collection[uuid.UUID]) -> list[ClusterState]:
-    cluster_ids = select(Article.cluster_id).where(Article.id.in_(article_ids))
-    return load_matching_clusters(Article.cluster_id.in_(cluster_ids))
+def load_members(
+    cluster_ids: Collection[uuid.UUID], known_documents: Mapping[uuid.UUID, Document]
+) -> MembersByCluster:
+    """Order members oldest first. An article is not a member until its features are stored."""
+    rows = db.session.execute(
+        select(Article.id, Article.cluster_id, Article.image_url.is_not(None))
+        .join(ArticleFeatures)
+        .where(Article.cluster_id == any_(build_uuid_array(cluster_ids)))
+        .order_by(Article.published_at)
+    ).all()
+    loaded_documents = {}
+    if missing_ids := [article_id for article_id, *_ in rows if article_id not in known_documents]:
+        is_missing = ArticleFeatures.article_id == any_(build_uuid_array(missing_ids))
+        loaded_documents = {item.article_id: item for item in load_documents(is_missing)}
+    members: MembersByCluster = {cluster_id: [] for cluster_id in cluster_ids}
+    for article_id, cluster_id, has_image in rows:
+        # Pruning can delete an article between the two queries.
+        if document := known_documents.get(article_id) or loaded_documents.get(article_id):
+            members[cluster_id].append(ClusterMember(document, has_image))
+    return members
 
 
-def load_matching_clusters(condition: ColumnElement[bool]) -> list[ClusterState]:
-    statement = (
-        select(Article.cluster_id, Article.image_url.is_not(None), *DOCUMENT_COLUMNS)
-        .join_from(Article, ArticleFeatures)
-        .where(condition)
-        .order_by(ArticleFeatures.published_at)
-    )
-    members_by_cluster_id: dict[uuid.UUID, list[ClusterMember]] = {}
-    for cluster_id, has_image, article_id, published_at, features in db.session.execute(statement):
-        member = ClusterMember(parse_document(article_id, published_at, features), has_image)
-        members_by_cluster_id.setdefault(cluster_id, []).append(member)
+def build_states(members_by_cluster: MembersByCluster) -> list[ClusterState]:
     return [
-        ClusterState(cluster_id, is_stored=True, members=members)
-        for cluster_id, members in members_by_cluster_id.items()
+        ClusterState(cluster_id, is_stored=True, members=members.copy())
+        for cluster_id, members in members_by_cluster.items()
+        if members
     ]
 
 

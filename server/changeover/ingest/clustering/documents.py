@@ -1,7 +1,5 @@
 """Stores documents, and keeps the recent ones indexed in each process."""
 
-import functools
-import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
@@ -17,9 +15,10 @@ from changeover.ingest.clustering.index import Document, DocumentIndex
 from changeover.ingest.clustering.models import ArticleFeatures
 
 EXTENSION_NAME = "document_cache"
-# The cache only grows, so it is discarded at this interval.
+# The cache keeps deleted and replaced documents, so it is discarded at this interval.
 CACHE_LIFETIME = timedelta(hours=1)
-PARSED_FEATURES_CACHE_SIZE = 8192
+# Documents from before a poll's window slow its lookups, so more than this period is evicted.
+MAX_EXCESS_PERIOD = timedelta(hours=18)
 FEATURES_ADAPTER = TypeAdapter(Features)
 DOCUMENT_COLUMNS = (
     ArticleFeatures.article_id,
@@ -49,7 +48,7 @@ class DocumentCache:
         self.sequence_number = last_number
         return documents
 
-    def extend_window(self, start_time: datetime) -> None:
+    def move_window(self, start_time: datetime) -> None:
         if start_time < self.start_time:
             self.index_documents(
                 ArticleFeatures.sequence_number <= self.sequence_number,
@@ -57,10 +56,15 @@ class DocumentCache:
                 ArticleFeatures.published_at < self.start_time,
             )
             self.start_time = start_time
+        elif start_time > self.start_time + MAX_EXCESS_PERIOD:
+            documents = self.index.documents_by_id.values()
+            self.index = DocumentIndex(
+                item for item in documents if item.published_at >= start_time
+            )
+            self.start_time = start_time
 
     def index_documents(self, *conditions: ColumnElement[bool]) -> list[Document]:
-        rows = db.session.execute(select(*DOCUMENT_COLUMNS).where(*conditions)).all()
-        documents = [parse_document(*row) for row in rows]
+        documents = load_documents(*conditions)
         for document in documents:
             self.index.add_document(document)
         return documents
@@ -73,23 +77,21 @@ def get_document_cache(start_time: datetime) -> DocumentCache:
     if cache is None or cache.expires_at <= now:
         cache = DocumentCache(start_time, expires_at=now + CACHE_LIFETIME)
         current_app.extensions[EXTENSION_NAME] = cache
-    cache.extend_window(start_time)
+    cache.move_window(start_time)
     cache.load_new_documents()
     return cache
 
 
-def parse_document(article_id: uuid.UUID, published_at: datetime, features_json: str) -> Document:
-    return Document(article_id, published_at, parse_features(features_json))
+def load_documents(*conditions: ColumnElement[bool]) -> list[Document]:
+    rows = db.session.execute(select(*DOCUMENT_COLUMNS).where(*conditions))
+    return [
+        Document(article_id, published_at, FEATURES_ADAPTER.validate_json(features_json))
+        for article_id, published_at, features_json in rows
+    ]
 
 
-@functools.lru_cache(maxsize=PARSED_FEATURES_CACHE_SIZE)
-def parse_features(features_json: str) -> Features:
-    """Memoized, because every poll that links to a cluster reloads all its members."""
-    return FEATURES_ADAPTER.validate_json(features_json)
-
-
-def insert_documents(documents: Sequence[Document]) -> None:
-    rows = [
+def serialize_documents(documents: Sequence[Document]) -> list[dict[str, object]]:
+    return [
         {
             "article_id": document.article_id,
             "published_at": document.published_at,
@@ -97,6 +99,9 @@ def insert_documents(documents: Sequence[Document]) -> None:
         }
         for document in documents
     ]
+
+
+def insert_document_rows(rows: list[dict[str, object]]) -> None:
     db.session.execute(insert(ArticleFeatures), rows)
 
 
@@ -104,4 +109,4 @@ def replace_documents(documents: Sequence[Document]) -> None:
     """Insert new rows, because caches detect a change by its sequence number."""
     article_ids = [document.article_id for document in documents]
     db.session.execute(delete(ArticleFeatures).where(ArticleFeatures.article_id.in_(article_ids)))
-    insert_documents(documents)
+    insert_document_rows(serialize_documents(documents))

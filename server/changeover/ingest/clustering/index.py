@@ -36,6 +36,7 @@ class Document:
 
 class DocumentIndex:
     def __init__(self, documents: Iterable[Document] = ()) -> None:
+        self.documents_by_id: dict[uuid.UUID, Document] = {}
         self.documents_by_term: dict[str, set[Document]] = defaultdict(set)
         # The key None holds the titles without a player.
         self.documents_by_title_player_id: dict[str | None, set[Document]] = defaultdict(set)
@@ -43,6 +44,7 @@ class DocumentIndex:
             self.add_document(document)
 
     def add_document(self, document: Document) -> None:
+        self.documents_by_id[document.article_id] = document
         for term in collect_terms(document.features):
             self.documents_by_term[term].add(document)
         for player_id in document.features.subject.title_player_ids or [None]:

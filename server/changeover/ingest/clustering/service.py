@@ -44,7 +44,9 @@ def store_articles(articles: Sequence[Article]) -> None:
     new_documents = [analyze_article(article, phrase_index) for article in articles]
     cache = documents.get_document_cache(articles[0].published_at - CLUSTER_WINDOW)
     links = find_links(new_documents, cache.index)
-    assign_clusters(articles, links)
+    loader = clusters.ClusterLoader(cache.index.documents_by_id)
+    assign_clusters(articles, links, loader)
+    document_rows = documents.serialize_documents(new_documents)
     db.session.add_all(articles)
     db.session.flush()
 
@@ -52,8 +54,8 @@ def store_articles(articles: Sequence[Article]) -> None:
     concurrent_index = DocumentIndex(cache.load_new_documents())
     for document, similarities in links.items():
         similarities.update(concurrent_index.compute_similarities(document))
-    clusters.save_clusters(assign_clusters(articles, links))
-    documents.insert_documents(new_documents)
+    clusters.save_clusters(assign_clusters(articles, links, loader))
+    documents.insert_document_rows(document_rows)
 
 
 def analyze_article(article: Article, phrase_index: PhraseIndex) -> Document:
@@ -75,7 +77,9 @@ def find_links(new_documents: Sequence[Document], stored_index: DocumentIndex) -
     return links
 
 
-def assign_clusters(articles: Sequence[Article], links: Links) -> set[ClusterState]:
+def assign_clusters(
+    articles: Sequence[Article], links: Links, loader: clusters.ClusterLoader
+) -> set[ClusterState]:
     """Set each article's `cluster_id`, and return those clusters without saving them."""
     # A cluster's mean similarity reaches the threshold only if that of a member does.
     similar_ids = {
@@ -84,7 +88,7 @@ def assign_clusters(articles: Sequence[Article], links: Links) -> set[ClusterSta
         for article_id, similarity in similarities.items()
         if similarity >= MIN_JOIN_SIMILARITY
     }
-    assignment = ClusterAssignment(clusters.load_clusters_of_articles(similar_ids))
+    assignment = ClusterAssignment(loader.load_clusters_of_articles(similar_ids))
     for article, (document, similarities) in zip(articles, links.items(), strict=True):
         assignment.add_member(ClusterMember(document, article.image_url is not None), similarities)
     for article in articles:

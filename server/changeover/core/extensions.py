@@ -21,7 +21,7 @@ MAX_JSON_BODY_BYTES = 256 * 1024
 # The default level, 6, takes an eighth of a feed request's CPU time.
 GZIP_LEVEL = 2
 DATABASE_TIMEOUT_SECONDS = 5
-# The default page cost, 4, models a spinning disk: it makes a scoreboard scan all topics four times.
+# The default page cost of 4 models a spinning disk, and makes a scoreboard scan every topic.
 SESSION_OPTIONS = "-c timezone=UTC -c random_page_cost=1.1"
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.factories.articles import create_article, create_video
+from tests.factories.sources import create_source
 from tests.support.feed import build_filter_headers, create_blocked_articles, list_titles
 
 
@@ -51,3 +52,19 @@ def test_blocked_source_and_topic_never_appear(client, kind, section):
     headers = create_blocked_articles(kind=kind)
 
     assert list_section_titles(client, section, headers) == ["Unblocked"]
+
+
+def test_most_covered_clusters_are_selected_among_many(client):
+    for source_count in range(1, 13):
+        create_covered_cluster(str(source_count), source_count)
+
+    assert list_section_titles(client, "articles") == ["12", "11", "10", "9", "8"]
+
+
+def test_small_cluster_outranks_large_clusters_of_one_source(client):
+    source = create_source()
+    for _ in range(10):
+        create_covered_cluster("Repeated", 5, source=source)
+    create_covered_cluster("Covered", 2, age_hours=1)
+
+    assert list_section_titles(client, "articles")[0] == "Covered"

@@ -125,3 +125,10 @@ def test_blocked_player_is_not_listed(client):
     headers = build_filter_headers(blocked_topics=[create_topic("Coco Gauff").id])
 
     assert search_content(client, "gauff", headers)["players"] == []
+
+
+def test_older_matches_fill_the_candidates_after_recent_ones(client):
+    for age_days in (30, 0, 3):
+        create_article(f"Roof {age_days}", age_hours=24 * age_days)
+
+    assert search_titles(client, "roof") == ["Roof 0", "Roof 3", "Roof 30"]

@@ -3,8 +3,8 @@
 import uuid
 from collections.abc import Collection, Mapping
 
-from sqlalchemy import any_, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Integer, any_, case, cast, func, literal, select, update
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from changeover.articles.models import Article, Cluster
 from changeover.core.database import build_uuid_array, db
@@ -15,6 +15,7 @@ from changeover.ingest.clustering.index import Document
 from changeover.ingest.clustering.lead import select_lead
 from changeover.ingest.clustering.models import ArticleFeatures
 
+INSERTED_COLUMNS = ("id", "lead_article_id", "article_count", "updated_at")
 UPDATED_COLUMNS = ("lead_article_id", "article_count", "updated_at", "transaction_id")
 
 
@@ -82,37 +83,38 @@ def build_states(members_by_cluster: MembersByCluster) -> list[ClusterState]:
 def save_clusters(clusters: Collection[ClusterState]) -> None:
     if not clusters:
         return
-    now = get_current_time()
-    rows = [
-        {
-            "id": cluster.id,
-            "lead_article_id": select_lead(cluster.members).document.article_id,
-            "article_count": len(cluster.members),
-            "updated_at": now,
-        }
-        for cluster in clusters
-    ]
-    statement = insert(Cluster)
-    new_values = {name: statement.excluded[name] for name in UPDATED_COLUMNS}
-    upsert = statement.on_conflict_do_update(index_elements=[Cluster.id], set_=new_values)
-    # Without RETURNING, SQLAlchemy sends one upsert per row.
-    db.session.execute(upsert.returning(Cluster.id), rows)
-    for cluster in clusters:
-        if cluster.merged_ids:
-            save_merge(cluster)
-
-
-def save_merge(survivor: ClusterState) -> None:
-    """Clusters merged earlier are redirected too, so any id resolves in one step."""
-    merged_ids = survivor.merged_ids
-    db.session.execute(
-        update(Article).where(Article.cluster_id.in_(merged_ids)).values(cluster_id=survivor.id)
+    lead_ids = (select_lead(cluster.members).document.article_id for cluster in clusters)
+    rows = select(
+        func.unnest(build_uuid_array(cluster.id for cluster in clusters)),
+        func.unnest(build_uuid_array(lead_ids)),
+        func.unnest(cast([len(cluster.members) for cluster in clusters], ARRAY(Integer))),
+        literal(get_current_time()),
     )
+    statement = insert(Cluster).from_select(INSERTED_COLUMNS, rows)
+    new_values = {name: statement.excluded[name] for name in UPDATED_COLUMNS}
+    db.session.execute(
+        statement.on_conflict_do_update(index_elements=[Cluster.id], set_=new_values)
+    )
+    survivor_ids = {
+        merged_id: cluster.id for cluster in clusters for merged_id in cluster.merged_ids
+    }
+    if survivor_ids:
+        save_merges(survivor_ids)
+
+
+def save_merges(survivor_ids: Mapping[uuid.UUID, uuid.UUID]) -> None:
+    """Clusters merged earlier are redirected too, so any id resolves in one step."""
+    db.session.execute(
+        update(Article)
+        .where(Article.cluster_id.in_(survivor_ids))
+        .values(cluster_id=case(survivor_ids, value=Article.cluster_id))
+    )
+    merged_id = func.coalesce(Cluster.merged_into_id, Cluster.id)
     db.session.execute(
         update(Cluster)
-        .where(Cluster.id.in_(merged_ids) | Cluster.merged_into_id.in_(merged_ids))
+        .where(Cluster.id.in_(survivor_ids) | Cluster.merged_into_id.in_(survivor_ids))
         .values(
-            merged_into_id=survivor.id,
+            merged_into_id=case(survivor_ids, value=merged_id),
             lead_article_id=None,
             article_count=0,
             updated_at=get_current_time(),

@@ -6,7 +6,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from itertools import islice
+from itertools import islice, pairwise
 from operator import itemgetter
 
 from changeover.ingest.clustering import rules
@@ -77,17 +77,23 @@ class DocumentIndex:
 
     def find_related_documents(self, features: Features) -> set[Document]:
         """Return the documents with two common terms, unless their titles name other players."""
-        with_one_term: set[Document] = set()
-        with_two_terms: set[Document] = set()
-        for posting in filter(None, map(self.documents_by_term.get, collect_terms(features))):
-            with_two_terms |= with_one_term & posting
-            with_one_term |= posting
+        postings = list(filter(None, map(self.documents_by_term.get, collect_terms(features))))
         is_short_title = len(features.title_words) <= MAX_SHORT_TITLE_WORD_COUNT
-        documents = with_one_term if is_short_title else with_two_terms
+        documents = set().union(*postings) if is_short_title else find_repeated_documents(postings)
         if not (player_ids := features.subject.title_player_ids):
             return documents
-        postings = (self.documents_by_title_player_id[key] for key in (*player_ids, None))
+        postings = [self.documents_by_title_player_id[key] for key in (*player_ids, None)]
         return set().union(*map(documents.intersection, postings))
+
+
+def find_repeated_documents(postings: list[set[Document]]) -> set[Document]:
+    """Return the documents in two or more `postings`. The largest posting is never copied."""
+    seen_documents: set[Document] = set()
+    repeated_documents: set[Document] = set()
+    for previous_posting, posting in pairwise(sorted(postings, key=len)):
+        seen_documents |= previous_posting
+        repeated_documents |= seen_documents & posting
+    return repeated_documents
 
 
 def collect_terms(features: Features) -> set[str]:

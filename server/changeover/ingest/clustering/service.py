@@ -49,9 +49,11 @@ def store_articles(articles: Sequence[Article]) -> None:
     document_rows = documents.serialize_documents(new_documents)
     db.session.add_all(articles)
     db.session.flush()
+    concurrent_index = DocumentIndex(cache.load_new_documents())
 
     acquire_clustering_lock()
-    concurrent_index = DocumentIndex(cache.load_new_documents())
+    for document in cache.load_new_documents():
+        concurrent_index.add_document(document)
     for document, similarities in links.items():
         similarities.update(concurrent_index.compute_similarities(document))
     clusters.save_clusters(assign_clusters(articles, links, loader))

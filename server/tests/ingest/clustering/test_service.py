@@ -177,3 +177,18 @@ def test_later_article_links_to_reworded_title():
     reassign_topics([article])
 
     assert store_article().cluster_id == article.cluster_id
+
+
+def test_late_article_joins_cluster_evicted_from_cache():
+    first = store_article(age_hours=100)
+    store_article("Ball supplier signs five-year contract")
+
+    assert store_article(age_hours=99).cluster_id == first.cluster_id
+
+
+def test_concurrent_polls_count_all_members_of_stored_cluster(app):
+    cluster_id = store_article().cluster_id
+
+    run_concurrently(app, [store_article] * 4)
+
+    assert get_cluster(cluster_id).article_count == 5

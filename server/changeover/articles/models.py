@@ -1,6 +1,7 @@
 import enum
 import uuid
 from datetime import datetime
+from types import MappingProxyType
 
 from sqlalchemy import BigInteger, Computed, ForeignKey, Index, Text, column, func
 from sqlalchemy.dialects.postgresql import TSVECTOR
@@ -40,6 +41,8 @@ class Cluster(ChangeTrackingMixin, Base):
 
 class Article(ChangeTrackingMixin, Base):
     __tablename__ = "articles"
+    # Ingest never reads the generated columns, so its INSERT need not return them.
+    __mapper_args__ = MappingProxyType({"eager_defaults": False})
     __table_args__ = (
         Index(None, "published_at", "id"),
         Index(None, "source_id", "published_at"),

@@ -1,3 +1,4 @@
+import {expectLabelWithin, pauseClock} from './support/clock';
 import {
   ageMatch,
   createMatch,
@@ -11,8 +12,7 @@ import {interceptSocket} from './support/socket';
 import {expect, test} from './support/test';
 
 const NEW_SCORE = {sets: [{a: 5, b: 2}]};
-// The 15 s of a poll interval or a missed heartbeat, plus a request and a render.
-const LIVENESS_TIMEOUT_MS = 18_000;
+const UPDATE_DEADLINE_MS = 15_000;
 
 test('acceptance 4: a changed set score arrives by socket', async ({
   phone,
@@ -32,7 +32,7 @@ test('acceptance 4: a changed set score arrives by socket', async ({
   await expect(getMatchRow(page, match)).toHaveAccessibleName(/5–2/);
 });
 
-test('acceptance 4: a changed set score arrives by polling', async ({
+test('acceptance 4: a changed set score arrives by polling within 15 s', async ({
   phone,
   page,
   devServices,
@@ -40,15 +40,19 @@ test('acceptance 4: a changed set score arrives by polling', async ({
   const match = await createMatch(devServices);
   const socket = await interceptSocket(page);
   await socket.blockConnections();
+  await page.clock.install();
   await openFollowedScores(phone, [match]);
   await expect(getMatchRow(page, match)).toBeVisible();
   await expect(page.getByRole('status')).toContainText('Reconnecting');
+  await pauseClock(page);
+  // The worst case is a change just after a poll.
+  const pollResponse = page.waitForResponse(/\/api\/scores\?/);
+  await page.clock.fastForward(UPDATE_DEADLINE_MS);
+  await pollResponse;
 
   await updateMatch(devServices, match, NEW_SCORE);
 
-  await expect(getMatchRow(page, match)).toHaveAccessibleName(/5–2/, {
-    timeout: LIVENESS_TIMEOUT_MS,
-  });
+  await expectLabelWithin(getMatchRow(page, match), /5–2/, UPDATE_DEADLINE_MS);
 });
 
 test('acceptance 5: live data that is 3 minutes old shows as Delayed', async ({
@@ -87,21 +91,25 @@ test('scores recover after a dropped socket', async ({
   await expect(row).toHaveAccessibleName(/5–3/);
 });
 
-test('a socket that stops answering shows as Reconnecting', async ({
+test('a stalled socket shows Reconnecting and the new score within 15 s', async ({
   phone,
   page,
   devServices,
 }) => {
   const match = await createMatch(devServices);
   const socket = await interceptSocket(page);
+  await page.clock.install();
   await openFollowedScores(phone, [match]);
   await expect(getMatchRow(page, match)).toBeVisible();
-
+  await pauseClock(page);
+  // The worst case is a stall just after a heartbeat.
+  await socket.waitForHeartbeat();
   socket.stallConnections();
 
-  await expect(page.getByRole('status')).toContainText('Reconnecting', {
-    timeout: LIVENESS_TIMEOUT_MS,
-  });
+  await updateMatch(devServices, match, NEW_SCORE);
+
+  await expectLabelWithin(getMatchRow(page, match), /5–2/, UPDATE_DEADLINE_MS);
+  await expect(page.getByRole('status')).toContainText('Reconnecting');
 });
 
 test('a match joins Live when it starts and leaves when it ends', async ({

@@ -1,6 +1,7 @@
 import {isNotFoundError} from 'data/api/errors';
 
-const RETRY_DELAY_MS = 15_000;
+/** A change must show within 15 s, of which 2 s are left for the request and the render. */
+export const POLL_INTERVAL_MS = 13_000;
 // Every phone receives an event at the same moment, so their refetches are spread out.
 const MAX_JITTER_MS = 3000;
 
@@ -29,7 +30,7 @@ export class ResyncScheduler {
     if (startedTimeStamp < requestTime) {
       this.scheduleResync(0);
     } else if (error && !isNotFoundError(error)) {
-      this.scheduleResync(RETRY_DELAY_MS);
+      this.scheduleResync(POLL_INTERVAL_MS);
     }
   }
 

@@ -4,10 +4,12 @@ import type {Match} from 'data/api/generated/client';
 import {selectIsForeground, selectIsOnline} from 'data/redux/device/slice';
 import {useAppSelector} from 'data/redux/hooks';
 import {useDependencies} from 'services/DependenciesContext';
-import {ResyncScheduler, type Refetch} from './ResyncScheduler';
+import {
+  POLL_INTERVAL_MS,
+  ResyncScheduler,
+  type Refetch,
+} from './ResyncScheduler';
 import {useIsReconnecting} from './useIsReconnecting';
-
-const POLL_INTERVAL_MS = 15_000;
 
 interface EventPayloads {
   'match.updated': Match;
@@ -33,7 +35,7 @@ interface SubscriptionOptions {
 
 /**
  * Keeps a view current while it is visible and online. It calls `refetch` whenever events may
- * have been missed, and every 15 s while the socket is down. No option needs a stable identity.
+ * have been missed, and polls while the socket is down. No option needs a stable identity.
  */
 export function useRealtimeSubscription({
   rooms,
@@ -85,8 +87,12 @@ export function useRealtimeSubscription({
     if (!isActive || !isReconnecting) {
       return undefined;
     }
-    requestData();
-    const timer = setInterval(() => requestData(), POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
+    const scheduler = new ResyncScheduler(() => requestData());
+    scheduler.runResync();
+    const timer = setInterval(() => scheduler.runResync(), POLL_INTERVAL_MS);
+    return () => {
+      clearInterval(timer);
+      scheduler.stopResyncs();
+    };
   }, [isActive, isReconnecting]);
 }

@@ -115,14 +115,28 @@ describe('connection', () => {
     expect(countNewRequests()).toBe(0);
   });
 
-  test('shows Reconnecting and polls at once and every 15 s while the socket is down', async () => {
+  test('shows Reconnecting and polls at once when the socket drops', async () => {
     const {socket, countNewRequests} = await renderLiveView();
 
     act(() => socket.dropConnection());
-    await advanceTime(44_000);
+    await advanceTime(10_000);
 
     expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
-    expect(countNewRequests()).toBe(3);
+    expect(countNewRequests()).toBe(1);
+  });
+
+  test('a change just after a poll shows within 15 s at 1.5 s of latency', async () => {
+    const {dependencies, socket, storeMatch} = await renderLiveView();
+    await act(async () => socket.dropConnection());
+    const tournament = createTournament({matches: [storeMatch(NEXT_POINT)]});
+    dependencies.server.setHandler(ROUTE, async () => {
+      await new Promise(resolve => setTimeout(resolve, 1500, undefined));
+      return createScoreboard([tournament]);
+    });
+
+    await advanceTime(15_000);
+
+    expect(screen.getByLabelText(NEXT_POINT_LABEL)).toBeOnTheScreen();
   });
 
   test('does not poll behind another scene', async () => {

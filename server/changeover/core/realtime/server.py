@@ -16,8 +16,8 @@ SERVER_OPTIONS: dict[str, Any] = {
     "async_mode": "gevent",
     # Without the polling transport, several workers need no sticky routing.
     "transports": ["websocket"],
-    # A client detects a dead socket after the sum of these two, which must be under 15 s.
-    "ping_interval": 8,
+    # A client detects a dead socket after the sum of these two. Its refetch must end within 15 s.
+    "ping_interval": 7,
     "ping_timeout": 6,
     "max_http_buffer_size": MAX_MESSAGE_LENGTH,
 }

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {Text} from 'components/Text';
@@ -9,6 +10,9 @@ import {
 import type {MatchDisplay} from 'features/matches/useMatchDisplay';
 import {translate} from 'i18n';
 import {styles} from './styles';
+
+// A flag, the longest word of a name, the server marker and the game points.
+const RESERVED_WIDTH = 180;
 
 interface ColumnLabelProps {
   text: string;
@@ -33,6 +37,8 @@ function ColumnLabel({text, ...size}: ColumnLabelProps) {
 
 export function SetBySetCard({display}: {display: MatchDisplay}) {
   const {match, status, description} = display;
+  const [rowWidth, setRowWidth] = useState(0);
+  const columns = measureSetColumns(match, rowWidth - RESERVED_WIDTH);
   const hasSets = match.sets.length > 0;
   return (
     <Card
@@ -41,7 +47,9 @@ export function SetBySetCard({display}: {display: MatchDisplay}) {
       aria-label={description}
       hasGlow={status === 'live'}
       style={styles.card}>
-      <View style={styles.cardHeader}>
+      <View
+        style={styles.cardHeader}
+        onLayout={event => setRowWidth(event.nativeEvent.layout.width)}>
         <Text
           variant="overline"
           color="mutedText"
@@ -51,7 +59,7 @@ export function SetBySetCard({display}: {display: MatchDisplay}) {
             ? translate('scores.detail.setBySet')
             : translate('scores.detail.bestOf', {count: match.bestOf})}
         </Text>
-        {measureSetColumns(match).map(({gamesWidth, gapWidth}, index) => (
+        {columns.map(({gamesWidth, gapWidth}, index) => (
           <ColumnLabel
             key={index}
             text={String(index + 1)}
@@ -66,7 +74,11 @@ export function SetBySetCard({display}: {display: MatchDisplay}) {
           />
         )}
       </View>
-      <Scoreboard display={display} nameStyle={hasSets ? 'initial' : 'full'} />
+      <Scoreboard
+        display={display}
+        nameStyle={hasSets ? 'initial' : 'full'}
+        columns={columns}
+      />
     </Card>
   );
 }

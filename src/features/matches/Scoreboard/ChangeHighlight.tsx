@@ -37,9 +37,9 @@ function FadingFill({style}: Pick<ChangeHighlightProps, 'style'>) {
 
 /** Briefly fills its parent when `value` changes, but not when a list reuses the row. */
 export function ChangeHighlight({matchId, value, style}: ChangeHighlightProps) {
-  const [last, setLast] = useState({matchId, value, hasChanged: false});
-  if (last.matchId !== matchId || last.value !== value) {
-    setLast({matchId, value, hasChanged: last.matchId === matchId});
+  const [previous, setPrevious] = useState({matchId, value, hasChanged: false});
+  if (previous.matchId !== matchId || previous.value !== value) {
+    setPrevious({matchId, value, hasChanged: previous.matchId === matchId});
   }
-  return last.hasChanged ? <FadingFill key={value} style={style} /> : null;
+  return previous.hasChanged ? <FadingFill key={value} style={style} /> : null;
 }

@@ -4,18 +4,18 @@ import {Text} from 'components/Text';
 import type {Match} from 'data/api/generated/client';
 import {getOpponent, type PlayingSide} from '../matchRules';
 import {ChangeHighlight} from './ChangeHighlight';
-import {measureSetColumns} from './columns';
+import type {SetColumn} from './columns';
 import {styles} from './styles';
 
 interface SideScoreProps {
   match: Match;
   side: PlayingSide;
+  columns: SetColumn[];
   /** Game points are red only while they are current. */
   isLive: boolean;
 }
 
-export function SideScore({match, side, isLive}: SideScoreProps) {
-  const columns = measureSetColumns(match);
+export function SideScore({match, side, columns, isLive}: SideScoreProps) {
   return (
     <>
       <View style={styles.marker}>

@@ -4,7 +4,7 @@ import {translate} from 'i18n';
 import type {MatchDisplay} from '../useMatchDisplay';
 import {styles} from './styles';
 
-/** Takes the place of the score until the match starts. */
+/** Replaces the score until the match starts. */
 export function StartTime({display}: {display: MatchDisplay}) {
   return (
     <View style={styles.startTime}>

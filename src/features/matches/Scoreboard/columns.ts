@@ -3,6 +3,8 @@ import type {Match} from 'data/api/generated/client';
 // Each width holds a digit at 130% text size.
 const GAME_DIGIT_WIDTH = 13;
 const TIEBREAK_DIGIT_WIDTH = 9;
+const TIEBREAK_MARGIN = 2;
+const MAX_GAP = 18;
 const REGULAR_GAP = 14;
 const DENSE_GAP = 8;
 const MAX_REGULAR_SET_COUNT = 3;
@@ -15,19 +17,28 @@ export interface SetColumn {
   gapWidth: number;
 }
 
-/** Both lines of a scoreboard and its header use these widths, so their digits align. */
-export function measureSetColumns({sets, gamePoints}: Match): SetColumn[] {
-  const gap = sets.length > MAX_REGULAR_SET_COUNT ? DENSE_GAP : REGULAR_GAP;
+function measureGap(setCount: number, availableWidth: number): number {
+  const minGap = setCount > MAX_REGULAR_SET_COUNT ? DENSE_GAP : REGULAR_GAP;
+  const availableGap = Math.floor(availableWidth / setCount) - GAME_DIGIT_WIDTH;
+  return Math.max(minGap, Math.min(availableGap, MAX_GAP));
+}
+
+/** Returns the narrowest columns, or wider ones if `availableWidth` has room for them. */
+export function measureSetColumns(
+  {sets, gamePoints}: Match,
+  availableWidth = 0,
+): SetColumn[] {
   return sets.map((set, index) => {
     const isLastColumn = index === sets.length - 1 && !gamePoints;
+    const gap = isLastColumn
+      ? TIEBREAK_DIGIT_WIDTH
+      : measureGap(sets.length, availableWidth);
     const tiebreakWidth =
-      String(set.tiebreak ?? '').length * TIEBREAK_DIGIT_WIDTH;
+      String(set.tiebreak ?? '').length * TIEBREAK_DIGIT_WIDTH +
+      (isLastColumn ? 0 : TIEBREAK_MARGIN);
     return {
       gamesWidth: String(Math.max(set.a, set.b)).length * GAME_DIGIT_WIDTH,
-      gapWidth: Math.max(
-        isLastColumn ? TIEBREAK_DIGIT_WIDTH : gap,
-        tiebreakWidth,
-      ),
+      gapWidth: Math.max(gap, tiebreakWidth),
     };
   });
 }

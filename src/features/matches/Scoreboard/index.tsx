@@ -3,6 +3,7 @@ import type {NameStyle} from '../labels';
 import {PLAYING_SIDES} from '../matchRules';
 import {RevealBadge} from '../RevealBadge';
 import type {MatchDisplay} from '../useMatchDisplay';
+import {measureSetColumns, type SetColumn} from './columns';
 import {SideName} from './SideName';
 import {SideScore} from './SideScore';
 import {StartTime} from './StartTime';
@@ -13,6 +14,8 @@ interface ScoreboardProps {
   nameStyle: NameStyle;
   /** 1 truncates a long name, for a parent of fixed height. */
   nameLineCount?: 1 | 2;
+  /** For a parent that aligns a header with the sets. */
+  columns?: SetColumn[];
 }
 
 /** Two lines in a fixed order: flag, name, seed, server or winner, sets and game points. */
@@ -20,6 +23,7 @@ export function Scoreboard({
   display,
   nameStyle,
   nameLineCount = 2,
+  columns = measureSetColumns(display.match),
 }: ScoreboardProps) {
   const {match, status, isScoreMasked} = display;
   return (
@@ -33,7 +37,12 @@ export function Scoreboard({
               nameStyle={nameStyle}
               lineCount={nameLineCount}
             />
-            <SideScore match={match} side={side} isLive={status === 'live'} />
+            <SideScore
+              match={match}
+              side={side}
+              columns={columns}
+              isLive={status === 'live'}
+            />
           </View>
         ))}
       </View>

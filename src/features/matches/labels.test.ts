@@ -28,6 +28,7 @@ test.each([
 test.each([
   ['Alejandro Davidovich Fokina', 'Davidovich Fokina', 'A. Davidovich Fokina'],
   ['Zheng Qinwen', 'Zheng', 'Q. Zheng'],
+  ['Lin Li', 'Li', 'L. Li'],
   ['Buyunchaokete', 'Buyunchaokete', 'Buyunchaokete'],
 ])('abbreviates %s', (name, shortName, expected) => {
   const players = [{name, shortName, topicId: 'player', country: null}];

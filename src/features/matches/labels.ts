@@ -42,7 +42,7 @@ export function formatSurface(surface: Surface): string {
 }
 
 export function getGivenName({name, shortName}: MatchPlayer): string {
-  return name.replace(shortName, '').trim();
+  return ` ${name} `.replace(` ${shortName} `, ' ').trim();
 }
 
 function abbreviateName(player: MatchPlayer): string {

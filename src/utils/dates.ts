@@ -54,9 +54,9 @@ export function formatTimeAgo(time: Timestamp, now: Timestamp): string {
 /** "19:30" or "7:30 PM". */
 export function formatClockTime(time: Timestamp, format: TimeFormat): string {
   const pattern = format.uses24HourClock ? 'time24' : 'time12';
-  return moment(time)
-    .tz(format.timeZone)
-    .format(translate(`common.dateFormats.${pattern}`));
+  return getLocalTime(time, format.timeZone).format(
+    translate(`common.dateFormats.${pattern}`),
+  );
 }
 
 /** "Yesterday", "Today", "Tomorrow" or a date, in `timeZone`. */

@@ -42,5 +42,5 @@ export function useScrollToFocusedInput(
     viewportHeightRef.current = event.nativeEvent.layout.height;
   }
 
-  return {scrollViewRef, contentRef, handleLayout};
+  return {contentRef, handleLayout};
 }

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {MenuRow, type MenuRowProps} from 'components/MenuRow';
-import {styles, THUMB_TRAVEL} from './styles';
+import {styles, ACTIVE_THUMB_OFFSET} from './styles';
 
 const ANIMATION_DURATION_MS = 150;
 
@@ -15,7 +15,7 @@ interface SwitchRowProps extends Pick<
 
 function SwitchIndicator({value}: {value: boolean}) {
   const thumbStyle = useAnimatedStyle(() => {
-    const translateX = withTiming(value ? THUMB_TRAVEL : 0, {
+    const translateX = withTiming(value ? ACTIVE_THUMB_OFFSET : 0, {
       duration: ANIMATION_DURATION_MS,
     });
     return {transform: [{translateX}]};

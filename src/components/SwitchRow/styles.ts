@@ -4,7 +4,7 @@ import {colors, radii} from 'theme';
 const TRACK_WIDTH = 50;
 const TRACK_PADDING = 3;
 const THUMB_SIZE = 24;
-export const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
+export const ACTIVE_THUMB_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
 export const styles = StyleSheet.create({
   track: {

@@ -64,11 +64,9 @@ export function isNotFoundError(error: unknown): boolean {
 }
 
 export function isInvalidInputError(error: unknown): boolean {
-  return (
-    isRequestError(error) && error.status === HttpStatusCode.UnprocessableEntity
-  );
+  return hasErrorStatus(error, HttpStatusCode.UnprocessableEntity);
 }
 
 export function isUnauthorizedError(error: unknown): boolean {
-  return isRequestError(error) && error.status === HttpStatusCode.Unauthorized;
+  return hasErrorStatus(error, HttpStatusCode.Unauthorized);
 }

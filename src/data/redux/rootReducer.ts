@@ -5,22 +5,22 @@ import {accountSlice} from './account/slice';
 import {articleCacheSlice} from './articleCache/slice';
 import {deviceSlice} from './device/slice';
 import {digestSlice} from './digest/slice';
+import {draftsSlice} from './drafts/slice';
 import {feedbackDraftSlice} from './feedbackDraft/slice';
 import {matchesSlice} from './matches/slice';
-import {draftsSlice} from './drafts/slice';
 import {newBadgesSlice} from './newBadges/slice';
 import {pendingVotesSlice} from './pendingVotes/slice';
 import {persistSlice} from './persistence';
-import {postCacheSlice} from './postCache/slice';
 import {playbackSlice} from './playback/slice';
+import {postCacheSlice} from './postCache/slice';
 import {preferencesSlice} from './preferences/slice';
 import {preferenceSyncSlice} from './preferenceSync/slice';
 import {purchaseSlice} from './purchase/slice';
 import {pushSlice} from './push/slice';
 import {pushTokenSlice} from './push/tokenSlice';
+import {recentSearchesSlice} from './recentSearches/slice';
 import {savedArticlesSlice} from './savedArticles/slice';
 import {scoreCacheSlice} from './scoreCache/slice';
-import {recentSearchesSlice} from './recentSearches/slice';
 import {sessionSlice} from './session/slice';
 import {settingsSlice} from './settings/slice';
 import {sourceCacheSlice} from './sourceCache/slice';
@@ -34,11 +34,11 @@ export function createRootReducer(storage: Storage) {
   return combineReducers({
     api: baseApi.reducer,
     device: deviceSlice.reducer,
-    pushToken: pushTokenSlice.reducer,
     matches: matchesSlice.reducer,
     newBadges: newBadgesSlice.reducer,
-    playback: playbackSlice.reducer,
     pendingVotes: pendingVotesSlice.reducer,
+    playback: playbackSlice.reducer,
+    pushToken: pushTokenSlice.reducer,
     session: sessionSlice.reducer,
 
     account: persistSlice(accountSlice, storage),
@@ -49,9 +49,9 @@ export function createRootReducer(storage: Storage) {
     postCache: persistSlice(postCacheSlice, storage),
     preferences: persistSlice(preferencesSlice, storage),
     preferenceSync: persistSlice(preferenceSyncSlice, storage),
-    recentSearches: persistSlice(recentSearchesSlice, storage),
     purchase: persistSlice(purchaseSlice, storage),
     push: persistSlice(pushSlice, storage),
+    recentSearches: persistSlice(recentSearchesSlice, storage),
     savedArticles: persistSlice(savedArticlesSlice, storage),
     scoreCache: persistSlice(scoreCacheSlice, storage),
     settings: persistSlice(settingsSlice, storage),

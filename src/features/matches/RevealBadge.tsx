@@ -1,7 +1,7 @@
 import {StatusBadge} from 'components/StatusBadge';
 import {translate} from 'i18n';
 
-/** Takes the place of a masked score. The control around it handles the tap. */
+/** Replaces a masked score. The control around it handles the tap. */
 export function RevealBadge() {
   return (
     <StatusBadge

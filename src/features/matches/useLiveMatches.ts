@@ -1,8 +1,7 @@
 import {useEffect} from 'react';
-import {useStore} from 'react-redux';
 import type {Match} from 'data/api/generated/client';
+import {useAppStore} from 'data/redux/hooks';
 import {receiveMatches, selectMatchById} from 'data/redux/matches/slice';
-import type {RootState} from 'data/redux/types';
 import type {Refetch} from 'features/realtime/ResyncScheduler';
 import {useRealtimeSubscription} from 'features/realtime/useRealtimeSubscription';
 
@@ -43,7 +42,7 @@ export function useLiveMatches(
   refetch: Refetch,
   {tournamentIds = [], hasAllLiveMatches = false}: LiveMatchesOptions = {},
 ): void {
-  const store = useStore<RootState>();
+  const store = useAppStore();
 
   useEffect(() => {
     if (matches?.length) {

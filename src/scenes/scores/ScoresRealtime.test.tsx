@@ -127,7 +127,8 @@ describe('connection', () => {
 
   test('a change just after a poll shows within 15 s at 1.5 s of latency', async () => {
     const {dependencies, socket, storeMatch} = await renderLiveView();
-    await act(async () => socket.dropConnection());
+    act(() => socket.dropConnection());
+    await advanceTime(1);
     const tournament = createTournament({matches: [storeMatch(NEXT_POINT)]});
     dependencies.server.setHandler(ROUTE, async () => {
       await new Promise(resolve => setTimeout(resolve, 1500, undefined));

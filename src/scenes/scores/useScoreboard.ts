@@ -9,7 +9,7 @@ import {
 } from 'data/redux/settings/localeSelectors';
 import {useLiveMatches} from 'features/matches/useLiveMatches';
 
-/** Loads one view and keeps it live. If its first request fails, the cached view takes its place. */
+/** Loads one view and keeps it live. If its first request fails, it returns the cached view. */
 export function useScoreboard(view: ScoreboardView) {
   const timeZone = useAppSelector(selectTimeZone);
   const region = useAppSelector(selectRegion);

@@ -1,3 +1,4 @@
+import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {PlayerAvatar} from 'components/PlayerAvatar';
@@ -63,30 +64,34 @@ function Surname({
   );
 }
 
+function PlayerLink({
+  player,
+  avatarSize,
+  children,
+}: PropsWithChildren<PlayerProps & {avatarSize: number}>) {
+  const {topicId, name, country} = player;
+  return (
+    <TopicLink topicId={topicId} aria-label={name} style={styles.player}>
+      <PlayerAvatar name={name} country={country} size={avatarSize} />
+      <View style={styles.name}>{children}</View>
+    </TopicLink>
+  );
+}
+
 function SinglesPlayer({player}: PlayerProps) {
   return (
     <>
-      <TopicLink
-        topicId={player.topicId}
-        aria-label={player.name}
-        style={styles.player}>
-        <PlayerAvatar
-          name={player.name}
-          country={player.country}
-          size={AVATAR_SIZE}
-        />
-        <View style={styles.name}>
-          <Text
-            variant="caption"
-            color="bodyText"
-            numberOfLines={1}
-            style={styles.text}
-            isCompact>
-            {getGivenName(player)}
-          </Text>
-          <Surname player={player} />
-        </View>
-      </TopicLink>
+      <PlayerLink player={player} avatarSize={AVATAR_SIZE}>
+        <Text
+          variant="caption"
+          color="bodyText"
+          numberOfLines={1}
+          style={styles.text}
+          isCompact>
+          {getGivenName(player)}
+        </Text>
+        <Surname player={player} />
+      </PlayerLink>
       <FollowToggle player={player} hasText />
     </>
   );
@@ -95,19 +100,9 @@ function SinglesPlayer({player}: PlayerProps) {
 function DoublesPlayer({player}: PlayerProps) {
   return (
     <View style={styles.doublesPlayer}>
-      <TopicLink
-        topicId={player.topicId}
-        aria-label={player.name}
-        style={styles.player}>
-        <PlayerAvatar
-          name={player.name}
-          country={player.country}
-          size={DOUBLES_AVATAR_SIZE}
-        />
-        <View style={styles.name}>
-          <Surname player={player} isSmall />
-        </View>
-      </TopicLink>
+      <PlayerLink player={player} avatarSize={DOUBLES_AVATAR_SIZE}>
+        <Surname player={player} isSmall />
+      </PlayerLink>
       <View style={styles.doublesFollow}>
         <FollowToggle player={player} />
       </View>

@@ -27,7 +27,7 @@ export const styles = StyleSheet.create({
   score: {fontSize: 40, lineHeight: 52},
   note: {maxWidth: SUMMARY_WIDTH - spacing.md, textAlign: 'center'},
   player: {alignItems: 'center', gap: 6},
-  name: {alignSelf: 'stretch', textAlign: 'center'},
+  name: {alignSelf: 'stretch'},
   follow: {
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,

@@ -74,12 +74,18 @@ test.describe('the draw of a finished tournament', () => {
     await phone.openTab('Draw');
   });
 
-  test('opens at the final, with its champion', async ({page}) => {
-    await expect(getHeading(page, 'Final')).toBeVisible();
+  test('opens at the quarterfinals', async ({page}) => {
+    await expect(getHeading(page, 'Quarterfinals')).toBeVisible();
+  });
+
+  test('ends with its champion', async ({page}) => {
+    await page.getByRole('button', {name: 'Next round: Semifinals'}).click();
+    await page.getByRole('button', {name: 'Next round: Final'}).click();
+
     await expect(page.getByText('Champion', {exact: true})).toBeInViewport();
   });
 
-  test('scrolls to the previous round', async ({api, page}) => {
+  test('scrolls to the next round', async ({api, page}) => {
     const {tournament} = await (
       await api.get('/topics/wimbledon/edition')
     ).json();
@@ -91,9 +97,7 @@ test.describe('the draw of a finished tournament', () => {
       .find(({round}) => round === 'SF')!
       .slots.find(Boolean)!;
 
-    await page
-      .getByRole('button', {name: 'Previous round: Semifinals'})
-      .click();
+    await page.getByRole('button', {name: 'Next round: Semifinals'}).click();
 
     await expect(getHeading(page, 'Semifinals')).toBeVisible();
     await expect(getMatchRow(page, semifinal)).toBeInViewport({ratio: 0.99});

@@ -57,8 +57,8 @@ test('tournament page', async ({page, phone}) => {
     await captureLoadedScreen(page, `tournament-${section.toLowerCase()}`);
   }
 
-  await page.getByRole('button', {name: /^Previous round/}).click();
-  await captureLoadedScreen(page, 'draw-previous-round');
+  await page.getByRole('button', {name: /^Next round/}).click();
+  await captureLoadedScreen(page, 'draw-next-round');
 
   await page.getByRole('radio', {name: 'Men’s doubles', exact: true}).click();
   await captureLoadedScreen(page, 'draw-doubles');
@@ -67,14 +67,29 @@ test('tournament page', async ({page, phone}) => {
 test('draw with a champion', async ({page, phone}) => {
   await openTopic(phone, 'wimbledon');
   await phone.openTab('Draw');
+  await page.getByRole('button', {name: 'Next round: Semifinals'}).click();
+  await page.getByRole('button', {name: 'Next round: Final'}).click();
   await captureLoadedScreen(page, 'draw-champion');
 });
 
-test('draw in spoiler-free mode', async ({page, phone}) => {
+test('topic pages in spoiler-free mode', async ({page, phone}) => {
   await openTopic(phone, 'australian-open', true);
   await phone.openTab('Draw');
-  await page.getByRole('button', {name: /^Previous round/}).click();
   await captureLoadedScreen(page, 'draw-spoiler-free');
+
+  await phone.openTab('Matches');
+  await captureLoadedScreen(page, 'matches-spoiler-free');
+
+  await phone.openLink('changeover://topic/jannik-sinner');
+  await expect(page.getByText('Reveal latest result')).toBeVisible();
+  await captureLoadedScreen(page, 'player-spoiler-free');
+});
+
+test('player page with a failed group', async ({page, phone}) => {
+  await phone.setError('/topics/*/matches');
+  await openTopic(phone, 'jannik-sinner');
+  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
+  await captureLoadedScreen(page, 'player-failed-group');
 });
 
 test('tournament page without a draw', async ({page, phone}) => {

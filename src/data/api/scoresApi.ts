@@ -9,7 +9,10 @@ export const scoresApi = generatedApi.enhanceEndpoints({
 });
 
 export const {
+  useGetCurrentEditionQuery,
+  useGetDrawQuery,
   useGetMatchQuery,
+  useGetPlayerMatchesQuery,
   useListFeaturedMatchesQuery,
   useListScoresQuery,
 } = scoresApi;

@@ -15,8 +15,14 @@ export const topicDetail = {
     matches: 'Recent results',
     news: 'Latest news',
     videos: 'Latest video',
+    failed: 'We couldn’t load this.',
   },
   matchGroups: {inPlay: 'On court', scheduled: 'Up next', results: 'Results'},
+  maskedMatches: {
+    message:
+      'These matches would give away the latest result. Headlines are not hidden.',
+    reveal: 'Reveal latest result',
+  },
   draw: {
     roundNames: {QF: 'Quarterfinals', SF: 'Semifinals'},
     previousRound: 'Previous round: %{round}',

@@ -2,14 +2,15 @@ import {ScrollView} from 'react-native';
 import {RefreshControl} from 'components/RefreshControl';
 import type {Match} from 'data/api/generated/client';
 import {ReconnectingBanner} from 'features/matches/ReconnectingBanner';
+import {RevealCard} from 'features/matches/RevealCard';
 import {useMatchDisplay} from 'features/matches/useMatchDisplay';
 import {OfflineBanner} from 'features/query-state/OfflineBanner';
 import {QueryFallback} from 'features/query-state/QueryFallback';
+import {translate} from 'i18n';
 import {HeadToHeadCard} from './HeadToHeadCard';
 import {MatchDetailSkeleton} from './MatchDetailSkeleton';
 import {MatchHero} from './MatchHero';
 import {RelatedArticles} from './RelatedArticles';
-import {RevealCard} from './RevealCard';
 import {SetBySetCard} from './SetBySetCard';
 import {styles} from './styles';
 import type {MatchDetailViewModel} from './useMatchDetailViewModel';
@@ -36,7 +37,11 @@ export function MatchContent({
         }>
         <MatchHero display={display} />
         {spoilerMask.isMasked ? (
-          <RevealCard onReveal={spoilerMask.revealMatch} />
+          <RevealCard
+            message={translate('scores.spoilerFree.maskedMessage')}
+            buttonLabel={translate('scores.spoilerFree.revealMatch')}
+            onReveal={spoilerMask.revealMatch}
+          />
         ) : (
           <>
             <SetBySetCard display={display} />

@@ -23,7 +23,6 @@ export const styles = StyleSheet.create({
   cardHeader: {flexDirection: 'row', alignItems: 'center'},
   cardTitle: {flex: 1},
   centeredText: {textAlign: 'center'},
-  revealCard: {gap: spacing.md, paddingBottom: 14},
   section: {paddingHorizontal: SCREEN_MARGIN},
   noArticles: {alignItems: 'flex-start'},
   skeletonHero: {

@@ -168,6 +168,20 @@ describe('a player', () => {
     expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();
   });
 
+  test('retries only the overview group that failed', async () => {
+    dependencies.server.setError(MATCHES_ROUTE);
+    await renderTopicPage(dependencies, SINNER);
+    dependencies.server.setResponse(MATCHES_ROUTE, {
+      currentMatch: null,
+      recentResults: [createFinishedMatch()],
+    });
+
+    await pressControl('Retry');
+
+    expect(screen.getByLabelText(/^Jannik Sinner beat/)).toBeOnTheScreen();
+    expect(dependencies.server.getRequests('GET /feed')).toHaveLength(2);
+  });
+
   test('offers Retry when a failure leaves the overview empty', async () => {
     dependencies.server.setError(MATCHES_ROUTE);
     dependencies.server.setResponse('GET /feed', createFeedPage([]));

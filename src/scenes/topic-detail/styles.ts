@@ -6,6 +6,15 @@ export const styles = StyleSheet.create({
   content: {flexGrow: 1, paddingBottom: spacing.lg},
   inset: {paddingHorizontal: SCREEN_MARGIN},
   matchCard: {marginBottom: spacing.sm},
+  failureCard: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: SCREEN_MARGIN,
+    paddingHorizontal: 14,
+  },
+  failureText: {flex: 1},
   headerSkeleton: {
     gap: spacing.md,
     paddingHorizontal: SCREEN_MARGIN,

@@ -1,5 +1,5 @@
+import {useGetCurrentEditionQuery} from 'data/api/scoresApi';
 import {useGetTopicQuery} from 'data/api/topicsApi';
-import {useGetCurrentEditionQuery} from 'data/api/topicScoresApi';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectCachedTopics} from 'data/redux/topicCache/slice';
 import type {TopicSummary} from 'types/topic';

@@ -3,7 +3,7 @@ import type {Match} from 'data/api/generated/client';
 import {
   useGetCurrentEditionQuery,
   useGetPlayerMatchesQuery,
-} from 'data/api/topicScoresApi';
+} from 'data/api/scoresApi';
 import {useLiveMatches} from 'features/matches/useLiveMatches';
 
 export interface TopicMatches {

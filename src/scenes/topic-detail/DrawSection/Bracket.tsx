@@ -44,7 +44,7 @@ export function Bracket({rounds}: {rounds: DrawRound[]}) {
                     key={layout.slotIndex}
                     rounds={rounds}
                     roundIndex={roundIndex}
-                    hasFork={roundIndex > viewport.roundIndex}
+                    hasPairConnector={roundIndex > viewport.roundIndex}
                     {...layout}
                   />
                 ))}

@@ -11,14 +11,14 @@ interface BracketSlotProps extends SlotLayout {
   rounds: DrawRound[];
   roundIndex: number;
   /** Whether the two slots that lead to this one are beside it, to be joined by a connector. */
-  hasFork: boolean;
+  hasPairConnector: boolean;
 }
 
 export const BracketSlot = memo(function BracketSlotContent({
   top,
   height,
   cellHeight,
-  hasFork,
+  hasPairConnector,
   ...position
 }: BracketSlotProps) {
   const {rounds, roundIndex, slotIndex} = position;
@@ -31,9 +31,11 @@ export const BracketSlot = memo(function BracketSlotContent({
 
   return (
     <Animated.View style={[styles.slot, frameStyle]}>
-      {hasFork && <View style={styles.fork} />}
+      {hasPairConnector && <View style={styles.pairConnector} />}
       {isLaterRound && (
-        <View style={[styles.line, hasFork && styles.forkLine]} />
+        <View
+          style={[styles.connector, hasPairConnector && styles.shortConnector]}
+        />
       )}
       {/* With large text, a cell grows into the gap around it. */}
       <View style={{minHeight: cellHeight}}>

@@ -52,13 +52,17 @@ function getFinalColumn() {
   return within(screen.getByLabelText('Final'));
 }
 
+function scrollToSecondRound() {
+  fireEvent.scroll(screen.getByTestId('draw-rounds'), {
+    nativeEvent: {contentOffset: {x: 300}},
+  });
+}
+
 test('a swipe moves from the current round to the next', async () => {
   await renderDraw(UNFINISHED_ROUNDS);
   expect(screen.getByRole('heading', {name: 'Semifinals'})).toBeOnTheScreen();
 
-  fireEvent.scroll(screen.getByTestId('draw-rounds'), {
-    nativeEvent: {contentOffset: {x: 300}},
-  });
+  scrollToSecondRound();
 
   expect(screen.getByRole('heading', {name: 'Final'})).toBeOnTheScreen();
 });
@@ -108,6 +112,8 @@ test('an empty slot before a known match is not shown as undecided', async () =>
 
 test('a finished draw names its champion', async () => {
   await renderDraw(FINISHED_ROUNDS);
+
+  scrollToSecondRound();
 
   expect(screen.getByLabelText('Final')).toHaveTextContent(
     /ChampionCarlos Alcaraz/,

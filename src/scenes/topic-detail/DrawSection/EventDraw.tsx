@@ -1,7 +1,7 @@
 import {useMemo, type ReactNode} from 'react';
 import {Text} from 'components/Text';
 import type {GetDrawApiArg} from 'data/api/generated/client';
-import {useGetDrawQuery} from 'data/api/topicScoresApi';
+import {useGetDrawQuery} from 'data/api/scoresApi';
 import {ReconnectingBanner} from 'features/matches/ReconnectingBanner';
 import {useLiveMatches} from 'features/matches/useLiveMatches';
 import {QueryFallback} from 'features/query-state/QueryFallback';

@@ -4,19 +4,27 @@ import {
   createMatch,
   createScheduledMatch,
 } from 'test/factories/matches';
-import {findCurrentRoundIndex} from './drawRules';
+import {findInitialRoundIndex} from './drawRules';
 
 const live = createMatch();
 const scheduled = createScheduledMatch();
 const finished = createFinishedMatch();
 
 test.each([
-  ['in play', createRounds([scheduled], [finished, live], [scheduled])],
-  [
-    'next to be played',
-    createRounds([finished], [finished, scheduled], [scheduled]),
-  ],
-  ['last played', createRounds([finished], [finished, finished], [null])],
-])('the current round is the one %s', (_, rounds) => {
-  expect(findCurrentRoundIndex(rounds)).toBe(1);
+  ['in play', [[scheduled], [finished, live], [scheduled]]],
+  ['next to be played', [[finished], [finished, scheduled], [scheduled]]],
+  ['last played', [[finished], [finished, finished], [null]]],
+])('a draw opens at the round that is %s', (_, earlyRounds) => {
+  const rounds = createRounds(...earlyRounds, [null], [null]);
+
+  expect(findInitialRoundIndex(rounds)).toBe(1);
+});
+
+test.each([
+  [4, 'QF'],
+  [2, 'SF'],
+])('a finished draw of %i rounds opens at %s', (roundCount, expectedRound) => {
+  const rounds = createRounds(...Array(roundCount).fill([finished]));
+
+  expect(rounds[findInitialRoundIndex(rounds)]?.round).toBe(expectedRound);
 });

@@ -14,7 +14,7 @@ export function formatRoundTitle(round: MatchRound): string {
 }
 
 /** The first round with a match in play, else the first with one to come, else the last played. */
-export function findCurrentRoundIndex(rounds: DrawRound[]): number {
+function findCurrentRoundIndex(rounds: DrawRound[]): number {
   const matchesByRound = rounds.map(listRoundMatches);
   const candidateIndexes = [
     matchesByRound.findIndex(matches => matches.some(isInPlay)),
@@ -22,4 +22,13 @@ export function findCurrentRoundIndex(rounds: DrawRound[]): number {
     matchesByRound.map(matches => matches.length > 0).lastIndexOf(true),
   ];
   return candidateIndexes.find(index => index >= 0) ?? 0;
+}
+
+/** The current round, but at most the quarterfinals: a later one leaves the screen half empty. */
+export function findInitialRoundIndex(rounds: DrawRound[]): number {
+  const quarterfinalIndex = rounds.findIndex(({round}) => round === 'QF');
+  return Math.min(
+    findCurrentRoundIndex(rounds),
+    Math.max(quarterfinalIndex, 0),
+  );
 }

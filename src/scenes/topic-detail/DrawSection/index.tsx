@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {EmptyState} from 'components/EmptyState';
 import {FilterChips} from 'components/FilterChips';
 import type {MatchEventType} from 'data/api/generated/client';
-import {useGetCurrentEditionQuery} from 'data/api/topicScoresApi';
+import {useGetCurrentEditionQuery} from 'data/api/scoresApi';
 import {formatEventType, formatShortEventType} from 'features/matches/labels';
 import {QueryFallback} from 'features/query-state/QueryFallback';
 import {buildEmptyState, type SectionProps} from '../sections';

@@ -32,7 +32,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingLeft: CONNECTOR_WIDTH,
   },
-  fork: {
+  pairConnector: {
     position: 'absolute',
     top: '25%',
     bottom: '25%',
@@ -44,7 +44,7 @@ export const styles = StyleSheet.create({
     borderTopRightRadius: 6,
     borderBottomRightRadius: 6,
   },
-  line: {
+  connector: {
     position: 'absolute',
     top: '50%',
     left: 0,
@@ -52,7 +52,7 @@ export const styles = StyleSheet.create({
     height: 1,
     backgroundColor: colors.connector,
   },
-  forkLine: {left: CONNECTOR_WIDTH / 2, width: CONNECTOR_WIDTH / 2},
+  shortConnector: {left: CONNECTOR_WIDTH / 2, width: CONNECTOR_WIDTH / 2},
   cell: {flexGrow: 1},
   emptyCell: {
     justifyContent: 'center',

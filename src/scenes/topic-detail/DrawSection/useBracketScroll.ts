@@ -3,7 +3,7 @@ import type {ScrollView, ScrollViewProps} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import type {DrawRound} from 'data/api/generated/client';
 import {getBracketHeight, type BracketViewport} from './bracketLayout';
-import {findCurrentRoundIndex} from './drawRules';
+import {findInitialRoundIndex} from './drawRules';
 
 /** Fits a five-set score and a connector. The rest of the width shows the next round. */
 const MIN_COLUMN_WIDTH = 300;
@@ -22,7 +22,7 @@ export function useBracketScroll(rounds: DrawRound[]) {
   const isMotionReduced = useReducedMotion();
   const [size, setSize] = useState({width: 0, height: 0});
   const [roundIndex, setRoundIndex] = useState(() =>
-    findCurrentRoundIndex(rounds),
+    findInitialRoundIndex(rounds),
   );
   const [steppedOffset, setSteppedOffset] = useState(0);
   const columnWidth = Math.max(

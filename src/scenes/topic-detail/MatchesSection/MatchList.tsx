@@ -20,6 +20,8 @@ import type {TopicMatches} from '../useTopicMatches';
 interface MatchListProps
   extends TopicMatches, Pick<SectionProps, 'onSelectSection'> {
   hasTournamentName?: boolean;
+  /** Selects the matches whose players spoiler-free mode masks too. */
+  isLaterRound?: (match: Match) => boolean;
 }
 
 function getGroupTitle(match: Match): string {
@@ -32,6 +34,7 @@ export function MatchList({
   matches,
   query,
   hasTournamentName,
+  isLaterRound,
   onSelectSection,
 }: MatchListProps) {
   const refresh = useRefresh(query.refetch);
@@ -46,12 +49,16 @@ export function MatchList({
         <View style={styles.inset}>
           {startsGroup && <SectionHeader title={title} />}
           <Card hasGlow={match.status === 'live'} style={styles.matchCard}>
-            <MatchRow match={match} hasTournamentName={hasTournamentName} />
+            <MatchRow
+              match={match}
+              hasTournamentName={hasTournamentName}
+              isLaterRound={isLaterRound?.(match)}
+            />
           </Card>
         </View>
       );
     },
-    [hasTournamentName, matches],
+    [hasTournamentName, isLaterRound, matches],
   );
 
   return (

@@ -1,3 +1,6 @@
+import {hasResult} from 'features/matches/matchRules';
+import {hasEarlierResult} from 'features/matches/spoilerRules';
+import {PlayerMatchesMask} from '../PlayerMatchesMask';
 import type {SectionProps} from '../sections';
 import {usePlayerMatches, useTournamentMatches} from '../useTopicMatches';
 import {MatchList} from './MatchList';
@@ -5,11 +8,13 @@ import {MatchList} from './MatchList';
 export function PlayerMatchesSection({topicId, onSelectSection}: SectionProps) {
   const topicMatches = usePlayerMatches(topicId);
   return (
-    <MatchList
-      {...topicMatches}
-      onSelectSection={onSelectSection}
-      hasTournamentName
-    />
+    <PlayerMatchesMask matches={topicMatches.matches}>
+      <MatchList
+        {...topicMatches}
+        onSelectSection={onSelectSection}
+        hasTournamentName
+      />
+    </PlayerMatchesMask>
   );
 }
 
@@ -18,5 +23,12 @@ export function TournamentMatchesSection({
   onSelectSection,
 }: SectionProps) {
   const topicMatches = useTournamentMatches(topicId);
-  return <MatchList {...topicMatches} onSelectSection={onSelectSection} />;
+  const results = topicMatches.matches?.filter(hasResult) ?? [];
+  return (
+    <MatchList
+      {...topicMatches}
+      isLaterRound={match => hasEarlierResult(match, results)}
+      onSelectSection={onSelectSection}
+    />
+  );
 }

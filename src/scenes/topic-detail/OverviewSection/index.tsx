@@ -1,47 +1,22 @@
-import type {PropsWithChildren} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView} from 'react-native';
 import {EmptyState} from 'components/EmptyState';
 import {RefreshControl} from 'components/RefreshControl';
-import {SectionHeader} from 'components/SectionHeader';
 import {ArticleRows} from 'features/articles/ArticleRows';
 import {MatchRows} from 'features/matches/MatchRows';
 import {isInPlay} from 'features/matches/matchRules';
 import {ReconnectingBanner} from 'features/matches/ReconnectingBanner';
 import {QueryFallback} from 'features/query-state/QueryFallback';
 import {VideoCards} from 'features/videos/VideoCards';
-import {translate} from 'i18n';
 import {MatchesSkeleton} from '../MatchesSkeleton';
+import {PlayerMatchesMask} from '../PlayerMatchesMask';
 import {buildEmptyState, type SectionProps} from '../sections';
 import {StateContainer} from '../StateContainer';
 import {styles} from '../styles';
+import {OverviewGroup} from './OverviewGroup';
 import {useOverviewViewModel} from './useOverviewViewModel';
 
-interface GroupProps extends PropsWithChildren {
-  name: 'inPlay' | 'scheduled' | 'matches' | 'news' | 'videos';
-  onSeeAll?: () => void;
-}
-
-function Group({name, onSeeAll, children}: GroupProps) {
-  return (
-    <>
-      <View style={styles.inset}>
-        <SectionHeader
-          title={translate(`topicDetail.overview.${name}`)}
-          action={
-            onSeeAll && {
-              label: translate('topicDetail.seeAll'),
-              onPress: onSeeAll,
-            }
-          }
-        />
-      </View>
-      {children}
-    </>
-  );
-}
-
 export function OverviewSection({topicId, onSelectSection}: SectionProps) {
-  const {currentMatch, results, articles, videos, refresh, ...state} =
+  const {currentMatch, results, articles, videos, queries, refresh, ...state} =
     useOverviewViewModel(topicId);
 
   if (state.isLoading || state.isEmpty) {
@@ -52,7 +27,10 @@ export function OverviewSection({topicId, onSelectSection}: SectionProps) {
             {...buildEmptyState('overview', 'refresh', refresh.onRefresh)}
           />
         ) : (
-          <QueryFallback query={state.query} skeleton={<MatchesSkeleton />} />
+          <QueryFallback
+            query={state.combinedQuery}
+            skeleton={<MatchesSkeleton />}
+          />
         )}
       </StateContainer>
     );
@@ -68,26 +46,36 @@ export function OverviewSection({topicId, onSelectSection}: SectionProps) {
             onRefresh={refresh.onRefresh}
           />
         }>
-        {currentMatch && (
-          <Group name={isInPlay(currentMatch) ? 'inPlay' : 'scheduled'}>
-            <MatchRows matches={[currentMatch]} />
-          </Group>
-        )}
-        {results.length > 0 && (
-          <Group name="matches" onSeeAll={() => onSelectSection('matches')}>
+        <PlayerMatchesMask matches={results}>
+          {currentMatch && (
+            <OverviewGroup
+              name={isInPlay(currentMatch) ? 'inPlay' : 'scheduled'}
+              query={queries.matches}>
+              <MatchRows matches={[currentMatch]} />
+            </OverviewGroup>
+          )}
+          <OverviewGroup
+            name="matches"
+            query={queries.matches}
+            isEmpty={results.length === 0}
+            onSeeAll={() => onSelectSection('matches')}>
             <MatchRows matches={results} />
-          </Group>
-        )}
-        {articles.length > 0 && (
-          <Group name="news" onSeeAll={() => onSelectSection('news')}>
-            <ArticleRows items={articles} />
-          </Group>
-        )}
-        {videos.length > 0 && (
-          <Group name="videos" onSeeAll={() => onSelectSection('videos')}>
-            <VideoCards items={videos} />
-          </Group>
-        )}
+          </OverviewGroup>
+        </PlayerMatchesMask>
+        <OverviewGroup
+          name="news"
+          query={queries.news}
+          isEmpty={articles.length === 0}
+          onSeeAll={() => onSelectSection('news')}>
+          <ArticleRows items={articles} />
+        </OverviewGroup>
+        <OverviewGroup
+          name="videos"
+          query={queries.videos}
+          isEmpty={videos.length === 0}
+          onSeeAll={() => onSelectSection('videos')}>
+          <VideoCards items={videos} />
+        </OverviewGroup>
       </ScrollView>
     </>
   );

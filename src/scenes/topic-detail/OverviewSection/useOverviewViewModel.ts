@@ -13,9 +13,14 @@ export function useOverviewViewModel(topicId: string) {
   const {matches, query: matchesQuery} = usePlayerMatches(topicId);
   const news = useFeed({topicId, kind: 'article', sort: 'latest'});
   const videos = useFeed({topicId, kind: 'video', sort: 'latest'});
-  const queries = [{...matchesQuery, data: matches}, news.query, videos.query];
+  const queries = {
+    matches: {...matchesQuery, data: matches},
+    news: news.query,
+    videos: videos.query,
+  };
+  const queryList = Object.values(queries);
 
-  const refetch = () => refetchActiveQueries(queries);
+  const refetch = () => refetchActiveQueries(queryList);
 
   return {
     currentMatch: matches?.find(match => !hasResult(match)),
@@ -24,11 +29,12 @@ export function useOverviewViewModel(topicId: string) {
     videos: videos.items.slice(0, MAX_VIDEO_COUNT),
     isEmpty: [matches, news.items, videos.items].every(items => !items?.length),
     // The parts appear together, so that a late response moves nothing.
-    isLoading: queries.some(query => !query.data && !query.error),
-    isComplete: queries.every(query => query.data),
-    query: {
-      error: queries.find(query => query.error)?.error,
-      isFetching: queries.some(query => query.isFetching),
+    isLoading: queryList.some(query => !query.data && !query.error),
+    isComplete: queryList.every(query => query.data),
+    queries,
+    combinedQuery: {
+      error: queryList.find(query => query.error)?.error,
+      isFetching: queryList.some(query => query.isFetching),
       refetch,
     },
     refresh: useRefresh(refetch),

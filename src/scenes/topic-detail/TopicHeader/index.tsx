@@ -23,7 +23,7 @@ export function TopicHeader({topic, tournament}: TopicHeaderProps) {
   const isTournament = topic.type === 'tournament';
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !isTournament && styles.headerWithAvatar]}>
       {!isTournament && <TopicAvatar topic={topic} size={72} />}
       <View style={styles.texts}>
         {isTournament && (

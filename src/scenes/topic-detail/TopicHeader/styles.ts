@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
+  headerWithAvatar: {paddingBottom: spacing.xl},
   texts: {flex: 1, alignItems: 'flex-start'},
   // The follow button's touch target already leaves space under the name.
   name: {marginTop: spacing.xs, marginBottom: -spacing.xs},

@@ -5,21 +5,28 @@ import {Text} from 'components/Text';
 import {translate} from 'i18n';
 import {styles} from './styles';
 
-export function RevealCard({onReveal}: {onReveal: () => void}) {
+interface RevealCardProps {
+  message: string;
+  buttonLabel: string;
+  onReveal: () => void;
+}
+
+/** Replaces a whole section that spoiler-free mode masks. It includes the screen margin. */
+export function RevealCard({message, buttonLabel, onReveal}: RevealCardProps) {
   return (
-    <Card style={[styles.card, styles.revealCard]}>
+    <Card style={styles.card}>
       <View>
         <Text role="heading" variant="heading">
           {translate('scores.spoilerFree.maskedTitle')}
         </Text>
         <Text variant="bodySmall" color="mutedText">
-          {translate('scores.spoilerFree.maskedMessage')}
+          {message}
         </Text>
       </View>
       <Button
         variant="secondary"
         icon="eye-outline"
-        label={translate('scores.spoilerFree.revealMatch')}
+        label={buttonLabel}
         onPress={onReveal}
       />
     </Card>

@@ -1,7 +1,0 @@
-import {generatedApi} from './generated/client';
-
-export const {
-  useGetCurrentEditionQuery,
-  useGetDrawQuery,
-  useGetPlayerMatchesQuery,
-} = generatedApi;

@@ -68,24 +68,29 @@ test('unblocking a topic on its page restores its stories', async ({
   await expect(page.getByRole('article').first()).toBeVisible();
 });
 
-test.describe('the draw of a finished tournament', () => {
+test('a draw in its semifinals opens at the quarterfinals', async ({
+  page,
+  phone,
+}) => {
+  await phone.launch({link: 'changeover://topic/australian-open'});
+
+  await phone.openTab('Draw');
+
+  await expect(getHeading(page, 'Quarterfinals')).toBeVisible();
+});
+
+test.describe('a finished draw of two rounds', () => {
   test.beforeEach(async ({phone}) => {
     await phone.launch({link: 'changeover://topic/wimbledon'});
     await phone.openTab('Draw');
   });
 
-  test('opens at the quarterfinals', async ({page}) => {
-    await expect(getHeading(page, 'Quarterfinals')).toBeVisible();
-  });
-
-  test('ends with its champion', async ({page}) => {
-    await page.getByRole('button', {name: 'Next round: Semifinals'}).click();
-    await page.getByRole('button', {name: 'Next round: Final'}).click();
-
+  test('opens at the final, with its champion', async ({page}) => {
+    await expect(getHeading(page, 'Final')).toBeVisible();
     await expect(page.getByText('Champion', {exact: true})).toBeInViewport();
   });
 
-  test('scrolls to the next round', async ({api, page}) => {
+  test('scrolls to the previous round', async ({api, page}) => {
     const {tournament} = await (
       await api.get('/topics/wimbledon/edition')
     ).json();
@@ -97,7 +102,9 @@ test.describe('the draw of a finished tournament', () => {
       .find(({round}) => round === 'SF')!
       .slots.find(Boolean)!;
 
-    await page.getByRole('button', {name: 'Next round: Semifinals'}).click();
+    await page
+      .getByRole('button', {name: 'Previous round: Semifinals'})
+      .click();
 
     await expect(getHeading(page, 'Semifinals')).toBeVisible();
     await expect(getMatchRow(page, semifinal)).toBeInViewport({ratio: 0.99});

@@ -67,8 +67,6 @@ test('tournament page', async ({page, phone}) => {
 test('draw with a champion', async ({page, phone}) => {
   await openTopic(phone, 'wimbledon');
   await phone.openTab('Draw');
-  await page.getByRole('button', {name: 'Next round: Semifinals'}).click();
-  await page.getByRole('button', {name: 'Next round: Final'}).click();
   await captureLoadedScreen(page, 'draw-champion');
 });
 

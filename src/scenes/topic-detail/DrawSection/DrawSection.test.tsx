@@ -52,17 +52,13 @@ function getFinalColumn() {
   return within(screen.getByLabelText('Final'));
 }
 
-function scrollToSecondRound() {
-  fireEvent.scroll(screen.getByTestId('draw-rounds'), {
-    nativeEvent: {contentOffset: {x: 300}},
-  });
-}
-
 test('a swipe moves from the current round to the next', async () => {
   await renderDraw(UNFINISHED_ROUNDS);
   expect(screen.getByRole('heading', {name: 'Semifinals'})).toBeOnTheScreen();
 
-  scrollToSecondRound();
+  fireEvent.scroll(screen.getByTestId('draw-rounds'), {
+    nativeEvent: {contentOffset: {x: 300}},
+  });
 
   expect(screen.getByRole('heading', {name: 'Final'})).toBeOnTheScreen();
 });
@@ -112,8 +108,6 @@ test('an empty slot before a known match is not shown as undecided', async () =>
 
 test('a finished draw names its champion', async () => {
   await renderDraw(FINISHED_ROUNDS);
-
-  scrollToSecondRound();
 
   expect(screen.getByLabelText('Final')).toHaveTextContent(
     /ChampionCarlos Alcaraz/,

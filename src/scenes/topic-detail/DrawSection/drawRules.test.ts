@@ -22,7 +22,7 @@ test.each([
 
 test.each([
   [4, 'QF'],
-  [2, 'SF'],
+  [2, 'F'],
 ])('a finished draw of %i rounds opens at %s', (roundCount, expectedRound) => {
   const rounds = createRounds(...Array(roundCount).fill([finished]));
 

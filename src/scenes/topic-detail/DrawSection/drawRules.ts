@@ -26,9 +26,9 @@ function findCurrentRoundIndex(rounds: DrawRound[]): number {
 
 /** The current round, but at most the quarterfinals: a later one leaves the screen half empty. */
 export function findInitialRoundIndex(rounds: DrawRound[]): number {
+  const currentIndex = findCurrentRoundIndex(rounds);
   const quarterfinalIndex = rounds.findIndex(({round}) => round === 'QF');
-  return Math.min(
-    findCurrentRoundIndex(rounds),
-    Math.max(quarterfinalIndex, 0),
-  );
+  return quarterfinalIndex >= 0
+    ? Math.min(currentIndex, quarterfinalIndex)
+    : currentIndex;
 }

@@ -10,6 +10,7 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'label'> {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Also disables the cancel button, which cannot stop a request that is already sent. */
   isLoading?: boolean;
   onConfirm: () => void;
 }
@@ -40,7 +41,12 @@ export function ConfirmSheet({
           onPress={onConfirm}
           style={styles.confirmButton}
         />
-        <Button variant="plain" label={cancelLabel} onPress={onClose} />
+        <Button
+          variant="plain"
+          label={cancelLabel}
+          disabled={isLoading}
+          onPress={onClose}
+        />
       </View>
     </Sheet>
   );

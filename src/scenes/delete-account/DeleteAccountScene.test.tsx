@@ -58,6 +58,15 @@ test('cancelling the confirmation sends no request', async () => {
   expect(server.getRequests('DELETE /me')).toEqual([]);
 });
 
+test('“Keep my account” is disabled once the request is sent', async () => {
+  const {server} = await renderForm();
+  server.setPending('DELETE /me');
+
+  await confirmDeletion();
+
+  expect(screen.getByRole('button', {name: 'Keep my account'})).toBeDisabled();
+});
+
 test('a failure shows an error and keeps the member', async () => {
   const {server, store} = await renderForm();
   server.setError('DELETE /me');

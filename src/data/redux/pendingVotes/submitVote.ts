@@ -8,7 +8,7 @@ import type {AppThunk} from '../types';
 import {dequeueVote, enqueueVote, selectPendingVotes} from './slice';
 import type {Vote} from './votes';
 
-const {addUpvote, castVote, getPost, withdrawUpvote} = postsApi.endpoints;
+const {addUpvote, castVote, withdrawUpvote} = postsApi.endpoints;
 
 function sendVote(
   postId: string,
@@ -43,9 +43,7 @@ function sendPendingVotes(postId: string): AppThunk<Promise<void>> {
         translate('community.voteFailed', {reason: getErrorMessage(error)}),
       );
       // The poll may have closed, or the post may be gone.
-      dispatch(
-        getPost.initiate({postId}, {subscribe: false, forceRefetch: true}),
-      );
+      dispatch(postsApi.util.prefetch('getPost', {postId}, {force: true}));
     }
     dispatch(dequeueVote(postId));
     await dispatch(sendPendingVotes(postId));

@@ -4,7 +4,7 @@ import type {StartListening} from '../types';
 import {removeListedContent, updatePost} from './queryUpdates';
 import {selectFetchedPost} from './selectors';
 
-const {getPost} = postsApi.endpoints;
+const {createComment, getPost} = postsApi.endpoints;
 
 /** Copies what Post detail learns about a post to the feed, which then needs no refetch. */
 export function addPostCacheListeners(startListening: StartListening): void {
@@ -18,6 +18,14 @@ export function addPostCacheListeners(startListening: StartListening): void {
       } else if (post) {
         dispatch(updatePost(postId, post));
       }
+    },
+  });
+
+  // The member can leave Post detail before the response, and its invalidation then fetches nothing.
+  startListening({
+    matcher: createComment.matchFulfilled,
+    effect: ({payload: {postId}}, {dispatch}) => {
+      dispatch(postsApi.util.prefetch('getPost', {postId}, {force: true}));
     },
   });
 

@@ -2,6 +2,7 @@ import {postsApi} from 'data/api/postsApi';
 import {createTestDependencies} from 'test/createTestDependencies';
 import {createTestStore} from 'test/createTestStore';
 import {createComment, createPost, OTHER_MEMBER} from 'test/factories/posts';
+import {flushListeners} from 'test/launchApp';
 import {clearMemberData} from '../session/actions';
 import {
   cacheFeed,
@@ -69,6 +70,21 @@ test.each([
   await store.dispatch(postsApi.endpoints.getPost.initiate({postId: 'post-1'}));
 
   expect(Boolean(selectCachedPost(store.getState(), 'post-1'))).toBe(isStored);
+});
+
+test('a sent comment updates its post’s count without an open thread', async () => {
+  const {store, server} = await createStoreWithPost();
+  server.setResponse('POST /comments', createComment());
+  server.setResponse('GET /posts/post-1', createPost({commentCount: 1}));
+
+  await store.dispatch(
+    postsApi.endpoints.createComment.initiate({
+      createCommentRequest: createComment(),
+    }),
+  );
+  await flushListeners();
+
+  expect(selectCachedPost(store.getState(), 'post-1')?.commentCount).toBe(1);
 });
 
 test('sign-out removes the stored posts', async () => {

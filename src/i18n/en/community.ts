@@ -26,8 +26,11 @@ export const community = {
     removedMessage:
       'The author deleted this post. Its comments are still here.',
     hiddenTitle: 'Hidden from the community',
-    hiddenMessage:
-      'Only you and the moderators can see this post. It comes back if they restore it.',
+    hiddenMessages: {
+      own: 'Only you and the moderators can see this post. It comes back if they restore it.',
+      other:
+        'Only its author and the moderators can see this post. You can restore it from the moderation queue.',
+    },
     upvoteLabel: {one: 'Upvote, 1 upvote', other: 'Upvote, %{count} upvotes'},
     ownUpvote: 'You can’t upvote your own post.',
     commentCount: {one: '1 comment', other: '%{count} comments'},
@@ -55,11 +58,18 @@ export const community = {
     changeHint: 'Tap another option to change your vote.',
   },
   voteFailed: 'Your vote didn’t count. %{reason}',
+  sendFailed: {
+    post: 'We couldn’t send your post. %{reason}',
+    comment: 'We couldn’t send your comment. %{reason}',
+  },
+  hidden: {
+    own: 'Hidden · only you and moderators see it',
+    other: 'Hidden · only its author and moderators see it',
+  },
   comments: {
     title: 'Comments',
     sorts: {oldest: 'Oldest first', newest: 'Newest first'},
     more: 'More about this comment',
-    hidden: 'Hidden · only you and moderators see it',
     empty: {
       title: 'No comments yet',
       message: 'Start the rally with the first one.',

@@ -39,8 +39,6 @@ export const profile = {
     upvoteCount: {one: '1 upvote', other: '%{count} upvotes'},
     commentContext: 'On “%{title}”',
     commentWithoutPost: 'On a post that’s no longer available',
-    hiddenOwn: 'Hidden · only you and moderators see it',
-    hiddenOther: 'Hidden · only its author and moderators see it',
   },
   empty: {
     posts: {

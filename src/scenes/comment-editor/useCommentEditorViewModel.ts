@@ -5,6 +5,7 @@ import {useEditCommentMutation} from 'data/api/postsApi';
 import {selectIsOnline} from 'data/redux/device/slice';
 import {useAppSelector} from 'data/redux/hooks';
 import {useCommentDraft} from 'features/posts/useCommentDraft';
+import {useSubmitErrorHandler} from 'features/posts/useSubmitErrorHandler';
 import {useRequireSignIn} from 'features/sign-in/useRequireSignIn';
 import {translate} from 'i18n';
 import type {SceneProps} from 'types/navigation';
@@ -26,11 +27,15 @@ export function useCommentEditorViewModel({
   const [errorMessage, setErrorMessage] = useState<string>();
   const isOnline = useAppSelector(selectIsOnline);
   const requireSignIn = useRequireSignIn();
+  const handleSubmitError = useSubmitErrorHandler({
+    itemType: 'comment',
+    resubmitForm: sendEdit,
+  });
 
   async function sendEdit() {
     const {error} = await editComment({commentId, editCommentRequest: {body}});
     if (error) {
-      setErrorMessage(getErrorMessage(error));
+      handleSubmitError(error, () => setErrorMessage(getErrorMessage(error)));
       return;
     }
     if (navigation.isFocused()) {

@@ -33,7 +33,9 @@ export const CommentRow = memo(function CommentRowView({
           <Notice
             icon="eye-off-outline"
             color="warning"
-            message={translate('community.comments.hidden')}
+            message={translate(
+              `community.hidden.${comment.isOwn ? 'own' : 'other'}`,
+            )}
           />
         )}
       </View>

@@ -69,11 +69,12 @@ test('a post without comments invites the first', async () => {
   expect(await screen.findByText('No comments yet')).toBeOnTheScreen();
 });
 
-test.each<[string, Partial<Post>]>([
+test.each<[string | RegExp, Partial<Post>]>([
   ['· 2h · edited', {editedAt: '2027-01-27T11:00:00Z'}],
   ['[deleted user]', {author: null}],
   ['[removed]', {author: null, status: 'deleted'}],
   ['Hidden from the community', {...OWN_CONTENT, status: 'hidden'}],
+  [/^Only its author and the moderators/, {status: 'hidden'}],
 ])('shows “%s”', async (expectedText, overrides) => {
   await renderPost(overrides);
 

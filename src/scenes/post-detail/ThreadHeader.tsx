@@ -16,7 +16,7 @@ interface ThreadHeaderProps {
   onMore: (post: Post) => void;
 }
 
-function HiddenPostNotice() {
+function HiddenPostNotice({isOwn}: Pick<Post, 'isOwn'>) {
   return (
     <View style={styles.hiddenNotice}>
       <Icon name="eye-off-outline" color="warning" />
@@ -25,7 +25,9 @@ function HiddenPostNotice() {
           {translate('community.post.hiddenTitle')}
         </Text>
         <Text variant="bodySmall" color="bodyText">
-          {translate('community.post.hiddenMessage')}
+          {translate(
+            `community.post.hiddenMessages.${isOwn ? 'own' : 'other'}`,
+          )}
         </Text>
       </View>
     </View>
@@ -46,7 +48,7 @@ export function ThreadHeader({
   return (
     <>
       <View style={styles.post}>
-        {post.status === 'hidden' && <HiddenPostNotice />}
+        {post.status === 'hidden' && <HiddenPostNotice isOwn={post.isOwn} />}
         <PostContent
           post={post}
           isExpanded

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
-import {getErrorMessage, isUnauthorizedError} from 'data/api/errors';
+import {getErrorMessage} from 'data/api/errors';
 import {inputLimits} from 'data/api/generated/inputLimits';
 import {
   useCreateCommentMutation,
@@ -10,6 +10,7 @@ import {selectCommentDraft, type CommentDraft} from 'data/redux/drafts/slice';
 import {useAppStore} from 'data/redux/hooks';
 import {isRulesError} from 'features/posts/permissions';
 import {useCommentDraft} from 'features/posts/useCommentDraft';
+import {useSubmitErrorHandler} from 'features/posts/useSubmitErrorHandler';
 import {useRequireSignIn} from 'features/sign-in/useRequireSignIn';
 import {formatNumber, translate} from 'i18n';
 import {countCharacters} from 'utils/text';
@@ -30,6 +31,10 @@ export function useCommentForm(
   const [isSending, setSending] = useState(false);
   const [isRulesVisible, setRulesVisible] = useState(false);
   const [requestError, setRequestError] = useState<string>();
+  const handleSubmitError = useSubmitErrorHandler({
+    itemType: 'comment',
+    resubmitForm: sendDraft,
+  });
   const length = countCharacters(body);
   const lengthError = validateLength(body, BODY_LIMITS);
 
@@ -46,8 +51,16 @@ export function useCommentForm(
     }
   }
 
+  function showError(error: unknown) {
+    if (isRulesError(error)) {
+      setRulesVisible(true);
+    } else {
+      setRequestError(getErrorMessage(error));
+    }
+  }
+
   async function sendDraft() {
-    // Read after sign-in, which clears the drafts of a different member.
+    // The draft can change while this call waits for sign-in.
     const draft = selectCommentDraft(store.getState(), postId);
     if (!draft) {
       return;
@@ -60,13 +73,7 @@ export function useCommentForm(
       Keyboard.dismiss();
       onSent(draft.id);
     } catch (error) {
-      if (isRulesError(error)) {
-        setRulesVisible(true);
-      } else if (isUnauthorizedError(error)) {
-        requireSignIn(sendDraft);
-      } else {
-        setRequestError(getErrorMessage(error));
-      }
+      handleSubmitError(error, () => showError(error));
     }
     setSending(false);
   }

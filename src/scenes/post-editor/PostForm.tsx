@@ -7,6 +7,7 @@ import {ScreenHeader} from 'components/ScreenHeader';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {TextButton} from 'components/TextButton';
 import {inputLimits} from 'data/api/generated/inputLimits';
+import {getPostFields} from 'data/redux/drafts/postDraft';
 import {Notice} from 'features/posts/Notice';
 import {RulesSheet} from 'features/posts/RulesSheet';
 import {OfflineBanner} from 'features/query-state/OfflineBanner';
@@ -16,7 +17,7 @@ import {ImagesField} from './ImagesField';
 import {LinkedArticleField} from './LinkedArticleField';
 import {LockedOptions} from './LockedOptions';
 import {PollOptionsField} from './PollOptionsField';
-import {areOptionsLocked, getPostFields, type EditorSubject} from './postDraft';
+import {areOptionsLocked, type EditorSubject} from './editorSubject';
 import {styles} from './styles';
 import {usePostEditorViewModel} from './usePostEditorViewModel';
 

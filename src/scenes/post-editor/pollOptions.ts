@@ -1,4 +1,5 @@
 import {inputLimits} from 'data/api/generated/inputLimits';
+import {getFilledOptions} from 'data/redux/drafts/postDraft';
 import {translate} from 'i18n';
 import {validateLength} from 'utils/validation';
 
@@ -6,11 +7,6 @@ export const OPTION_LIMITS = inputLimits.CreatePostRequest.pollOptions;
 
 function normalizeOption(option: string): string {
   return option.trim().toLowerCase();
-}
-
-/** Blank fields are not options. */
-export function getFilledOptions(options: string[]): string[] {
-  return options.map(option => option.trim()).filter(Boolean);
 }
 
 /**

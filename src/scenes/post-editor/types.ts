@@ -1,5 +1,5 @@
 import type {Control} from 'react-hook-form';
-import type {PostDraft} from 'data/redux/drafts/slice';
+import type {PostDraft} from 'data/redux/drafts/postDraft';
 
 export interface DraftFieldProps {
   control: Control<PostDraft>;

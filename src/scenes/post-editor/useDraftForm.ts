@@ -1,34 +1,36 @@
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {addListener} from '@reduxjs/toolkit';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {selectStoredMember} from 'data/redux/account/slice';
+import type {PostDraft} from 'data/redux/drafts/postDraft';
 import {
   deletePostDraft,
   savePostDraft,
   selectPostDraft,
-  type PostDraft,
 } from 'data/redux/drafts/slice';
-import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
+import {useAppSelector, useAppStore} from 'data/redux/hooks';
+import {clearMemberData} from 'data/redux/session/actions';
 import {useImagePicker} from 'features/media/useImagePicker';
 import {
   createPostDraft,
   getDraftKey,
   hasUnsavedChanges,
   type EditorSubject,
-} from './postDraft';
+} from './editorSubject';
 
 /** A form that starts from the stored draft of `subject`, and stores every change. */
 export function useDraftForm(subject: EditorSubject) {
-  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const store = useAppStore();
   const {deleteImages} = useImagePicker();
   const key = getDraftKey(subject);
   const storedDraft = useAppSelector(state => selectPostDraft(state, key));
-  const memberId = useAppSelector(state => selectStoredMember(state)?.id);
-  const authorIdRef = useRef(memberId);
   const [defaultValues] = useState(
     () => storedDraft ?? createPostDraft(subject),
   );
   const [isRestored, setRestored] = useState(storedDraft !== undefined);
   const form = useForm<PostDraft>({defaultValues});
+  const {isSubmitted, isSubmitting} = form.formState;
 
   function resetForm() {
     form.reset(createPostDraft(subject));
@@ -36,12 +38,18 @@ export function useDraftForm(subject: EditorSubject) {
   }
 
   function deleteDraft() {
-    deleteImages(form.getValues('pickedImages'));
-    dispatch(deletePostDraft(key));
+    const {idByType, pickedImages} = form.getValues();
+    deleteImages(pickedImages);
+    // A request outlives its editor, so `key` can already hold a later draft.
+    if (
+      selectPostDraft(store.getState(), key)?.idByType.story === idByType.story
+    ) {
+      store.dispatch(deletePostDraft(key));
+    }
   }
 
   const storeDraft = useEffectEvent((values: PostDraft) => {
-    dispatch(
+    store.dispatch(
       hasUnsavedChanges(values, subject.editedPost)
         ? // The store freezes what it receives, and the form mutates `values`.
           savePostDraft({key, draft: {...values}})
@@ -64,12 +72,30 @@ export function useDraftForm(subject: EditorSubject) {
 
   // After a 401, a different member can sign in above the open form.
   const handleMemberChange = useEffectEvent(resetForm);
-  useEffect(() => {
-    if (authorIdRef.current && authorIdRef.current !== memberId) {
-      handleMemberChange();
+  useEffect(
+    () =>
+      store.dispatch(
+        addListener({
+          actionCreator: clearMemberData,
+          effect: () => handleMemberChange(),
+        }),
+      ),
+    [store],
+  );
+
+  // An editor above this one can change the draft, and a closed editor's request can publish it.
+  const adoptStoredDraft = useEffectEvent((draft?: PostDraft) => {
+    const isCovered = !navigation.isFocused();
+    const hasOwnRequest = isSubmitting || isSubmitted;
+    const isDeleted =
+      !draft && hasUnsavedChanges(form.getValues(), subject.editedPost);
+    if (draft && isCovered) {
+      form.reset(draft);
+    } else if (isDeleted && (isCovered || !hasOwnRequest)) {
+      resetForm();
     }
-    authorIdRef.current = memberId;
-  }, [memberId]);
+  });
+  useEffect(() => adoptStoredDraft(storedDraft), [storedDraft]);
 
   return {
     form,

@@ -2,19 +2,20 @@ import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {Keyboard, type ScrollView} from 'react-native';
-import {getErrorMessage, isUnauthorizedError} from 'data/api/errors';
+import {getErrorMessage} from 'data/api/errors';
 import {setRequestError} from 'data/api/formErrors';
 import type {Post} from 'data/api/generated/client';
 import {selectIsOnline} from 'data/redux/device/slice';
-import type {PostDraft} from 'data/redux/drafts/slice';
+import type {PostDraft} from 'data/redux/drafts/postDraft';
 import {useAppSelector} from 'data/redux/hooks';
 import {useImageUpload} from 'features/media/useImageUpload';
 import {isRulesError} from 'features/posts/permissions';
+import {useSubmitErrorHandler} from 'features/posts/useSubmitErrorHandler';
 import {useRequireSignIn} from 'features/sign-in/useRequireSignIn';
 import {translate} from 'i18n';
 import type {SceneProps} from 'types/navigation';
 import {showToast} from 'utils/toast';
-import type {EditorSubject} from './postDraft';
+import type {EditorSubject} from './editorSubject';
 import {useDraftForm} from './useDraftForm';
 import {useSavePost} from './useSavePost';
 
@@ -26,6 +27,10 @@ export function usePostEditorViewModel(subject: EditorSubject) {
     useDraftForm(subject);
   const {uploadImages, progressByFileName} = useImageUpload();
   const savePost = useSavePost(editedPost);
+  const handleSubmitError = useSubmitErrorHandler({
+    itemType: 'post',
+    resubmitForm: submitPost,
+  });
   const scrollRef = useRef<ScrollView>(null);
   const [openSheet, setOpenSheet] = useState<'rules' | 'discard' | null>(null);
 
@@ -45,10 +50,8 @@ export function usePostEditorViewModel(subject: EditorSubject) {
     }
   }
 
-  function handleFailure(error: unknown, isUploadError: boolean) {
-    if (isUnauthorizedError(error)) {
-      submitPost();
-    } else if (isRulesError(error)) {
+  function showError(error: unknown, isUploadError: boolean) {
+    if (isRulesError(error)) {
       setOpenSheet('rules');
     } else if (isUploadError) {
       form.setError('pickedImages', {
@@ -75,11 +78,12 @@ export function usePostEditorViewModel(subject: EditorSubject) {
       uploadedUrls = await uploadImages(draft.pickedImages);
       closeEditor(await savePost(draft, uploadedUrls));
     } catch (error) {
-      handleFailure(error, uploadedUrls === undefined);
+      handleSubmitError(error, () =>
+        showError(error, uploadedUrls === undefined),
+      );
     }
   }
 
-  /** While signed out, as after a 401, the submit waits for the sign-in prompt. */
   function submitPost() {
     requireSignIn(() => form.handleSubmit(publishDraft)());
   }

@@ -1,12 +1,12 @@
 import type {EditPostRequest, Post} from 'data/api/generated/client';
 import {useCreatePostMutation, useEditPostMutation} from 'data/api/postsApi';
-import type {PostDraft} from 'data/redux/drafts/slice';
 import {
   areFieldsEqual,
-  areOptionsLocked,
   getDraftFields,
   getPostFields,
-} from './postDraft';
+  type PostDraft,
+} from 'data/redux/drafts/postDraft';
+import {areOptionsLocked} from './editorSubject';
 
 type SavePost = (draft: PostDraft, uploadedUrls: string[]) => Promise<Post>;
 

@@ -1,23 +1,10 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import {v4 as createUuid} from 'uuid';
-import type {Comment, Post, PostType} from 'data/api/generated/client';
+import type {Comment, Post} from 'data/api/generated/client';
 import {flattenPages} from 'data/api/pagination';
 import {postsApi} from 'data/api/postsApi';
-import type {LocalImage} from 'services/imagePicker';
 import {clearMemberData} from '../session/actions';
-
-export interface PostDraft {
-  /** The ids that make a retry safe. A post cannot change its type, so each type has its own. */
-  idByType: Record<PostType, string>;
-  type: PostType;
-  title: string;
-  body: string;
-  pollOptions: string[];
-  /** The images that an edited post already has. */
-  imageUrls: string[];
-  pickedImages: LocalImage[];
-  linkedArticleId: string | null;
-}
+import {isDraftPublished, type PostDraft} from './postDraft';
 
 export interface CommentDraft {
   /** The id that makes a retry safe. */
@@ -34,15 +21,16 @@ interface DraftsState {
 
 const initialState: DraftsState = {posts: {}, comments: {}};
 
-const {listCommentPages, listPostPages} = postsApi.endpoints;
+const {
+  listCommentPages,
+  listMemberCommentPages,
+  listMemberPostPages,
+  listPostPages,
+} = postsApi.endpoints;
 
 function deletePublishedPostDraft(state: DraftsState, post: Post): void {
-  for (const [key, {idByType, title, body}] of Object.entries(state.posts)) {
-    if (
-      idByType[post.type] === post.id &&
-      title.trim() === post.title &&
-      body.trim() === post.body
-    ) {
+  for (const [key, draft] of Object.entries(state.posts)) {
+    if (isDraftPublished(draft, post)) {
       delete state.posts[key];
     }
   }
@@ -92,16 +80,28 @@ export const draftsSlice = createSlice({
     builder
       .addCase(clearMemberData, () => initialState)
       // A draft can be published although its response is lost. Reusing its id would edit that item.
-      .addMatcher(listPostPages.matchFulfilled, (state, {payload}) => {
-        flattenPages(payload.pages).forEach(post =>
-          deletePublishedPostDraft(state, post),
-        );
-      })
-      .addMatcher(listCommentPages.matchFulfilled, (state, {payload}) => {
-        flattenPages(payload.pages).forEach(comment =>
-          deletePublishedCommentDraft(state, comment),
-        );
-      });
+      .addMatcher(
+        isAnyOf(
+          listPostPages.matchFulfilled,
+          listMemberPostPages.matchFulfilled,
+        ),
+        (state, {payload}) => {
+          flattenPages(payload.pages).forEach(post =>
+            deletePublishedPostDraft(state, post),
+          );
+        },
+      )
+      .addMatcher(
+        isAnyOf(
+          listCommentPages.matchFulfilled,
+          listMemberCommentPages.matchFulfilled,
+        ),
+        (state, {payload}) => {
+          flattenPages(payload.pages).forEach(comment =>
+            deletePublishedCommentDraft(state, comment),
+          );
+        },
+      );
   },
   selectors: {
     selectPostDraft: (state, key: string) => state.posts[key],

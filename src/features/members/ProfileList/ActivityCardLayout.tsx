@@ -46,7 +46,7 @@ export function ActivityCardLayout({
   ]);
   const hiddenMessage =
     item.status === 'hidden' &&
-    translate(`profile.activity.${item.isOwn ? 'hiddenOwn' : 'hiddenOther'}`);
+    translate(`community.hidden.${item.isOwn ? 'own' : 'other'}`);
 
   return (
     <Card role="article" aria-label={text} style={styles.card}>

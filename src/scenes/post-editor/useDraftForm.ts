@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {addListener} from '@reduxjs/toolkit';
+import {addListener, removeListener} from '@reduxjs/toolkit';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import type {PostDraft} from 'data/redux/drafts/postDraft';
@@ -72,16 +72,16 @@ export function useDraftForm(subject: EditorSubject) {
 
   // After a 401, a different member can sign in above the open form.
   const handleMemberChange = useEffectEvent(resetForm);
-  useEffect(
-    () =>
-      store.dispatch(
-        addListener({
-          actionCreator: clearMemberData,
-          effect: () => handleMemberChange(),
-        }),
-      ),
-    [store],
-  );
+  useEffect(() => {
+    const listener = {
+      actionCreator: clearMemberData,
+      effect: () => handleMemberChange(),
+    };
+    store.dispatch(addListener(listener));
+    return () => {
+      store.dispatch(removeListener(listener));
+    };
+  }, [store]);
 
   // An editor above this one can change the draft, and a closed editor's request can publish it.
   const adoptStoredDraft = useEffectEvent((draft?: PostDraft) => {

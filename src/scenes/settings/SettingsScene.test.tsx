@@ -107,6 +107,15 @@ describe('location', () => {
     expect(geolocation.openSettings).toHaveBeenCalled();
   });
 
+  test('a rejected permission request counts as a denial', async () => {
+    const {geolocation} = (await renderScene(SettingsScene)).dependencies;
+    geolocation.requestPermission.mockRejectedValue(new Error());
+
+    await toggleLocation();
+
+    expect(screen.getByRole('button', {name: 'Settings'})).toBeOnTheScreen();
+  });
+
   test('a position that never arrives times out', async () => {
     const {geolocation} = (await renderScene(SettingsScene)).dependencies;
     geolocation.getCoarsePosition.mockReturnValue(new Promise(() => {}));

@@ -36,7 +36,7 @@ export function NameStep({member, onSaved}: NameStepProps) {
         control={control}
         name="displayName"
         autoFocus
-        onSubmitEditing={submitName}
+        onSubmitEditing={isSubmitting ? undefined : submitName}
       />
       <MemberCard
         name={displayName || member.displayName}

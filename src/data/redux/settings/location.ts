@@ -26,7 +26,7 @@ export function enableLocation(): AppThunk<
   Promise<'enabled' | 'denied' | 'unavailable'>
 > {
   return async (dispatch, _getState, {geolocation}) => {
-    if (!(await geolocation.requestPermission())) {
+    if (!(await geolocation.requestPermission().catch(() => false))) {
       return 'denied';
     }
     const locale = await dispatch(findLocationLocale());

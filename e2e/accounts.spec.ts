@@ -122,7 +122,7 @@ test('a name that is taken is refused', async ({devServices, page, phone}) => {
   await expect(page.getByText('That name is taken')).toBeVisible();
 });
 
-test('signing out revokes the token and clears the phone', async ({
+test('a sign-out whose request fails revokes the token at the next launch', async ({
   api,
   devServices,
   page,
@@ -131,12 +131,17 @@ test('signing out revokes the token and clears the phone', async ({
   const member = await createMember(devServices);
   const options = {headers: member.headers, failOnStatusCode: false};
   await launchSignedIn(phone, member);
-
+  await phone.setError('/auth/sign-out', 503);
+  const failedResponse = page.waitForResponse('**/auth/sign-out');
   await openFromProfile(page, 'Sign out');
   await page
     .getByRole('dialog')
     .getByRole('button', {name: 'Sign out'})
     .click();
+  await failedResponse;
+
+  await phone.restoreRequests();
+  await phone.restart();
 
   await expect
     .poll(async () => (await api.get('/me', options)).status())

@@ -1,11 +1,17 @@
 import type {APIRequestContext, Page} from '@playwright/test';
 import {DESKTOP_VIEWPORT} from './support/devPanel';
-import {createMember, launchSignedIn} from './support/members';
+import {
+  closeSettings,
+  createMember,
+  launchSignedIn,
+  openFromProfile,
+} from './support/members';
 import {fetchFeed, scrollToCard} from './support/newsFeed';
 import {
   getAdCards,
   getPurchaseButton,
   openPaywallFromAd,
+  scrollToAd,
 } from './support/purchases';
 import {completeOnboarding} from './support/onboarding';
 import {expect, test} from './support/test';
@@ -25,7 +31,7 @@ async function expectFeedWithoutAds(page: Page, api: APIRequestContext) {
   await expect(getAdCards(page)).toHaveCount(0);
 }
 
-test('acceptance 11: Restore removes the ads after a reinstall', async ({
+test('acceptance 11: Restore in Settings removes the ads after a reinstall', async ({
   page,
   phone,
 }) => {
@@ -33,11 +39,11 @@ test('acceptance 11: Restore removes the ads after a reinstall', async ({
   await purchaseAdRemoval(page);
   await phone.reinstall();
   await completeOnboarding(page, ['Jannik Sinner']);
-  await openPaywallFromAd(page);
+  await scrollToAd(page);
 
-  await page.getByRole('button', {name: 'Restore purchase'}).click();
-  await expect(page.getByText('Purchase restored')).toBeVisible();
-  await page.getByRole('button', {name: 'Done'}).click();
+  await openFromProfile(page, 'Settings', 'Restore purchase');
+  await expect(page.getByText('You’re a supporter')).toBeVisible();
+  await closeSettings(page);
 
   // Home is still scrolled to where the ad was.
   await expect(page.getByRole('article').first()).toBeVisible();
@@ -96,7 +102,7 @@ test.describe('with the development panel', () => {
     await expect(page.getByText('Purchase complete')).toBeVisible();
   });
 
-  test('a refund brings the ads back', async ({page, phone}) => {
+  test('a refund restores the ads', async ({page, phone}) => {
     await phone.launch();
     await purchaseAdRemoval(page);
     await page.getByRole('button', {name: 'Done'}).click();

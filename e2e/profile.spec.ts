@@ -65,7 +65,7 @@ test('a member edits a post from Profile', async ({
   await expect(findPost(page, newTitle)).toContainText('edited');
 });
 
-test('deleting a post from Profile takes back its reputation', async ({
+test('deleting a post from Profile reverses its reputation', async ({
   api,
   devServices,
   page,

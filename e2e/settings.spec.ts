@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {
+  closeSettings,
   createMember,
   launchSignedIn,
   openFromProfile,
@@ -89,8 +90,7 @@ test('location sets the time zone and region of Scores, and is not sent', async 
 
   await page.getByRole('switch', {name: 'Use my location'}).click();
   await expect(page.getByText('Showing Melbourne time')).toBeVisible();
-  await page.getByRole('button', {name: 'Back', exact: true}).click();
-  await page.getByRole('button', {name: 'Back', exact: true}).click();
+  await closeSettings(page);
   await phone.openTab('Scores');
 
   await expect
@@ -105,7 +105,6 @@ test('Home loads again after the cache is cleared', async ({page, phone}) => {
   await openFromProfile(page, 'Settings', 'Clear cache', 'Clear');
 
   await expect(page.getByText('Cache cleared')).toBeVisible();
-  await page.getByRole('button', {name: 'Back', exact: true}).click();
-  await page.getByRole('button', {name: 'Back', exact: true}).click();
+  await closeSettings(page);
   await expect(page.getByText(/\d sources/).first()).toBeVisible();
 });

@@ -130,6 +130,13 @@ export async function openFromProfile(page: Page, ...buttonNames: string[]) {
   }
 }
 
+/** Returns from Settings, through Profile, to the tab. */
+export async function closeSettings(page: Page) {
+  const backButton = page.getByRole('button', {name: 'Back', exact: true});
+  await backButton.click();
+  await backButton.click();
+}
+
 export async function revokeSession(
   api: APIRequestContext,
   {headers}: TestMember,

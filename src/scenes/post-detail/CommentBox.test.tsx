@@ -7,6 +7,7 @@ import {
   createThreadOptions,
 } from 'test/factories/posts';
 import {HttpError} from 'test/FakeServer';
+import {pressControl} from 'test/interactions';
 import {advanceTime, renderScene} from 'test/renderScene';
 import {PostDetailScene} from '.';
 
@@ -20,22 +21,15 @@ async function renderWithDraft(body = BODY) {
   const options = createThreadOptions();
   const rendered = await renderScene(PostDetailScene, options);
   await rendered.user.paste(await screen.findByLabelText('Comment'), body);
+  return {...rendered, options, server: options.dependencies.server};
+}
 
-  async function sendComment() {
-    await rendered.user.press(screen.getByLabelText('Send comment'));
-    await advanceTime(100);
-  }
-
-  return {
-    ...rendered,
-    options,
-    server: options.dependencies.server,
-    sendComment,
-  };
+function sendComment() {
+  return pressControl('Send comment');
 }
 
 test('a sent comment joins the thread and empties the box', async () => {
-  const {sendComment, server} = await renderWithDraft();
+  const {server} = await renderWithDraft();
   const comment = createComment({body: BODY});
   server.setResponse('POST /comments', comment);
   server.setResponse('GET /posts/post-1/comments', createPage([comment]));
@@ -54,7 +48,7 @@ test('a comment over the limit is kept and cannot be sent', async () => {
 });
 
 test('a refused comment stays in the box, with the reason', async () => {
-  const {sendComment, server} = await renderWithDraft();
+  const {server} = await renderWithDraft();
   server.setError('POST /comments', 429, 'Try again in 2 hours.');
 
   await sendComment();
@@ -64,7 +58,7 @@ test('a refused comment stays in the box, with the reason', async () => {
 });
 
 test('a retry after a restart repeats the id and the text', async () => {
-  const {options, sendComment, server} = await renderWithDraft();
+  const {options, server} = await renderWithDraft();
   server.setError('POST /comments');
   await sendComment();
   await advanceTime(5000);
@@ -79,7 +73,7 @@ test('a retry after a restart repeats the id and the text', async () => {
 });
 
 test('the box empties when the thread shows a comment whose response was lost', async () => {
-  const {sendComment, server} = await renderWithDraft();
+  const {server} = await renderWithDraft();
   server.setHandler('POST /comments', ({body}) => {
     server.setResponse(
       'GET /posts/post-1/comments',
@@ -97,7 +91,7 @@ test('the box empties when the thread shows a comment whose response was lost', 
 test('after a 401, signing in sends the comment again', async () => {
   const rendered = await renderWithDraft();
   rendered.server.setError('POST /comments', 401);
-  await rendered.sendComment();
+  await sendComment();
   rendered.server.setPending('POST /comments');
 
   await completeSignIn(rendered);
@@ -108,7 +102,7 @@ test('after a 401, signing in sends the comment again', async () => {
 });
 
 test('accepting the community rules sends the comment', async () => {
-  const {sendComment, server, user} = await renderWithDraft();
+  const {server, user} = await renderWithDraft();
   server.setError('POST /comments', 403, 'Accept first.', 'rulesAccepted');
   await sendComment();
   server.setResponse('PATCH /me', createOwnProfile());

@@ -5,6 +5,7 @@ import {
   createSignInAction,
 } from 'test/factories/members';
 import {createPost} from 'test/factories/posts';
+import {pressControl} from 'test/interactions';
 import {advanceTime, renderScene} from 'test/renderScene';
 import {PostEditorScene} from '.';
 
@@ -20,25 +21,19 @@ async function renderEditor({title = TITLE, params = {}} = {}) {
   server.setHandler('POST /posts', ({body}) => createPost(body as object));
   await rendered.user.paste(screen.getByLabelText('Title'), title);
 
-  async function pressButton(name: string) {
-    await rendered.user.press(await screen.findByRole('button', {name}));
-    await advanceTime(100);
-  }
-
   function getRequestBodies() {
     return server.getRequests('POST /posts').map(({body}) => body);
   }
 
-  return {...rendered, server, pressButton, getRequestBodies};
+  return {...rendered, server, getRequestBodies};
 }
 
 test('a published story opens, and its draft and files are deleted', async () => {
-  const {dependencies, navigation, pressButton, server, store} =
-    await renderEditor();
+  const {dependencies, navigation, server, store} = await renderEditor();
   server.setResponse('POST /media', {url: IMAGE_URL});
-  await pressButton('Add photos');
+  await pressControl('Add photos');
 
-  await pressButton('Post');
+  await pressControl('Post');
 
   expect(navigation.getCurrentRoute()?.name).toBe('PostDetail');
   expect(store.getState().drafts.posts).toEqual({});
@@ -46,20 +41,20 @@ test('a published story opens, and its draft and files are deleted', async () =>
 });
 
 test('a short title is refused before any request', async () => {
-  const {getRequestBodies, pressButton} = await renderEditor({title: 'Ace'});
+  const {getRequestBodies} = await renderEditor({title: 'Ace'});
 
-  await pressButton('Post');
+  await pressControl('Post');
 
   expect(screen.getByText('Use at least 5 characters.')).toBeOnTheScreen();
   expect(getRequestBodies()).toEqual([]);
 });
 
 test('a poll with one option is refused before any request', async () => {
-  const {getRequestBodies, pressButton, user} = await renderEditor();
+  const {getRequestBodies, user} = await renderEditor();
   await user.press(screen.getByRole('tab', {name: 'Poll'}));
   await user.paste(screen.getByLabelText('Option 1'), 'Clay');
 
-  await pressButton('Post');
+  await pressControl('Post');
 
   expect(
     screen.getByText('A poll needs at least 2 options.'),
@@ -68,12 +63,12 @@ test('a poll with one option is refused before any request', async () => {
 });
 
 test('the options of an abandoned poll do not block a story', async () => {
-  const {getRequestBodies, pressButton, user} = await renderEditor();
+  const {getRequestBodies, user} = await renderEditor();
   await user.press(screen.getByRole('tab', {name: 'Poll'}));
-  await pressButton('Post');
+  await pressControl('Post');
   await user.press(screen.getByRole('tab', {name: 'Story'}));
 
-  await pressButton('Post');
+  await pressControl('Post');
 
   expect(getRequestBodies()).toEqual([
     expect.not.objectContaining({pollOptions: expect.anything()}),
@@ -81,11 +76,11 @@ test('the options of an abandoned poll do not block a story', async () => {
 });
 
 test('a poll has at most six options', async () => {
-  const {pressButton, user} = await renderEditor();
+  const {user} = await renderEditor();
   await user.press(screen.getByRole('tab', {name: 'Poll'}));
 
   for (let optionCount = 2; optionCount < 6; optionCount++) {
-    await pressButton('Add option');
+    await pressControl('Add option');
   }
 
   expect(screen.getByLabelText('Option 6')).toBeOnTheScreen();
@@ -93,34 +88,34 @@ test('a poll has at most six options', async () => {
 });
 
 test('a post has at most four photos, and removing one deletes its file', async () => {
-  const {dependencies, pressButton} = await renderEditor();
+  const {dependencies} = await renderEditor();
   dependencies.imagePicker.selectionCount = 9;
-  await pressButton('Add photos');
+  await pressControl('Add photos');
   expect(screen.queryByLabelText('Add photos')).toBeNull();
 
-  await pressButton('Remove photo 2');
+  await pressControl('Remove photo 2');
 
   expect(screen.getByText('3 / 4')).toBeOnTheScreen();
   expect(dependencies.imagePicker.storedFileNames).not.toContain('photo-2.jpg');
 });
 
 test('an upload shows its progress', async () => {
-  const {pressButton, server} = await renderEditor();
+  const {server} = await renderEditor();
   server.setPending('POST /media');
-  await pressButton('Add photos');
+  await pressControl('Add photos');
 
-  await pressButton('Post');
+  await pressControl('Post');
 
   expect(screen.getByLabelText('Uploading photo')).toBeOnTheScreen();
 });
 
 test('Retry publishes the post after a failed upload', async () => {
-  const {getRequestBodies, pressButton, server} = await renderEditor();
-  await pressButton('Add photos');
-  await pressButton('Post');
+  const {getRequestBodies, server} = await renderEditor();
+  await pressControl('Add photos');
+  await pressControl('Post');
   server.setResponse('POST /media', {url: IMAGE_URL});
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(getRequestBodies()).toMatchObject([
     {title: TITLE, imageUrls: [IMAGE_URL]},
@@ -134,12 +129,12 @@ test.each([
 ])(
   'status=%i shows “%s” and keeps the text',
   async (status, message, field) => {
-    const {pressButton, server} = await renderEditor({
+    const {server} = await renderEditor({
       params: {linkedArticleId: 'article-1'},
     });
     server.setError('POST /posts', status, message, field);
 
-    await pressButton('Post');
+    await pressControl('Post');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue(TITLE);
@@ -147,23 +142,22 @@ test.each([
 );
 
 test('a removed article is not linked', async () => {
-  const {getRequestBodies, pressButton} = await renderEditor({
+  const {getRequestBodies} = await renderEditor({
     params: {linkedArticleId: 'article-1'},
   });
-  await pressButton('Remove linked article');
+  await pressControl('Remove linked article');
 
-  await pressButton('Post');
+  await pressControl('Post');
 
   expect(getRequestBodies()).toMatchObject([{linkedArticleId: null}]);
 });
 
 test('the text, photos and id survive a 401 and a restart', async () => {
-  const {dependencies, getRequestBodies, pressButton, server} =
-    await renderEditor();
+  const {dependencies, getRequestBodies, server} = await renderEditor();
   server.setResponse('POST /media', {url: IMAGE_URL});
   server.setError('POST /posts', 401);
-  await pressButton('Add photos');
-  await pressButton('Post');
+  await pressControl('Add photos');
+  await pressControl('Post');
   await advanceTime(5000);
   screen.unmount();
   await renderScene(PostEditorScene, {
@@ -171,7 +165,7 @@ test('the text, photos and id survive a 401 and a restart', async () => {
     actions: [createSignInAction()],
   });
 
-  await pressButton('Post');
+  await pressControl('Post');
 
   const [firstBody, secondBody] = getRequestBodies();
   expect(firstBody).toMatchObject({
@@ -184,7 +178,7 @@ test('the text, photos and id survive a 401 and a restart', async () => {
 test('after a 401, signing in publishes the post', async () => {
   const rendered = await renderEditor();
   rendered.server.setError('POST /posts', 401);
-  await rendered.pressButton('Post');
+  await pressControl('Post');
   rendered.server.setResponse(
     'POST /posts',
     createPost({title: TITLE, body: ''}),
@@ -196,23 +190,23 @@ test('after a 401, signing in publishes the post', async () => {
 });
 
 test('accepting the community rules publishes the post', async () => {
-  const {navigation, pressButton, server} = await renderEditor();
+  const {navigation, server} = await renderEditor();
   server.setError('POST /posts', 403, 'Accept first.', 'rulesAccepted');
-  await pressButton('Post');
+  await pressControl('Post');
   server.setResponse('PATCH /me', createOwnProfile());
   server.setResponse('POST /posts', createPost({title: TITLE, body: ''}));
 
-  await pressButton('Agree and post');
+  await pressControl('Agree and post');
 
   expect(navigation.getCurrentRoute()?.name).toBe('PostDetail');
 });
 
 test('a draft is discarded only after a confirmation', async () => {
-  const {pressButton, store} = await renderEditor();
-  await pressButton('Discard');
+  const {store} = await renderEditor();
+  await pressControl('Discard');
   expect(store.getState().drafts.posts).not.toEqual({});
 
-  await pressButton('Discard draft');
+  await pressControl('Discard draft');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
   expect(store.getState().drafts.posts).toEqual({});

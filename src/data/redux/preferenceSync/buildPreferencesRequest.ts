@@ -3,14 +3,6 @@ import {inputLimits} from 'data/api/generated/inputLimits';
 import type {Preferences} from '../preferences/edits';
 
 const LIMITS = inputLimits.PreferencesRequest;
-const LIST_NAMES = Object.keys(LIMITS) as (keyof typeof LIMITS)[];
-
-/** Each phone enforces the limits, but the edits of two phones can add up to more. */
-export function exceedsLimits(preferences: Preferences): boolean {
-  return LIST_NAMES.some(
-    name => preferences[name].length > LIMITS[name].maxItems,
-  );
-}
 
 /** Returns the write that replaces `base`. An oversized list keeps its oldest ids. */
 export function buildPreferencesRequest(

@@ -10,13 +10,11 @@ import {
   arePreferencesEqual,
   type PreferenceEdit,
 } from '../preferences/edits';
+import {exceedsLimits} from '../preferences/limits';
 import {replacePreferences} from '../preferences/slice';
 import {selectToken} from '../session/slice';
 import type {AppThunk} from '../types';
-import {
-  buildPreferencesRequest,
-  exceedsLimits,
-} from './buildPreferencesRequest';
+import {buildPreferencesRequest} from './buildPreferencesRequest';
 import {dequeueEdits, selectPendingEdits} from './slice';
 
 const {getPreferences, updatePreferences} = accountApi.endpoints;

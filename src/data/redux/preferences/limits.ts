@@ -2,7 +2,11 @@ import {inputLimits} from 'data/api/generated/inputLimits';
 import {translate} from 'i18n';
 import {showToast} from 'utils/toast';
 import type {AppThunk} from '../types';
-import {applyPreferenceEdit, type PreferenceEdit} from './edits';
+import {
+  applyPreferenceEdit,
+  type PreferenceEdit,
+  type Preferences,
+} from './edits';
 import {editPreferences} from './slice';
 
 const LIMITS = inputLimits.PreferencesRequest;
@@ -11,6 +15,13 @@ const LIST_NAMES = [
   'blockedTopicIds',
   'blockedSourceIds',
 ] as const;
+
+/** Each phone enforces the limits, but the edits of two phones can add up to more. */
+export function exceedsLimits(preferences: Preferences): boolean {
+  return LIST_NAMES.some(
+    name => preferences[name].length > LIMITS[name].maxItems,
+  );
+}
 
 /** Applies `edit` and returns true, or tells the user which list is full and returns false. */
 export function editPreferencesWithinLimits(

@@ -7,6 +7,7 @@ import {
   openFromProfile,
   PHOTO_PATH,
   pickPhotos,
+  revokeSession,
   signInThroughScreens,
 } from './support/members';
 import {
@@ -40,7 +41,7 @@ test('acceptance 6: Compose prompts a reader to sign in, and the draft is kept',
   await findField(page, 'Title').fill(title);
 
   await test.step('a 401 signs the member out', async () => {
-    await api.post('/auth/sign-out', {headers: member.headers, data: {}});
+    await revokeSession(api, member);
     await submitPost(page);
     await expect(findField(page, 'Email')).toBeVisible();
     await phone.waitUntilStored('drafts', title);

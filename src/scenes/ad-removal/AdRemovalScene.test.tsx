@@ -6,6 +6,7 @@ import {
   createReinstalledDependencies,
   VERIFY_ROUTE,
 } from 'test/factories/purchases';
+import {pressControl} from 'test/interactions';
 import {advanceTime, renderScene} from 'test/renderScene';
 import {AdRemovalScene} from '.';
 
@@ -28,13 +29,7 @@ async function renderPaywall(options = {}) {
     ...options,
   });
   await advanceTime(100);
-
-  async function pressButton(name) {
-    await rendered.user.press(getButton(name));
-    await advanceTime(100);
-  }
-
-  return {...rendered, pressButton};
+  return rendered;
 }
 
 describe('price', () => {
@@ -49,11 +44,11 @@ describe('price', () => {
 
   test('loads on Retry after the store was unavailable', async () => {
     await dependencies.billing.setOutcome('unavailable');
-    const {pressButton} = await renderPaywall();
+    await renderPaywall();
     expect(screen.getByText('Not available right now')).toBeOnTheScreen();
 
     await dependencies.billing.setOutcome('purchased');
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(getButton(PURCHASE_LABEL)).toBeEnabled();
   });
@@ -70,12 +65,12 @@ test('an offline phone can neither buy nor restore', async () => {
 });
 
 test('a supporter sees no offer, and Done closes the paywall', async () => {
-  const {pressButton, navigation} = await renderPaywall({
+  const {navigation} = await renderPaywall({
     actions: [setMemberAdFree(true)],
   });
   expect(screen.getByText('You’re ad-free')).toBeOnTheScreen();
 
-  await pressButton('Done');
+  await pressControl('Done');
 
   expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
 });
@@ -90,9 +85,9 @@ describe('purchase', () => {
     'with outcome=%s shows "%s" and the button "%s"',
     async (outcome, title, buttonLabel) => {
       await dependencies.billing.setOutcome(outcome);
-      const {pressButton} = await renderPaywall();
+      await renderPaywall();
 
-      await pressButton(PURCHASE_LABEL);
+      await pressControl(PURCHASE_LABEL);
 
       expect(screen.getByText(title)).toBeOnTheScreen();
       expect(getButton(buttonLabel)).toBeEnabled();
@@ -101,19 +96,19 @@ describe('purchase', () => {
 
   test('in progress accepts no second operation', async () => {
     dependencies.server.setPending(VERIFY_ROUTE);
-    const {pressButton} = await renderPaywall();
-    await pressButton(PURCHASE_LABEL);
+    await renderPaywall();
+    await pressControl(PURCHASE_LABEL);
 
-    await pressButton('Completing purchase…');
-    await pressButton(RESTORE_LABEL);
+    await pressControl('Completing purchase…');
+    await pressControl(RESTORE_LABEL);
 
     expect(dependencies.server.getRequests(VERIFY_ROUTE)).toHaveLength(1);
   });
 
   test('completes when its pending payment is approved', async () => {
     await dependencies.billing.setOutcome('pending');
-    const {pressButton} = await renderPaywall();
-    await pressButton(PURCHASE_LABEL);
+    await renderPaywall();
+    await pressControl(PURCHASE_LABEL);
 
     await act(() => dependencies.billing.setPurchaseStatus('active'));
 
@@ -122,28 +117,28 @@ describe('purchase', () => {
 
   test('that is unverified offers a confirmation instead of a second payment', async () => {
     dependencies.server.setError(VERIFY_ROUTE, 503);
-    const {pressButton} = await renderPaywall();
-    await pressButton(PURCHASE_LABEL);
+    await renderPaywall();
+    await pressControl(PURCHASE_LABEL);
     expect(screen.getByText('Almost there')).toBeOnTheScreen();
 
     acceptFakeReceipts(dependencies.server);
-    await pressButton('Confirm purchase');
+    await pressControl('Confirm purchase');
 
     expect(screen.getByText('Purchase complete')).toBeOnTheScreen();
   });
 
   test('with a refused receipt says so', async () => {
     dependencies.server.setError(VERIFY_ROUTE, 422);
-    const {pressButton} = await renderPaywall();
+    await renderPaywall();
 
-    await pressButton(PURCHASE_LABEL);
+    await pressControl(PURCHASE_LABEL);
 
     expect(screen.getByText('Purchase not confirmed')).toBeOnTheScreen();
   });
 
   test('that is refunded while the paywall is open says so', async () => {
-    const {pressButton} = await renderPaywall();
-    await pressButton(PURCHASE_LABEL);
+    await renderPaywall();
+    await pressControl(PURCHASE_LABEL);
 
     await act(() => dependencies.billing.setPurchaseStatus('revoked'));
     await advanceTime(100);
@@ -153,9 +148,9 @@ describe('purchase', () => {
 
   test('of an owned product restores it', async () => {
     dependencies = await createReinstalledDependencies();
-    const {pressButton} = await renderPaywall();
+    await renderPaywall();
 
-    await pressButton(PURCHASE_LABEL);
+    await pressControl(PURCHASE_LABEL);
 
     expect(screen.getByText('Purchase restored')).toBeOnTheScreen();
   });
@@ -164,26 +159,26 @@ describe('purchase', () => {
 describe('restore', () => {
   test('finds an earlier purchase', async () => {
     dependencies = await createReinstalledDependencies();
-    const {pressButton} = await renderPaywall();
+    await renderPaywall();
 
-    await pressButton(RESTORE_LABEL);
+    await pressControl(RESTORE_LABEL);
 
     expect(screen.getByText('Purchase restored')).toBeOnTheScreen();
   });
 
   test('says when the account has no purchase', async () => {
-    const {pressButton} = await renderPaywall();
+    await renderPaywall();
 
-    await pressButton(RESTORE_LABEL);
+    await pressControl(RESTORE_LABEL);
 
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
   });
 
   test('names the store that it cannot reach', async () => {
-    const {pressButton} = await renderPaywall();
+    await renderPaywall();
     await dependencies.billing.setOutcome('unavailable');
 
-    await pressButton(RESTORE_LABEL);
+    await pressControl(RESTORE_LABEL);
 
     expect(screen.getByText(/can’t reach the App Store/)).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import axios, {
   type InternalAxiosRequestConfig,
 } from 'axios';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   params: Record<string, unknown>;
   headers: Record<string, unknown>;
   body: unknown;

@@ -12,7 +12,7 @@ import {test} from './test';
 const TOUR_TOPIC_ID = 'mens-tour';
 const RESERVED_ARTICLE_COUNT = 5;
 
-export interface TagTarget {
+interface TagTarget {
   article: Article;
   topic: Topic;
 }

@@ -10,7 +10,7 @@ type MessagePath<Tree> = {
     : `${Key}.${MessagePath<Tree[Key]>}`;
 }[keyof Tree & string];
 
-export type TranslationKey = MessagePath<typeof en>;
+type TranslationKey = MessagePath<typeof en>;
 
 const i18n = new I18n({en});
 

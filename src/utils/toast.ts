@@ -4,7 +4,7 @@ import {translate} from 'i18n';
 
 export const TOAST_DURATION_MS = 5000;
 
-export interface ToastAction {
+interface ToastAction {
   label: string;
   onPress: () => void;
 }

@@ -2,7 +2,7 @@ import {formatNumber, translate} from 'i18n';
 import {countCharacters} from './text';
 
 /** An entry of the generated `inputLimits`. */
-export interface LengthLimits {
+interface LengthLimits {
   minLength?: number;
   maxLength: number;
 }

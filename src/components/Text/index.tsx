@@ -10,7 +10,7 @@ import {
   type TextVariant,
 } from 'theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   /** Limits system text scaling, for text inside a part of fixed width. */

@@ -10,12 +10,12 @@ import type {
 import {cursorPagination} from './pagination';
 
 /** A post and its comments. The tag's id is the post's. */
-export const THREAD_TAG = 'Thread';
+const THREAD_TAG = 'Thread';
 /** The Community feed, and the post that discusses an article. */
-export const POST_LIST_TAG = 'PostList';
+const POST_LIST_TAG = 'PostList';
 /** A public profile, and a member's posts and comments. */
 export const MEMBER_ACTIVITY_TAG = 'MemberActivity';
-export const MEMBER_BLOCK_TAG = 'MemberBlock';
+const MEMBER_BLOCK_TAG = 'MemberBlock';
 export const MODERATION_TAG = 'Moderation';
 
 /** Invalidate these after an item is created, deleted, hidden or restored. */

@@ -2,7 +2,7 @@ import {OWN_PROFILE_TAG} from './accountApi';
 import {createArticleCacheTag} from './feedApi';
 import {MEMBER_ACTIVITY_TAG, postsApi} from './postsApi';
 
-export const tagsApi = postsApi.enhanceEndpoints({
+const tagsApi = postsApi.enhanceEndpoints({
   endpoints: {
     listArticleTags: {
       providesTags: (_tagList, _error, {articleId}) => [

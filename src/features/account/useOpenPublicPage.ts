@@ -3,7 +3,7 @@ import {translate} from 'i18n';
 import {useDependencies} from 'services/DependenciesContext';
 
 /** The path of a page that the server renders. */
-export type PublicPage = 'privacy' | 'rules' | 'contact';
+type PublicPage = 'privacy' | 'rules' | 'contact';
 
 export function useOpenPublicPage(): (page: PublicPage) => void {
   const navigation = useNavigation();

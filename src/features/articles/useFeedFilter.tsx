@@ -6,7 +6,7 @@ import {useFollowedTopics} from 'features/topics/useFollowedTopics';
 import {translate} from 'i18n';
 import type {TopicSummary} from 'types/topic';
 
-export type FeedFilterValue = 'top' | 'latest' | `topic:${string}`;
+type FeedFilterValue = 'top' | 'latest' | `topic:${string}`;
 
 export interface FeedFilter {
   /** The props of `FilterChips`. */

@@ -6,7 +6,7 @@ import {translate} from 'i18n';
 import {showToast} from 'utils/toast';
 import {useNotificationPermission} from './useNotificationPermission';
 
-export type NotificationToggleName = keyof NotificationToggles;
+type NotificationToggleName = keyof NotificationToggles;
 
 interface NotificationToggleControls {
   toggles: NotificationToggles;

@@ -1,6 +1,6 @@
 import type {ArticleTagList, Topic} from 'data/api/generated/client';
 
-export interface TagProgress {
+interface TagProgress {
   /** `assigned`: the article has the topic. `applied`: the viewer awaits other members. */
   status: 'assigned' | 'applied' | 'available';
   memberCount: number;

@@ -12,7 +12,7 @@ import {showUndoToast} from 'utils/toast';
 
 type TopicEditType = Extract<PreferenceEdit, {topicId: string}>['type'];
 
-export interface TopicPreference {
+interface TopicPreference {
   isFollowed: boolean;
   isBlocked: boolean;
   followTopic: () => void;

@@ -9,8 +9,7 @@ const YOUTUBE_WATCH_URL_PATTERN =
 /** What the embedded page posts when YouTube's player cannot load or refuses the video. */
 export const EMBED_ERROR_MESSAGE = 'error';
 
-export type VideoSource =
-  {type: 'media'; url: string} | {type: 'embed'; html: string};
+type VideoSource = {type: 'media'; url: string} | {type: 'embed'; html: string};
 
 function buildYouTubeHtml(videoId: string): string {
   return `<!doctype html>

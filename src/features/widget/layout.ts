@@ -5,7 +5,7 @@ export const VERTICAL_PADDING = 10;
 export const HEADER_HEIGHT = 22;
 export const SIDE_HEIGHT = 22;
 export const HEADLINE_PADDING = 4;
-export const TITLE_LINE_HEIGHT = 20;
+const TITLE_LINE_HEIGHT = 20;
 export const SOURCE_HEIGHT = 16;
 
 export interface HeadlineLayout {

@@ -4,7 +4,7 @@ import type {RealtimeSocket} from './socket';
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-export interface Subscription {
+interface Subscription {
   rooms: string[];
   /** Receives the events of every joined room, because an event does not name its room. */
   onEvent(event: string, payload: unknown): void;

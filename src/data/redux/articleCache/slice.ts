@@ -4,7 +4,7 @@ import type {Article} from 'data/api/generated/client';
 import {sortNewestFirst} from 'utils/articles';
 import {removeDuplicates} from 'utils/collections';
 
-export const MAX_CACHED_ARTICLES = 200;
+const MAX_CACHED_ARTICLES = 200;
 
 interface ArticleCacheState {
   /** The first page of the ranked feed, then the other loaded articles, newest first. */

@@ -160,7 +160,7 @@ test('a member deletes their account', async ({devServices, page, phone}) => {
   await page.getByRole('button', {name: 'Delete my account'}).click();
   await page.getByRole('button', {name: 'Delete for good'}).click();
 
-  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await expect(page.getByText('Account deleted')).toBeVisible();
   await openFromProfile(page, 'Sign in');
   expect((await createSession(devServices, member.email)).id).not.toBe(
     member.id,

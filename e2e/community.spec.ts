@@ -178,7 +178,7 @@ test('the author still sees a post that a moderator hid, with its photo', async 
   await moderatorPhone.page
     .getByRole('button', {name: 'Hide', exact: true})
     .click();
-  await expect(moderatorPhone.page.getByText('Post hidden.')).toBeVisible();
+  await expect(moderatorPhone.page.getByText('Post hidden')).toBeVisible();
   await launchSignedIn(phone, author, {link});
 
   await expect(page.getByText('Hidden from the community')).toBeVisible();

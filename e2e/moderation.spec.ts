@@ -85,7 +85,7 @@ test('Hide removes a post for readers, and its author sees the notice', async ({
 
   await pressCardButton(page, post.title, 'Hide');
 
-  await expect(page.getByText('Post hidden.')).toBeVisible();
+  await expect(page.getByText('Post hidden')).toBeVisible();
   await expect(findPost(page, post.title)).toBeHidden();
   expect(await fetchPublicStatus(api, post.id)).toBe(404);
   const authorPhone = await createPhone();
@@ -107,7 +107,7 @@ test('Dismiss restores an auto-hidden post', async ({
 
   await pressCardButton(page, post.title, 'Dismiss');
 
-  await expect(page.getByText('Reports dismissed.')).toBeVisible();
+  await expect(page.getByText('Reports dismissed')).toBeVisible();
   await expect(findPost(page, post.title)).toBeHidden();
   expect(await fetchPublicStatus(api, post.id)).toBe(200);
 });
@@ -121,12 +121,12 @@ test('Restore in the Hidden list makes a post visible again', async ({
   const {post} = await createReportedPost(api, devServices, 1);
   await openQueue(phone, devServices);
   await pressCardButton(page, post.title, 'Hide');
-  await expect(page.getByText('Post hidden.')).toBeVisible();
+  await expect(page.getByText('Post hidden')).toBeVisible();
 
   await page.getByRole('tab', {name: 'Hidden'}).click();
   await pressCardButton(page, post.title, 'Restore');
 
-  await expect(page.getByText('Post restored.')).toBeVisible();
+  await expect(page.getByText('Post restored')).toBeVisible();
   await expect(findPost(page, post.title)).toBeHidden();
   expect(await fetchPublicStatus(api, post.id)).toBe(200);
 });

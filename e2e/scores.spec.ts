@@ -119,7 +119,7 @@ test('a match joins Live when it starts and leaves when it ends', async ({
 }) => {
   const match = await createMatch(devServices, {status: 'scheduled'});
   await openFollowedScores(phone, [match]);
-  await expect(page.getByText('None of your favorites here')).toBeVisible();
+  await expect(page.getByText('None of your favourites here')).toBeVisible();
 
   await startMatch(devServices, match);
   await expect(getMatchRow(page, match)).toContainText('Live');

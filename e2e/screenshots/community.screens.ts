@@ -160,7 +160,7 @@ test('Post detail for its author', async ({api, devServices, page, phone}) => {
   await page.getByText('Delete this post?').waitFor();
   await captureScreen(page, 'post-detail-delete');
   await page.getByRole('button', {name: 'Delete', exact: true}).click();
-  await page.getByText('Post deleted.').waitFor();
+  await page.getByText('Post deleted').waitFor();
   await phone.openLink(createPostLink(post));
   await findPost(page, '[removed]').waitFor();
   await captureScreen(page, 'post-detail-removed');

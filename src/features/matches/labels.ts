@@ -33,8 +33,11 @@ export function formatShortEventType(eventType: MatchEventType): string {
   return translate(`scores.shortEvents.${eventType}`);
 }
 
-export function formatCategory(category: TournamentCategory): string {
-  return translate(`scores.categories.${category}`);
+/** Returns null for `other`, which has no name that fans know. */
+export function formatCategory(category: TournamentCategory): string | null {
+  return category === 'other'
+    ? null
+    : translate(`scores.categories.${category}`);
 }
 
 export function formatSurface(surface: Surface): string {

@@ -69,6 +69,6 @@ export const account = {
       submit: 'Delete for good',
       cancel: 'Keep my account',
     },
-    deleted: 'Your account has been deleted',
+    deleted: 'Account deleted',
   },
 };

@@ -21,7 +21,7 @@ export const common = {
   offline: {
     banner: 'Offline',
     title: 'You’re offline',
-    message: 'This will load as soon as you’re connected again.',
+    message: 'This will load when you reconnect.',
   },
   errors: {
     loadTitle: 'That didn’t load',

@@ -33,10 +33,10 @@ export const digest = {
     upcomingMatches: 'Up next',
   },
   sectionNotes: {
-    results: 'Latest first',
+    results: 'Picked for you',
     articles: 'Most covered',
     videos: 'Tap to play',
-    upcomingMatches: 'In your time',
+    upcomingMatches: 'Your local time',
   },
   progress: 'Reading progress',
   empty: {

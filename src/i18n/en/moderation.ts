@@ -37,13 +37,13 @@ export const moderation = {
     openThread: 'Open thread',
   },
   decisions: {
-    hide: {label: 'Hide', done: '%{type} hidden.', reverse: 'Restore'},
+    hide: {label: 'Hide', done: '%{type} hidden', reverse: 'Restore'},
     dismiss: {
       label: 'Dismiss',
-      done: 'Reports dismissed.',
+      done: 'Reports dismissed',
       reverse: 'Hide instead',
     },
-    restore: {label: 'Restore', done: '%{type} restored.', reverse: 'Undo'},
+    restore: {label: 'Restore', done: '%{type} restored', reverse: 'Undo'},
   },
   takeAction: 'Take action',
   member: {
@@ -53,21 +53,22 @@ export const moderation = {
       title: 'Reset this name?',
       message:
         '%{name} gets a temporary name until they choose another. Reports of this profile are closed.',
-      done: 'Name reset to %{name}.',
+      done: 'Name reset to %{name}',
     },
     resetAvatar: {
-      label: 'Reset avatar',
-      description: 'Remove their profile photo',
-      title: 'Reset this avatar?',
+      label: 'Remove photo',
+      description: 'Show their initials instead',
+      title: 'Remove this photo?',
       message:
         '%{name}’s photo is deleted for good. Reports of this profile are closed.',
-      done: '%{name}’s photo is removed.',
+      done: '%{name}’s photo removed',
     },
     suspend: {
       label: 'Suspend',
       description: 'Pause their posting for a while',
       title: 'Suspend this member?',
-      message: '%{name} can’t post, comment, vote or tag until %{date}.',
+      message:
+        '%{name} won’t be able to post, comment, vote or tag until %{date}.',
       durations: {
         day: '1 day',
         week: '1 week',
@@ -75,12 +76,12 @@ export const moderation = {
         year: '1 year',
       },
       confirm: 'Suspend for %{duration}',
-      done: '%{name} is suspended.',
+      done: '%{name} suspended',
     },
     liftSuspension: {
       label: 'Lift suspension',
       description: 'Let them post again now',
-      done: '%{name} can post again.',
+      done: '%{name} can post again',
     },
   },
 };

@@ -3,7 +3,7 @@ export const onboarding = {
   topics: {
     title: 'Who do you follow?',
     message: 'Their news and matches come first.',
-    searchPlaceholder: 'Search players and events',
+    searchPlaceholder: 'Search players, tournaments',
     showMore: 'Show more',
     showFewer: 'Show fewer',
     selectionRequired: 'Pick at least one',

@@ -69,7 +69,7 @@ export const profile = {
       'Your follows and posts stay in your account. Drafts on this phone will be deleted.',
     pendingEditsMessage:
       'Your latest follows and blocks haven’t reached your account yet. If you sign out now, you’ll lose them and any drafts on this phone.',
-    done: 'You’re signed out.',
+    done: 'Signed out',
   },
   member: {
     more: 'More about %{name}',

@@ -6,7 +6,7 @@ export const scores = {
     results: 'Results',
   },
   filters: {all: 'All', following: 'Following', men: 'Men', women: 'Women'},
-  reconnecting: {title: 'Reconnecting', detail: 'updating every 15 s'},
+  reconnecting: {title: 'Reconnecting', detail: 'scores may lag'},
   outdated: {title: 'Can’t update', detail: 'last updated %{timeAgo}'},
   strip: {label: 'Live and next matches', seeAll: 'All scores'},
   tournament: {
@@ -38,7 +38,7 @@ export const scores = {
       action: 'See who’s playing',
     },
     following: {
-      title: 'None of your favorites here',
+      title: 'None of your favourites here',
       message: 'Follow more players and tournaments to fill this list.',
       action: 'Find more to follow',
     },
@@ -114,7 +114,6 @@ export const scores = {
     tour: 'Tour',
     challenger: 'Challenger',
     itf: 'ITF',
-    other: 'Tournament',
   },
   description: {
     pairing: '%{first} versus %{second}',
@@ -153,7 +152,7 @@ export const scores = {
     setBySet: 'Set by set',
     bestOf: {one: 'One set', other: 'Best of %{count} sets'},
     game: 'Game',
-    headToHead: 'Head to head',
+    headToHead: 'Head-to-head',
     since: 'Since %{date}',
     headToHeadLabel: '%{first} %{firstCount}, %{second} %{secondCount}',
     recentForm: 'Recent form',

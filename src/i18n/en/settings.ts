@@ -1,6 +1,6 @@
 export const settings = {
   title: 'Settings',
-  offline: 'your changes are saved on this phone',
+  offline: 'your changes are kept',
   sections: {
     notifications: 'Notifications',
     scores: 'Scores',

@@ -12,10 +12,10 @@ export const topics = {
     more: 'More options for %{name}',
   },
   actionDescriptions: {
-    follow: 'See this first in your news and scores',
-    unfollow: 'Stop putting this first',
-    block: 'Hide its stories and videos everywhere',
-    unblock: 'Show its stories and videos again',
+    follow: 'Comes first in your news and scores',
+    unfollow: 'No longer first in your news and scores',
+    block: 'Hide related stories and videos',
+    unblock: 'Show related stories and videos again',
   },
   toasts: {
     unfollowed: '%{name} unfollowed',

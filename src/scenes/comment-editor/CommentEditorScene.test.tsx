@@ -22,7 +22,7 @@ test('Save sends the new text', async () => {
 
   await pressControl('Save');
 
-  await screen.findByText('Changes saved.');
+  await screen.findByText('Changes saved');
   expect(server.getRequests(EDIT_ROUTE)[0]?.body).toEqual({
     body: 'On the line.',
   });

@@ -99,7 +99,7 @@ test('after an offline restart, the stored page shows with its controls disabled
 
   await renderScene(CommunityScene, {dependencies});
 
-  expect(screen.getByText(/Posting and voting are paused/)).toBeOnTheScreen();
+  expect(screen.getByText(/posting and voting are paused/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', {name: 'Sinner'})).toBeDisabled();
   expect(screen.getByRole('checkbox', {name: /Upvote/})).toBeDisabled();
   expect(screen.getByLabelText('Compose a post')).toBeDisabled();

@@ -102,7 +102,7 @@ test('shows recent results without an empty head-to-head', async () => {
   expect(
     screen.getByLabelText(/beat Ben Shelton, lost to Carlos Alcaraz/),
   ).toBeOnTheScreen();
-  expect(screen.queryByText('Head to head')).toBeNull();
+  expect(screen.queryByText('Head-to-head')).toBeNull();
 });
 
 test('follows one player of a doubles pair', async () => {

@@ -116,16 +116,16 @@ test('a moderator resets an avatar after a confirmation', async () => {
   );
   server.setResponse(`DELETE ${MODERATION_PATH}/avatar`, createMemberProfile());
   await pressControl(MENU_LABEL);
-  await pressControl('Reset avatar');
+  await pressControl('Remove photo');
 
   await user.press(
-    within(screen.getByLabelText('Reset this avatar?')).getByRole('button', {
-      name: 'Reset avatar',
+    within(screen.getByLabelText('Remove this photo?')).getByRole('button', {
+      name: 'Remove photo',
     }),
   );
 
   expect(
-    await screen.findByText('dropshot_dan’s photo is removed.'),
+    await screen.findByText('dropshot_dan’s photo removed'),
   ).toBeOnTheScreen();
 });
 

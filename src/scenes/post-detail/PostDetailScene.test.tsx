@@ -162,7 +162,7 @@ test('a confirmed deletion leaves the scene', async () => {
 
   await user.press(await screen.findByRole('button', {name: 'Delete'}));
 
-  await screen.findByText('Post deleted.');
+  await screen.findByText('Post deleted');
   expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
 });
 
@@ -190,7 +190,7 @@ test('a moderator hides a post directly', async () => {
 
   await user.press(await screen.findByRole('button', {name: 'Hide'}));
 
-  expect(await screen.findByText('Post hidden.')).toBeOnTheScreen();
+  expect(await screen.findByText('Post hidden')).toBeOnTheScreen();
 });
 
 test('another member is not offered Edit, Delete or Hide', async () => {

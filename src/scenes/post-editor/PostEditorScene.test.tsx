@@ -186,7 +186,7 @@ test('after a 401, signing in publishes the post', async () => {
 
   await completeSignIn(rendered);
 
-  expect(await screen.findByText('Your post is up.')).toBeOnTheScreen();
+  expect(await screen.findByText('Your post is up')).toBeOnTheScreen();
 });
 
 test('accepting the community rules publishes the post', async () => {

@@ -20,7 +20,7 @@ async function renderEditor(overrides: Partial<Post>) {
   /** Returns the body of the request. */
   async function savePost() {
     await user.press(screen.getByRole('button', {name: 'Save'}));
-    await screen.findByText('Changes saved.');
+    await screen.findByText('Changes saved');
     return dependencies.server.getRequests('PATCH /posts/post-1')[0]?.body;
   }
 

@@ -21,19 +21,16 @@ export interface TopicHeaderProps {
 export function TopicHeader({topic, tournament}: TopicHeaderProps) {
   const now = useServerTime();
   const isTournament = topic.type === 'tournament';
+  const badgeLabel = tournament
+    ? formatCategory(tournament.category)
+    : translate('topics.types.tournament');
 
   return (
     <View style={[styles.header, !isTournament && styles.headerWithAvatar]}>
       {!isTournament && <TopicAvatar topic={topic} size={72} />}
       <View style={styles.texts}>
-        {isTournament && (
-          <SkewedBadge
-            label={
-              tournament
-                ? formatCategory(tournament.category)
-                : translate('topics.types.tournament')
-            }
-          />
+        {isTournament && badgeLabel !== null && (
+          <SkewedBadge label={badgeLabel} />
         )}
         <Text role="heading" variant="title" style={styles.name} isCompact>
           {topic.name}

@@ -10,27 +10,54 @@ export interface EmptyStateProps {
   title: string;
   message: string;
   action?: {label: string; onPress: () => void};
+  /** For a section below other content, where the full size would end off screen. */
+  isCompact?: boolean;
+  /** Draws the icon in the success colour, so that it does not resemble an error. */
+  isSuccess?: boolean;
 }
 
 /** Fills a view that has no content, and says what to do next. */
-export function EmptyState({icon, title, message, action}: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  isCompact,
+  isSuccess,
+}: EmptyStateProps) {
   return (
-    <View style={styles.container}>
-      <View style={styles.iconCircle}>
-        <Gradient name="glow" direction="fromCenter" />
-        <Icon name={icon} size={44} color="primaryText" />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <View
+        style={[
+          styles.iconCircle,
+          isCompact && styles.compactIconCircle,
+          isSuccess && styles.successIconCircle,
+        ]}>
+        {!isSuccess && <Gradient name="glow" direction="fromCenter" />}
+        <Icon
+          name={icon}
+          size={isCompact ? 26 : 44}
+          color={isSuccess ? 'success' : 'primaryText'}
+        />
       </View>
-      <Text role="heading" variant="headline" style={styles.text}>
+      <Text
+        role="heading"
+        variant={isCompact ? 'heading' : 'headline'}
+        style={styles.text}>
         {title}
       </Text>
-      <Text color="mutedText" style={styles.text}>
+      <Text
+        variant={isCompact ? 'bodySmall' : 'body'}
+        color="mutedText"
+        style={styles.text}>
         {message}
       </Text>
       {action && (
         <Button
           label={action.label}
+          variant={isCompact ? 'secondary' : 'primary'}
           onPress={action.onPress}
-          style={styles.action}
+          style={[styles.action, isCompact && styles.compactAction]}
         />
       )}
     </View>

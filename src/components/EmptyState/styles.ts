@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xxl,
   },
+  compactContainer: {paddingVertical: spacing.md},
   iconCircle: {
     width: 104,
     height: 104,
@@ -20,6 +21,12 @@ export const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.liveBorder,
   },
+  compactIconCircle: {width: 56, height: 56, marginBottom: spacing.xs},
+  successIconCircle: {
+    borderColor: colors.successBorder,
+    backgroundColor: colors.successFill,
+  },
   text: {textAlign: 'center'},
-  action: {marginTop: spacing.lg},
+  action: {minWidth: 160, marginTop: spacing.lg},
+  compactAction: {marginTop: spacing.sm},
 });

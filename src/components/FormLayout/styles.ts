@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {SCREEN_MARGIN, spacing} from 'theme';
+import {colors, SCREEN_MARGIN, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
   container: {flexGrow: 1},
@@ -13,5 +13,7 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
   },
 });

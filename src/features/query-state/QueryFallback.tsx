@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
-import {EmptyState} from 'components/EmptyState';
+import {EmptyState, type EmptyStateProps} from 'components/EmptyState';
 import {getErrorMessage, isNotFoundError} from 'data/api/errors';
 import {selectIsOnline} from 'data/redux/device/slice';
 import {useAppSelector} from 'data/redux/hooks';
 import {translate} from 'i18n';
 
-interface QueryFallbackProps {
+interface QueryFallbackProps extends Pick<EmptyStateProps, 'isCompact'> {
   query: {error?: unknown; isFetching: boolean; refetch: () => unknown};
   skeleton: ReactNode;
   /** Shown for a 404. */
@@ -13,7 +13,12 @@ interface QueryFallbackProps {
 }
 
 /** What a view shows while its query has no data: loading, not found, offline or failed. */
-export function QueryFallback({query, skeleton, notFound}: QueryFallbackProps) {
+export function QueryFallback({
+  query,
+  skeleton,
+  notFound,
+  isCompact,
+}: QueryFallbackProps) {
   const isOnline = useAppSelector(selectIsOnline);
   const retryAction = {
     label: translate('common.retry'),
@@ -33,6 +38,7 @@ export function QueryFallback({query, skeleton, notFound}: QueryFallbackProps) {
         title={translate('common.offline.title')}
         message={translate('common.offline.message')}
         action={retryAction}
+        isCompact={isCompact}
       />
     );
   }
@@ -42,6 +48,7 @@ export function QueryFallback({query, skeleton, notFound}: QueryFallbackProps) {
       title={translate('common.errors.loadTitle')}
       message={getErrorMessage(query.error)}
       action={retryAction}
+      isCompact={isCompact}
     />
   );
 }

@@ -56,7 +56,7 @@ export function CommunityScene() {
           label: translate(`community.sorts.${value}`),
         }))}
         value={sort}
-        style={[styles.sorts, !isOnline && styles.sortsBelowBanner]}
+        style={styles.sorts}
         onChange={viewModel.setSort}
       />
       {posts?.length ? (

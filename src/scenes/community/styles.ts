@@ -4,8 +4,11 @@ import {colors, radii, SCREEN_MARGIN, shadows, spacing} from 'theme';
 const COMPOSE_BUTTON_HEIGHT = 52;
 
 export const styles = StyleSheet.create({
-  sorts: {marginHorizontal: SCREEN_MARGIN, marginBottom: spacing.md},
-  sortsBelowBanner: {marginTop: spacing.md},
+  sorts: {
+    marginHorizontal: SCREEN_MARGIN,
+    marginTop: spacing.sm,
+    marginBottom: spacing.md,
+  },
   // The last card and the footer's Retry scroll clear of the compose button.
   list: {paddingBottom: COMPOSE_BUTTON_HEIGHT + spacing.sm},
   card: {

@@ -32,7 +32,7 @@ export function PhotoField({
         style={styles.photoButton}
         onPress={onPick}>
         <View style={styles.photoRing}>
-          <Avatar name={name} imageUrl={photoUrl} size={112} isNeutral />
+          <Avatar name={name} imageUrl={photoUrl} size={112} />
           <View style={styles.cameraBadge}>
             <Icon name="camera" size={18} />
           </View>

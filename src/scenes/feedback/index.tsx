@@ -27,6 +27,7 @@ export function FeedbackScene({navigation}: SceneProps<'Feedback'>) {
       <Screen>
         {header}
         <EmptyState
+          isSuccess
           icon="check-bold"
           title={translate('settings.feedback.sent.title')}
           message={translate('settings.feedback.sent.message')}

@@ -51,7 +51,11 @@ export function MatchContent({
         {detail ? (
           <RelatedArticles detail={detail} />
         ) : (
-          <QueryFallback query={query} skeleton={<MatchDetailSkeleton />} />
+          <QueryFallback
+            isCompact
+            query={query}
+            skeleton={<MatchDetailSkeleton />}
+          />
         )}
       </ScrollView>
     </>

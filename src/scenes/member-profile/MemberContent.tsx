@@ -25,6 +25,7 @@ function ActivityFallback({
   if (member.isBlocked) {
     return (
       <EmptyState
+        isCompact
         icon="account-cancel-outline"
         title={translate('profile.member.blocked.title')}
         message={translate('profile.member.blocked.message')}
@@ -37,11 +38,16 @@ function ActivityFallback({
   }
   if (!activity.rows) {
     return (
-      <QueryFallback query={activity.query} skeleton={<ActivitySkeleton />} />
+      <QueryFallback
+        isCompact
+        query={activity.query}
+        skeleton={<ActivitySkeleton />}
+      />
     );
   }
   return (
     <EmptyState
+      isCompact
       icon="forum-outline"
       title={translate(`profile.empty.${section}.title`)}
       message={translate(`profile.member.empty.${section}`, {

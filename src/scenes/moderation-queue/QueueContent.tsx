@@ -64,6 +64,7 @@ export function QueueContent() {
           contentContainerStyle={styles.list}
           ListEmptyComponent={
             <EmptyState
+              isSuccess
               icon={EMPTY_STATES[listName].icon}
               title={translate(`moderation.empty.${listName}.title`)}
               message={translate(`moderation.empty.${listName}.message`)}

@@ -25,6 +25,7 @@ export function CommentsFallback({
     const state = post.status === 'visible' ? 'empty' : 'emptyClosed';
     return (
       <EmptyState
+        isCompact
         icon="comment-outline"
         title={translate(`community.comments.${state}.title`)}
         message={translate(`community.comments.${state}.message`)}
@@ -33,6 +34,7 @@ export function CommentsFallback({
   }
   return (
     <QueryFallback
+      isCompact
       query={query}
       skeleton={
         <Skeleton style={styles.section}>

@@ -22,6 +22,7 @@ export function EmptySection({section}: {section: ProfileSection}) {
 
   return (
     <EmptyState
+      isCompact
       icon={ICONS[section]}
       title={translate(`profile.empty.${section}.title`)}
       message={translate(`profile.empty.${section}.message`)}

@@ -57,6 +57,7 @@ export function ProfileScene() {
             <EmptySection section={section} />
           ) : (
             <QueryFallback
+              isCompact
               query={viewModel.activityQuery}
               skeleton={<ActivitySkeleton />}
             />

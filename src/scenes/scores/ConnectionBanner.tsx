@@ -1,4 +1,3 @@
-import {View} from 'react-native';
 import {Banner} from 'components/Banner';
 import {selectIsOnline} from 'data/redux/device/slice';
 import {useServerTime} from 'data/redux/device/useServerTime';
@@ -8,7 +7,6 @@ import {OfflineBanner} from 'features/query-state/OfflineBanner';
 import {useIsReconnecting} from 'features/realtime/useIsReconnecting';
 import {translate} from 'i18n';
 import {formatTimeAgo} from 'utils/dates';
-import {styles} from './styles';
 
 interface ConnectionBannerProps {
   hasFailed: boolean;
@@ -30,20 +28,17 @@ export function ConnectionBanner({
     : undefined;
 
   const isConnected = isOnline && !isReconnecting;
-  if (isConnected && !hasFailed) {
-    return null;
-  }
   return (
-    <View style={styles.banner}>
+    <>
       <OfflineBanner detail={detail} />
       <ReconnectingBanner />
-      {isConnected && (
+      {isConnected && hasFailed && (
         <Banner
           icon="alert-circle-outline"
           title={translate('scores.outdated.title')}
           detail={detail}
         />
       )}
-    </View>
+    </>
   );
 }

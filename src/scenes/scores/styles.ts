@@ -12,8 +12,7 @@ const row = {
 } as const;
 
 export const styles = StyleSheet.create({
-  banner: {marginBottom: spacing.sm},
-  views: {marginHorizontal: SCREEN_MARGIN},
+  views: {marginHorizontal: SCREEN_MARGIN, marginTop: spacing.sm},
   list: {flexGrow: 1, paddingBottom: spacing.xs},
   // A tournament's card spans several list items, and each draws its own part.
   cardSection: {

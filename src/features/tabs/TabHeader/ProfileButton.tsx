@@ -20,7 +20,6 @@ export function ProfileButton() {
           name={member.displayName}
           imageUrl={member.avatarUrl}
           size={32}
-          isNeutral
         />
       ) : (
         <Icon name="account-circle" size={34} color="mutedText" />

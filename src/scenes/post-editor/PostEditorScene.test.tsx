@@ -218,5 +218,5 @@ test('offline, Post is disabled with a message', async () => {
   await act(async () => dependencies.networkMonitor.setOnline(false));
 
   expect(screen.getByRole('button', {name: 'Post'})).toBeDisabled();
-  expect(screen.getByText(/Your draft is saved/)).toBeOnTheScreen();
+  expect(screen.getByText(/your draft is safe/)).toBeOnTheScreen();
 });

@@ -37,7 +37,12 @@ export default defineConfig({
     'process.env.JEST_WORKER_ID': 'undefined',
   },
   resolve: {
-    alias: {'react-native': 'react-native-web'},
+    alias: {
+      'react-native': 'react-native-web',
+      // `expo` opens WebSockets to Metro. Vite never answers them, and a browser holds
+      // every later WebSocket to that host, including the one for live scores.
+      expo: 'expo-modules-core',
+    },
     tsconfigPaths: true,
     extensions: EXTENSIONS,
     // Omits `jsnext:main`, which would load moment twice.

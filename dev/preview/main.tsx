@@ -3,6 +3,7 @@ import {createRoot} from 'react-dom/client';
 import {App} from 'App';
 import {createAppStore} from 'data/redux/store';
 import {createPreviewDependencies} from './dependencies';
+import {enableDragScrolling} from './enableDragScrolling';
 import {ignorePlaybackRejections} from './ignorePlaybackRejections';
 import {DevPanel} from './panel/DevPanel';
 
@@ -15,6 +16,7 @@ function getElement(id: string): HTMLElement {
 }
 
 ignorePlaybackRejections();
+enableDragScrolling(getElement('phone'));
 
 const dependencies = createPreviewDependencies();
 

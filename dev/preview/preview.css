@@ -72,10 +72,13 @@ body {
     box-sizing: border-box;
     width: 390px;
     height: min(844px, 100vh - 32px);
-    padding-block: 20px 12px;
     border-radius: 40px;
     box-shadow:
       0 0 0 6px #34363f,
       0 24px 80px #000a;
+  }
+  /* The app measures its insets from an element padded with `env()`, which CSS cannot set. */
+  [style*='safe-area-inset-top'] {
+    padding-block: 20px 12px !important;
   }
 }

@@ -6,7 +6,7 @@ export const scores = {
     results: 'Results',
   },
   filters: {all: 'All', following: 'Following', men: 'Men', women: 'Women'},
-  reconnecting: {title: 'Reconnecting', detail: 'scores may lag'},
+  reconnecting: {title: 'Reconnecting', detail: 'updates may be slow'},
   outdated: {title: 'Can’t update', detail: 'last updated %{timeAgo}'},
   strip: {label: 'Live and next matches', seeAll: 'All scores'},
   tournament: {

@@ -24,6 +24,13 @@ test.each([
     badges: [...EARNED, ...IN_PROGRESS.slice(0, 1)],
     expectedIds: ['day-4', 'day-3', 'day-2', 'progress-10'],
   },
+  {
+    name: 'the lowest threshold first when progress is equal',
+    badges: [100, 1].map(threshold =>
+      createBadge({id: `threshold-${threshold}`, progress: 0, threshold}),
+    ),
+    expectedIds: ['threshold-1', 'threshold-100'],
+  },
 ])('features $name', ({badges, expectedIds}) => {
   expect(selectFeaturedBadges(badges).map(({id}) => id)).toEqual(expectedIds);
 });

@@ -6,7 +6,7 @@ export const FEATURED_BADGE_COUNT = 4;
 interface BadgeGroups {
   /** Most recently earned first. */
   earned: Badge[];
-  /** Closest to its threshold first. */
+  /** Closest to its threshold first, then the lowest threshold. */
   inProgress: Badge[];
 }
 
@@ -23,7 +23,9 @@ export function groupBadges(badges: Badge[]): BadgeGroups {
     inProgress: badges
       .filter(badge => !badge.earnedAt)
       .sort(
-        (first, second) => getProgressRatio(second) - getProgressRatio(first),
+        (first, second) =>
+          getProgressRatio(second) - getProgressRatio(first) ||
+          first.threshold - second.threshold,
       ),
   };
 }

@@ -19,7 +19,7 @@ export function useCommentEditorViewModel({
   route,
 }: SceneProps<'CommentEditor'>) {
   const {commentId} = route.params;
-  const {body, setBody, deleteDraft} = useCommentDraft(
+  const {body, setBody, deleteSentDraft} = useCommentDraft(
     commentId,
     route.params.body,
   );
@@ -41,7 +41,7 @@ export function useCommentEditorViewModel({
     if (navigation.isFocused()) {
       navigation.goBack();
     }
-    deleteDraft();
+    deleteSentDraft(body);
     showToast(translate('community.editor.saved'));
   }
 

@@ -1,4 +1,5 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {StackActions} from '@react-navigation/native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import type {CreateCommentRequest} from 'data/api/generated/client';
 import {completeSignIn, createOwnProfile} from 'test/factories/members';
 import {
@@ -7,7 +8,7 @@ import {
   createThreadOptions,
 } from 'test/factories/posts';
 import {HttpError} from 'test/FakeServer';
-import {pressControl} from 'test/interactions';
+import {enterText, pressControl} from 'test/interactions';
 import {advanceTime, renderScene} from 'test/renderScene';
 import {PostDetailScene} from '.';
 
@@ -86,6 +87,25 @@ test('the box empties when the thread shows a comment whose response was lost', 
 
   await waitFor(() => expect(getField()).toHaveDisplayValue(''));
   expect(screen.queryByText('Timed out.')).toBeNull();
+});
+
+test('a late response keeps the text of a reopened box', async () => {
+  const {navigation, options, server} = await renderWithDraft();
+  let sendResponse;
+  server.setHandler(
+    'POST /comments',
+    () => new Promise(resolve => (sendResponse = resolve)),
+  );
+  await sendComment();
+  await act(async () =>
+    navigation.dispatch(StackActions.replace('Scene', options.params)),
+  );
+  await enterText('Comment', 'One more thought.');
+
+  await act(async () => sendResponse(createComment({body: BODY})));
+  await advanceTime(100);
+
+  expect(getField()).toHaveDisplayValue('One more thought.');
 });
 
 test('after a 401, signing in sends the comment again', async () => {

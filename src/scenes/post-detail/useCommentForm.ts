@@ -25,7 +25,7 @@ export function useCommentForm(
 ) {
   const store = useAppStore();
   const requireSignIn = useRequireSignIn();
-  const {body, setBody, deleteDraft} = useCommentDraft(postId);
+  const {body, setBody, deleteSentDraft} = useCommentDraft(postId);
   const [createComment] = useCreateCommentMutation();
   const [editComment] = useEditCommentMutation();
   const [isSending, setSending] = useState(false);
@@ -69,7 +69,7 @@ export function useCommentForm(
     setRequestError(undefined);
     try {
       await publishDraft(draft);
-      deleteDraft();
+      deleteSentDraft(draft.body);
       Keyboard.dismiss();
       onSent(draft.id);
     } catch (error) {

@@ -14,6 +14,8 @@ from changeover.core.database import db
 from changeover.core.dependencies import get_current_time
 
 RELATED_ARTICLE_COUNT = 10
+# Enough for that many clusters of the largest stories.
+MAX_CANDIDATE_COUNT = 300
 MAX_TIME_FROM_MATCH = timedelta(days=3)
 
 
@@ -25,16 +27,19 @@ def list_related_articles(
 ) -> list[ArticleSchema]:
     """Return one unblocked article per cluster: those about both sides first, then the newest."""
     reference_time = min(match_time, get_current_time())
+    has_side_a = Article.topic_ids.overlap(list(side_a_topic_ids))
+    has_side_b = Article.topic_ids.overlap(list(side_b_topic_ids))
+    has_both_sides = (has_side_a & has_side_b).label("has_both_sides")
     candidates = (
-        select(Article.id, Article.cluster_id, Article.published_at, Article.topic_ids)
+        select(Article.id, Article.cluster_id, Article.published_at, has_both_sides)
         .where(Article.topic_ids.overlap([*side_a_topic_ids, *side_b_topic_ids]))
         .where(Article.published_at >= reference_time - MAX_TIME_FROM_MATCH)
         .where(Article.published_at <= reference_time + MAX_TIME_FROM_MATCH)
         .where(content_filter.build_unblocked_condition())
+        .order_by(has_both_sides.desc(), Article.published_at.desc())
+        .limit(MAX_CANDIDATE_COUNT)
         .subquery()
     )
-    has_side_a = candidates.c.topic_ids.overlap(list(side_a_topic_ids))
-    has_side_b = candidates.c.topic_ids.overlap(list(side_b_topic_ids))
-    query = select_ids_by_relevance(candidates, has_side_a & has_side_b)
+    query = select_ids_by_relevance(candidates, candidates.c.has_both_sides)
     article_ids = db.session.scalars(query.limit(RELATED_ARTICLE_COUNT)).all()
     return load_article_schemas(article_ids, content_filter)

@@ -16,6 +16,7 @@ from changeover.feed.serialization import serialize_cards
 
 ARTICLE_COUNT = 5
 VIDEO_COUNT = 2
+MAX_VIDEO_CANDIDATES = 500
 # The most covered clusters usually have this share of the tenth largest one's size, despite blocks.
 REFERENCE_CLUSTER_INDEX = 9
 MIN_SIZE_PERCENT = 80
@@ -62,9 +63,19 @@ def restrict_to_large_clusters(query: Select[uuid.UUID], since: datetime) -> Sel
 def list_top_videos(
     since: datetime, now: datetime, content_filter: ContentFilter
 ) -> list[ArticleSchema]:
+    is_video = Article.kind == ArticleKind.VIDEO
+    oldest_candidate_time = (
+        select(Article.published_at)
+        .where(is_video, Article.published_at >= since, content_filter.build_unblocked_condition())
+        .order_by(Article.published_at.desc())
+        .offset(MAX_VIDEO_CANDIDATES - 1)
+        .limit(1)
+        .correlate(None)
+        .scalar_subquery()
+    )
     query = (
         select_cluster_ids(since, content_filter)
-        .where(Article.kind == ArticleKind.VIDEO)
+        .where(is_video, Article.published_at >= func.coalesce(oldest_candidate_time, since))
         .order_by(build_follow_order(content_filter), SOURCE_COUNT.desc(), NEWEST_TIME.desc())
         .limit(VIDEO_COUNT)
     )

@@ -68,3 +68,11 @@ def test_small_cluster_outranks_large_clusters_of_one_source(client):
     create_covered_cluster("Covered", 2, age_hours=1)
 
     assert list_section_titles(client, "articles")[0] == "Covered"
+
+
+def test_only_the_newest_videos_are_candidates(client, monkeypatch):
+    monkeypatch.setattr("changeover.digest.clusters.MAX_VIDEO_CANDIDATES", 1)
+    create_video("Newest")
+    create_video("Older", age_hours=1)
+
+    assert list_section_titles(client, "videos") == ["Newest"]

@@ -82,3 +82,8 @@ export function formatRecentTime(
   const isToday = day === formatDay(now, now, format.timeZone);
   return isToday ? clockTime : `${day} ${clockTime}`;
 }
+
+/** Returns the midnight that precedes `time` in `timeZone`, in epoch milliseconds. */
+export function getStartOfDay(time: Timestamp, timeZone: string): number {
+  return moment(time).tz(timeZone).startOf('day').valueOf();
+}

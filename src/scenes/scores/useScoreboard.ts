@@ -8,6 +8,7 @@ import {
   selectTimeZone,
 } from 'data/redux/settings/localeSelectors';
 import {useLiveMatches} from 'features/matches/useLiveMatches';
+import {useMidnightRefetch} from './useMidnightRefetch';
 
 /** Loads one view and keeps it live. If its first request fails, it returns the cached view. */
 export function useScoreboard(view: ScoreboardView) {
@@ -19,6 +20,7 @@ export function useScoreboard(view: ScoreboardView) {
     {refetchOnMountOrArgChange: true},
   );
   const {currentData, data: lastData} = query;
+  useMidnightRefetch(timeZone, query.refetch);
 
   const matches = useMemo(
     () => currentData?.tournaments.flatMap(tournament => tournament.matches),

@@ -235,3 +235,13 @@ describe('cache', () => {
     );
   });
 });
+
+test('refetches the view after local midnight', async () => {
+  const {countNewRequests} = await renderLiveView(createScheduledMatch());
+
+  jest.setSystemTime(new Date('2027-01-28T00:00:00Z'));
+  await advanceTime(60_000);
+  await advanceTime(0);
+
+  expect(countNewRequests()).toBe(1);
+});

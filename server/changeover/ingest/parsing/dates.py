@@ -7,6 +7,7 @@ parsed values are not used.
 import re
 from datetime import UTC, datetime
 from email.utils import parsedate_to_datetime
+from zoneinfo import ZoneInfo
 
 from dateutil import parser
 
@@ -41,6 +42,13 @@ ZONE_OFFSET_SECONDS = {
     for hours, names in ZONE_NAMES_BY_OFFSET_HOURS.items()
     for name in names
 }
+# The offset of these abbreviations depends on the date.
+IANA_NAMES_BY_ZONE_NAME = {
+    "ET": "America/New_York",
+    "CT": "America/Chicago",
+    "MT": "America/Denver",
+    "PT": "America/Los_Angeles",
+}
 MAX_DATE_LENGTH = 100
 # Fills the fields that a date omits. Without a year, the result precedes MIN_YEAR.
 DEFAULT_DATE = datetime(1970, 1, 1, tzinfo=UTC)
@@ -50,6 +58,9 @@ MIN_YEAR = 1990
 RFC_822_PATTERN = re.compile(r" \d\d [A-Z][a-z]{2} 2\d{3} \d\d:\d\d:\d\d (?:GMT|\+\d{4})")
 RFC_3339_PATTERN = re.compile(r"\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:Z|[+-]\d\d:\d\d)")
 WEEKDAY_PATTERN = re.compile(r"^[^\W\d]+\.?,")
+# JavaScript and Go write the zone's name after the offset.
+ZONE_SUFFIX_PATTERN = re.compile(r"(?<=[+-]\d{4}) (?:\(.*\)|[A-Z]+)$")
+DOTTED_DATE_PATTERN = re.compile(r" ?\d\d?\.\d\d?\.\d{4}")
 # dateutil reads "GMT+2" as POSIX does, with the sign inverted.
 OFFSET_PREFIX_PATTERN = re.compile(r"(?:GMT|UTC) ?(?=[+-]\d)")
 
@@ -72,10 +83,17 @@ def parse_aware_datetime(text: str) -> datetime:
         return parsedate_to_datetime(text)
     if RFC_3339_PATTERN.fullmatch(text):
         return datetime.fromisoformat(text)
-    return parser.parse(text, default=DEFAULT_DATE, tzinfos=get_zone_offset)
+    return parser.parse(
+        ZONE_SUFFIX_PATTERN.sub("", text),
+        default=DEFAULT_DATE,
+        dayfirst=DOTTED_DATE_PATTERN.match(text) is not None,
+        tzinfos=resolve_zone,
+    )
 
 
-def get_zone_offset(zone_name: str | None, offset_seconds: int | None) -> int:
+def resolve_zone(zone_name: str | None, offset_seconds: int | None) -> int | ZoneInfo:
     if offset_seconds is not None:
         return offset_seconds
+    if zone_name in IANA_NAMES_BY_ZONE_NAME:
+        return ZoneInfo(IANA_NAMES_BY_ZONE_NAME[zone_name])
     return ZONE_OFFSET_SECONDS.get(zone_name or "", 0)

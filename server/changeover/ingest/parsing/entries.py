@@ -37,7 +37,8 @@ def parse_entry(raw_entry: FeedParserDict, context: FeedContext) -> FeedEntry | 
         raw_entry.get("title") or "",
         raw_entry.get("summary") or "",
         context.source_name,
-        context.feed_title,
+        # An aggregator's feed names the publisher of each entry.
+        raw_entry.get("source", {}).get("title") or context.feed_title,
     )
     if url is None or not text.title:
         return None

@@ -4,7 +4,13 @@ import pytest
 
 from changeover.ingest.errors import FeedError
 from changeover.ingest.parsing.documents import MAX_ENTRY_COUNT
-from tests.support.feed_documents import build_description, build_feed, build_item, parse_body
+from tests.support.feed_documents import (
+    build_description,
+    build_feed,
+    build_item,
+    parse_body,
+    parse_item,
+)
 
 ATOM_FEED = b"""<feed xmlns="http://www.w3.org/2005/Atom">
   <title>Court News</title><logo>/wide.png</logo><icon>/square.png</icon>
@@ -102,3 +108,11 @@ def test_large_entity_is_rejected():
 
     with pytest.raises(FeedError, match="max_entity_bytes"):
         parse_body(body.encode())
+
+
+def test_suffix_that_names_the_entry_source_is_removed():
+    source_element = '<source url="https://wire.example">Tour Wire</source>'
+
+    entry = parse_item(title="Rain delays the final - Tour Wire", extra=source_element)
+
+    assert entry.title == "Rain delays the final"

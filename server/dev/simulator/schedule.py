@@ -6,13 +6,12 @@ from collections.abc import Sequence
 
 from changeover.scores.enums import IN_PLAY_STATUSES, MatchEventType, MatchRound, MatchStatus, Side
 from changeover.scores.models import Match
-from changeover.scores.rules.rounds import SLOT_COUNTS_BY_ROUND
+from changeover.scores.rules.rounds import NEXT_ROUNDS
 from dev.tournaments.conversion import PARTNER_SEPARATOR
 from dev.tournaments.records import FixtureMatch, build_tournament_id, read_players
 from dev.tournaments.storage import find_matches
 
 LEAGUE_ID = build_tournament_id("harbour-league")
-NEXT_ROUNDS = dict(itertools.pairwise(SLOT_COUNTS_BY_ROUND))
 HOURS_BETWEEN_ROUNDS = 24
 
 

@@ -8,7 +8,7 @@ from pydantic import BeforeValidator, Field, PlainValidator
 
 from changeover.scores.csv_import.dates import parse_date
 from changeover.scores.enums import MatchRound
-from changeover.scores.fields import Day, Name
+from changeover.scores.fields import Day, Name, Seed
 from changeover.scores.rules.notation import ParsedScore, parse_game_points, parse_score
 from changeover.scores.rules.rounds import ROUND_NAMES
 from changeover.scores.rules.score import GamePoints
@@ -37,6 +37,12 @@ def parse_country(text: str) -> str | None:
     return text.upper() if len(text) == 2 else convert_ioc_code(text)
 
 
+def parse_seed(text: str) -> str | None:
+    """Return "3" for "[3]", and None for an entry type such as WC."""
+    seed = text.strip("[]()")
+    return None if seed.isalpha() else seed
+
+
 def split_partners(text: str) -> list[str]:
     return [item.strip() for item in text.split(PARTNER_SEPARATOR)]
 
@@ -47,5 +53,6 @@ CountriesCell = Annotated[tuple[CountryCell, ...], BeforeValidator(split_partner
 NamesCell = Annotated[tuple[Name, ...], Field(max_length=2), BeforeValidator(split_partners)]
 DateCell = Annotated[Day, BeforeValidator(parse_date)]
 RoundCell = Annotated[MatchRound, BeforeValidator(parse_round)]
+SeedCell = Annotated[Seed | None, BeforeValidator(parse_seed)]
 ScoreCell = Annotated[ParsedScore, PlainValidator(parse_score)]
 GamePointsCell = Annotated[GamePoints, BeforeValidator(parse_game_points)]

@@ -15,6 +15,7 @@ from changeover.scores.csv_import.cells import (
     NamesCell,
     RoundCell,
     ScoreCell,
+    SeedCell,
 )
 from changeover.scores.csv_import.dates import add_time_zone, parse_date_or_time
 from changeover.scores.enums import (
@@ -25,7 +26,7 @@ from changeover.scores.enums import (
     StartTimeType,
     TournamentCategory,
 )
-from changeover.scores.fields import BestOf, DrawIndex, Name, Seed, ShortText, validate_year
+from changeover.scores.fields import BestOf, DrawIndex, Name, ShortText, validate_year
 from changeover.scores.rules.notation import ParsedScore
 from changeover.topics.models import Surface
 
@@ -50,8 +51,8 @@ class ImportRow(BaseModel):
     player_b: NamesCell
     country_a: CountriesCell = (None,)
     country_b: CountriesCell = (None,)
-    seed_a: Seed | None = None
-    seed_b: Seed | None = None
+    seed_a: SeedCell = None
+    seed_b: SeedCell = None
 
     # Before the times, whose validator reads it.
     time_zone: TimeZoneName | None = None

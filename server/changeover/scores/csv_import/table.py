@@ -51,16 +51,22 @@ def normalize_label(text: str) -> str:
     return normalize_text(text).replace(" ", "_")
 
 
+def build_column_key(text: str) -> str:
+    """Return "playera" for "Player A", "player_a" and "PlayerA"."""
+    return normalize_label(text).replace("_", "")
+
+
 def find_header(path: Path, known_columns: Collection[str]) -> Header:
     """Return the line and delimiter that give the most of `known_columns`."""
-    columns_by_key = {column.replace("_", ""): column for column in known_columns}
+    columns_by_key = {build_column_key(column): column for column in known_columns}
     with open_file(path) as file:
         lines = list(itertools.islice(file, MAX_HEADER_LINE_NUMBER))
     headers = []
     for (line_number, line), delimiter in itertools.product(enumerate(lines, 1), DELIMITERS):
         values = next(csv.reader([line[:MAX_HEADER_LENGTH]], delimiter=delimiter))
-        labels = map(normalize_label, values)
-        columns = [columns_by_key.get(label.replace("_", ""), label) for label in labels]
+        columns = [
+            columns_by_key.get(build_column_key(value), normalize_label(value)) for value in values
+        ]
         if known_count := sum(column in known_columns for column in columns):
             headers.append((known_count, Header(line_number, delimiter, columns)))
     if not headers:
@@ -93,7 +99,7 @@ def read_records(path: Path, header: Header) -> Iterator[Record]:
 
 def is_header_row(values: list[str], header: Header) -> bool:
     pairs = itertools.zip_longest(values, header.columns, fillvalue="")
-    return all(normalize_label(value) == column for value, column in pairs)
+    return all(build_column_key(value) == column.replace("_", "") for value, column in pairs)
 
 
 def build_record(line_number: int, values: list[str], header: Header) -> Record:

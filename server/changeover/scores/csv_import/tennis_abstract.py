@@ -40,10 +40,6 @@ def translate_cells(cells: dict[str, str]) -> dict[str, str]:
     if "score" not in cells:
         raise InvalidInputError("a result needs a score", field="score")
     values = {field: cells[column] for field, column in COLUMNS_BY_FIELD.items() if column in cells}
-    for field in ("seed_a", "seed_b"):
-        # An entry type, such as WC, is not a seed.
-        if values.get(field, "").isalpha():
-            del values[field]
     if values.get("surface", "").lower() == "carpet":
         values["surface"] = Surface.INDOOR
     return values | {"winner": Side.A, "category": get_category(values.get("category", ""))}

@@ -1,5 +1,6 @@
 """Creates one match, or upserts a batch."""
 
+import uuid
 from datetime import UTC
 
 from pydantic import ValidationError
@@ -18,18 +19,18 @@ from changeover.scores.writes.upsert import UpsertPlan, UpsertResult, UpsertRow,
 
 def create_match(body: MatchRequest) -> Match:
     plan = UpsertPlan([build_upsert_row(body)], get_current_time())
-    [result] = plan.results
-    if result.error:
-        raise result.error
-    if result.outcome is not UpsertOutcome.CREATED or result.match_id is None:
-        raise ConflictError(f"this match already exists with id={result.match_id}")
+    if duplicate := plan.stored_row_matches[0]:
+        raise ConflictError(f"this match already exists with id={duplicate.id}")
+    if error := plan.results[0].error:
+        raise error
     plan.save_matches()
-    return load_matches([result.match_id])[result.match_id]
+    [match] = load_result_matches(plan.results).values()
+    return match
 
 
 def upsert_matches(body: MatchBatchRequest) -> list[BatchRowSchema]:
     results = save_batch(body)
-    matches = load_matches([result.match_id for result in results if result.match_id])
+    matches = load_result_matches(results)
     return [
         serialize_row(
             BatchRowSchema,
@@ -38,6 +39,10 @@ def upsert_matches(body: MatchBatchRequest) -> list[BatchRowSchema]:
         )
         for result in results
     ]
+
+
+def load_result_matches(results: list[UpsertResult]) -> dict[uuid.UUID, Match]:
+    return load_matches([result.match_id for result in results if result.match_id])
 
 
 def save_batch(body: MatchBatchRequest) -> list[UpsertResult]:

@@ -6,9 +6,7 @@ from collections.abc import Iterator, Mapping
 
 from changeover.scores.enums import MatchRound
 from changeover.scores.rules.match_state import MatchState
-from changeover.scores.rules.rounds import SLOT_COUNTS_BY_ROUND
-
-NEXT_ROUNDS = dict(itertools.pairwise(SLOT_COUNTS_BY_ROUND))
+from changeover.scores.rules.rounds import NEXT_ROUNDS, SLOT_COUNTS_BY_ROUND
 
 
 class Bracket:

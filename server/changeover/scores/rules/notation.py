@@ -8,13 +8,14 @@ from changeover.scores.enums import MatchStatus
 from changeover.scores.rules.score import GAME_POINT_PATTERN, GamePoints, SetScore
 
 MAX_NOTATION_LENGTH = 100
-DASH = r"\s*[-–—−]\s*"
+# German sources write 6:4, and French ones 6/4.
+SEPARATOR = r"\s*[-–—−:/]\s*"
 SET_PATTERN = re.compile(
-    rf"(?P<bracket>\[)?(?P<a>[0-9]{{1,2}}){DASH}(?P<b>[0-9]{{1,2}})(?(bracket)\])"
-    rf"(?:\s*\((?P<tiebreak>[0-9]{{1,2}}(?:{DASH}[0-9]{{1,2}})?)\))?"
+    rf"(?P<bracket>\[)?(?P<a>[0-9]{{1,2}}){SEPARATOR}(?P<b>[0-9]{{1,2}})(?(bracket)\])"
+    rf"(?:\s*\((?P<tiebreak>[0-9]{{1,2}}(?:{SEPARATOR}[0-9]{{1,2}})?)\))?"
     r"(?:[\s,;]+|$)"
 )
-GAME_POINTS_PATTERN = re.compile(rf"({GAME_POINT_PATTERN}){DASH}({GAME_POINT_PATTERN})")
+GAME_POINTS_PATTERN = re.compile(rf"({GAME_POINT_PATTERN}){SEPARATOR}({GAME_POINT_PATTERN})")
 MONTH = "(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)"
 SPREADSHEET_DATE_PATTERN = re.compile(rf"\d+-{MONTH}|{MONTH}-\d+", re.IGNORECASE)
 
@@ -43,11 +44,11 @@ def parse_score(text: str) -> ParsedScore:
     remainder = text.strip().removesuffix(".")
     sets: tuple[SetScore, ...] = ()
     while match := SET_PATTERN.match(remainder):
-        tiebreak = min(map(int, re.split(DASH, match["tiebreak"]))) if match["tiebreak"] else None
+        tiebreak = min(map(int, re.findall("[0-9]+", match["tiebreak"] or "")), default=None)
         sets += (SetScore(int(match["a"]), int(match["b"]), tiebreak),)
         remainder = remainder[match.end() :]
 
-    suffix = remainder.lower().replace(".", "")
+    suffix = remainder.lower().replace(".", "").strip("()")
     if not remainder:
         return ParsedScore(sets)
     if suffix in RETIREMENT_SUFFIXES:

@@ -1,3 +1,5 @@
+import itertools
+
 from changeover.scores.enums import MatchRound
 
 # The rounds of a knockout bracket, in order of play.
@@ -10,6 +12,7 @@ SLOT_COUNTS_BY_ROUND = {
     MatchRound.SEMIFINAL: 2,
     MatchRound.FINAL: 1,
 }
+NEXT_ROUNDS = dict(itertools.pairwise(SLOT_COUNTS_BY_ROUND))
 ROUND_NAMES = {
     MatchRound.QUALIFYING_1: "Qualifying round 1",
     MatchRound.QUALIFYING_2: "Qualifying round 2",

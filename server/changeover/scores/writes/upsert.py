@@ -48,6 +48,8 @@ class UpsertPlan:
         self._tournaments = lock_tournaments({tournament_id for tournament_id, _ in rows})
         keys = [self._build_key(*row) for row in rows]
         self._stored_matches = load_stored_matches(keys)
+        # For each row, the match that it identifies, or None if that is new.
+        self.stored_row_matches = [self._stored_matches.get(key) for key in keys]
         self._writes: dict[MatchKey, MatchWrite] = {}
         self.results = [self._get_result(key, row) for key, row in zip(keys, rows, strict=True)]
 

@@ -15,6 +15,7 @@ TEXTS_BY_VARIANT = {
     "empty_rows": f"{HEADER}\n\n,,,\n{ROW}\n\n",
     "trailing_delimiters": f"{HEADER},,\n{ROW},,,",
     "repeated_header": f"{TEXT}{HEADER}",
+    "repeated_camel_case_header": f"{TEXT}{HEADER}".replace("player_a", "playerA"),
 }
 
 
@@ -59,3 +60,10 @@ def test_oversized_file_is_rejected(run_command, tmp_path):
         file.truncate(MAX_FILE_BYTES + 1)
 
     assert "max_bytes" in run_command("scores", "import", path).stderr
+
+
+@pytest.mark.parametrize(("cell", "expected_seed"), [("[3]", 3), ("3.0", 3), ("WC", None)])
+def test_seed_is_read_as_a_draw_sheet_writes_it(import_csv, cell, expected_seed):
+    import_csv(build_csv(SCHEDULE_ROW, {"seed_a": cell}))
+
+    assert [match.seed_a for match in list_matches()] == [expected_seed]

@@ -39,13 +39,21 @@ def test_date_only_start_keeps_the_written_date(operator, tournament):
     assert operator.create_match(body).json["startTime"] == "2027-01-29T12:00:00Z"
 
 
-def test_duplicate_with_swapped_players_gets_409(operator, tournament):
-    match = create_match("Tom Berg", "Leo Marsh")
+@pytest.mark.parametrize("status", ["scheduled", "live"])
+def test_duplicate_with_swapped_players_gets_409_with_existing_id(operator, tournament, status):
+    match = create_match("Tom Berg", "Leo Marsh", status=status)
 
     response = operator.create_match(build_match_body(tournament, "Leo Marsh", "Tom Berg"))
 
     assert response.status_code == 409
     assert str(match.id) in response.json["message"]
+
+
+def test_same_players_can_meet_in_another_round(operator, tournament):
+    create_match("Tom Berg", "Leo Marsh")
+    body = build_match_body(tournament, "Tom Berg", "Leo Marsh") | {"round": "RR"}
+
+    assert operator.create_match(body).status_code == 201
 
 
 @pytest.mark.parametrize(

@@ -35,6 +35,8 @@ def generate_five_set_win(draw):
         ("6-7 (0), 6–3.", ((6, 7, 0), (6, 3, None))),
         ("7-6(13-11)", ((7, 6, 11),)),
         ("7- 6(4) [10-8]", ((7, 6, 4), (10, 8, None))),
+        ("7:6 (7:4), 6:3", ((7, 6, 4), (6, 3, None))),
+        ("7/6(4) 6/3", ((7, 6, 4), (6, 3, None))),
         ("", ()),
     ],
 )
@@ -47,6 +49,7 @@ def test_sets_are_parsed(text, expected_sets):
     [
         ("6-2 3-0 RET", "retired", None),
         ("2-1 rtd.", "retired", None),
+        ("6–2, 3–0 (ret.)", "retired", None),
         ("W/O", "walkover", None),
         ("6-5 Def.", "retired", "Default"),
         ("DEF", "walkover", "Default"),
@@ -65,6 +68,8 @@ def test_suffix_sets_the_status(text, expected_status, expected_note):
         ("6-1 6-?", "unknown"),
         ("4-Jun", "spreadsheet"),
         ("6-1-6-4", "expected a set"),
+        ("6/4/2027", "expected a set"),
+        ("06:04:00", "expected a set"),
         ("6-16-4", "expected a set"),
         ("6-0 " * 30, "max_length"),
     ],

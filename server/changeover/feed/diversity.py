@@ -1,56 +1,132 @@
-"""Lowers the score of a source's repeated cards, so that no source dominates the ranking."""
+"""Limits the share of the ranking that one source, betting tips or other sports can take."""
 
+import itertools
+import math
 from collections import Counter
-from datetime import timedelta
+from collections.abc import Iterable, Iterator
+from typing import NamedTuple
 
-from changeover.feed.cards import Card, FeedCriteria
+from changeover.feed.cards import FeedCriteria
+from changeover.feed.cursor import RankKey
 from changeover.feed.entries import ArticleEntry
-from changeover.feed.scoring import (
-    FOLLOWED_TOPIC_WEIGHT,
-    calculate_recency_score,
-    count_followed_topics,
-)
+from changeover.feed.ranking import RankedCard
+from changeover.feed.scoring import FOLLOWED_TOPIC_WEIGHT, count_followed_topics
 from changeover.topics.models import BETTING_TOPIC_ID
 
-DEFAULT_CARD_COST = 1
-LOW_RELEVANCE_CARD_COST = 3
-FREE_COST_PER_SOURCE = 3
-ADDED_AGE_PER_COST = timedelta(hours=2)
-MAX_ADDED_AGE = timedelta(hours=24)
+# Bounds the work per card when few sources exist.
+MAX_LOOKAHEAD_COUNT = 100
 # Below the bonus for one follow, so a followed card still outranks equally recent others.
-MAX_FOLLOWED_CARD_PENALTY = 0.9 * FOLLOWED_TOPIC_WEIGHT
+MAX_FOLLOWED_SCORE_LOSS = 0.9 * FOLLOWED_TOPIC_WEIGHT
 
 
-class SourceQuota:
-    """Accumulates each source's cost over one ranking. Cards must arrive best first."""
+class Quota(NamedTuple):
+    """Allows `initial_count` cards, and one more after every `interval` cards of the ranking."""
 
-    def __init__(self, criteria: FeedCriteria) -> None:
-        self.criteria = criteria
-        self.costs_by_source: Counter[str] = Counter()
+    initial_count: int
+    interval: int
 
-    def charge_card(self, card: Card) -> float:
-        """Add the cost of `card` to its source and return the card's score penalty."""
-        cost = self.calculate_cost(card)
-        source_id = card.newest_entry.source_id
-        self.costs_by_source[source_id] += cost
-        excess_cost = self.costs_by_source[source_id] - FREE_COST_PER_SOURCE
-        if cost == 0 or excess_cost <= 0:
-            return 0
-        return self.calculate_penalty(card, min(ADDED_AGE_PER_COST * excess_cost, MAX_ADDED_AGE))
+    def calculate_min_index(self, used_count: int) -> int:
+        """Return the index in the ranking from which a further card is allowed."""
+        return (used_count + 1 - self.initial_count) * self.interval
 
-    def calculate_cost(self, card: Card) -> int:
-        if all(map(self.has_low_relevance, card.scoped_entries)):
-            return LOW_RELEVANCE_CARD_COST
-        return DEFAULT_CARD_COST if card.source_count == 1 else 0
 
-    def has_low_relevance(self, entry: ArticleEntry) -> bool:
-        """An article without any topic is usually about another sport, or an advertisement."""
-        if BETTING_TOPIC_ID in entry.topic_ids:
-            return BETTING_TOPIC_ID not in self.criteria.content_filter.followed_topic_ids
-        return not entry.topic_ids
+SOURCE_QUOTA = Quota(initial_count=3, interval=8)
+LOW_RELEVANCE_QUOTA = Quota(initial_count=1, interval=30)
 
-    def calculate_penalty(self, card: Card, added_age: timedelta) -> float:
-        age = self.criteria.ranked_at - card.newest_entry.published_at
-        penalty = calculate_recency_score(age) - calculate_recency_score(age + added_age)
-        is_followed = count_followed_topics(card, self.criteria) > 0
-        return min(penalty, MAX_FOLLOWED_CARD_PENALTY) if is_followed else penalty
+
+class PendingCard(NamedTuple):
+    ranked_card: RankedCard
+    source_id: str
+    has_one_source: bool
+    has_low_relevance: bool
+    is_followed: bool
+
+
+class QuotaUsage:
+    def __init__(self) -> None:
+        self.card_count = 0
+        self.low_relevance_count = 0
+        self.counts_by_source: Counter[str] = Counter()
+
+    def add_card(self, card: PendingCard) -> None:
+        self.card_count += 1
+        self.low_relevance_count += card.has_low_relevance
+        self.counts_by_source[card.source_id] += 1
+
+    def calculate_delay(self, card: PendingCard) -> int:
+        """Return the number of cards that must be added before `card` is within the quotas."""
+        min_index = self.card_count
+        if card.has_one_source:
+            used_count = self.counts_by_source[card.source_id]
+            min_index = max(min_index, SOURCE_QUOTA.calculate_min_index(used_count))
+        if card.has_low_relevance:
+            used_count = self.low_relevance_count
+            min_index = max(min_index, LOW_RELEVANCE_QUOTA.calculate_min_index(used_count))
+        return min_index - self.card_count
+
+
+def diversify_cards(cards: Iterable[RankedCard], criteria: FeedCriteria) -> Iterator[RankedCard]:
+    """Defer each of the ranked `cards` that exceeds a quota, reading them lazily."""
+    unread_cards = (classify_card(card, criteria) for card in cards)
+    buffer: list[PendingCard] = []
+    usage = QuotaUsage()
+    key = None
+    while (index := select_next_index(iterate_buffered(buffer, unread_cards), usage)) is not None:
+        card = buffer.pop(index)
+        usage.add_card(card)
+        key = build_next_key(card.ranked_card.key, key)
+        yield RankedCard(key, card.ranked_card.card)
+
+
+def classify_card(ranked_card: RankedCard, criteria: FeedCriteria) -> PendingCard:
+    card = ranked_card.card
+    return PendingCard(
+        ranked_card,
+        source_id=card.newest_entry.source_id,
+        has_one_source=card.source_count == 1,
+        has_low_relevance=all(has_low_relevance(entry, criteria) for entry in card.scoped_entries),
+        is_followed=count_followed_topics(card, criteria) > 0,
+    )
+
+
+def has_low_relevance(entry: ArticleEntry, criteria: FeedCriteria) -> bool:
+    """An article without any topic is usually about another sport, or an advertisement."""
+    if BETTING_TOPIC_ID in entry.topic_ids:
+        return BETTING_TOPIC_ID not in criteria.content_filter.followed_topic_ids
+    return not entry.topic_ids
+
+
+def iterate_buffered(
+    buffer: list[PendingCard], unread_cards: Iterator[PendingCard]
+) -> Iterator[PendingCard]:
+    """Yield the cards in `buffer`, then extend it on demand up to `MAX_LOOKAHEAD_COUNT`."""
+    yield from buffer
+    for card in itertools.islice(unread_cards, MAX_LOOKAHEAD_COUNT - len(buffer)):
+        buffer.append(card)
+        yield card
+
+
+def select_next_index(cards: Iterable[PendingCard], usage: QuotaUsage) -> int | None:
+    """Return the index of the first card with the smallest delay, or None without cards.
+
+    The first followed card is selected instead, if it would lose too much of its score.
+    """
+    delays = []
+    followed_index, min_score = None, -math.inf
+    for index, card in enumerate(cards):
+        score = -card.ranked_card.key.negated_score
+        if score < min_score:
+            return followed_index
+        delays.append(usage.calculate_delay(card))
+        if delays[index] == 0:
+            return index
+        if card.is_followed and followed_index is None:
+            followed_index, min_score = index, score - MAX_FOLLOWED_SCORE_LOSS
+    return delays.index(min(delays)) if delays else None
+
+
+def build_next_key(key: RankKey, previous_key: RankKey | None) -> RankKey:
+    """Keys must ascend for cursors, so a deferred card takes the next score after the previous."""
+    if previous_key is None or key > previous_key:
+        return key
+    return RankKey(math.nextafter(previous_key.negated_score, math.inf), key.article_id)

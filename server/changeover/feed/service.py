@@ -12,7 +12,8 @@ from changeover.core.pagination import build_page, decode_cursor
 from changeover.feed.cards import FeedCriteria
 from changeover.feed.chronological import DatedCard, list_cards_by_date
 from changeover.feed.cursor import DateKey, FeedCursor, RankKey
-from changeover.feed.ranking import RankedCard, diversify_cards, rank_cards
+from changeover.feed.diversity import diversify_cards
+from changeover.feed.ranking import RankedCard, rank_cards
 from changeover.feed.schemas import FeedPageSchema, FeedQuery, FeedSort
 from changeover.feed.scoring import RANKING_PERIOD
 from changeover.feed.serialization import serialize_cards

@@ -1,58 +1,87 @@
 import pytest
 
+from changeover.feed.diversity import MAX_LOOKAHEAD_COUNT
 from tests.factories.articles import create_article
 from tests.factories.sources import create_source
-from tests.support.feed import build_filter_headers, list_feed_titles
+from tests.support.feed import build_filter_headers, list_feed_items, list_feed_titles
 
 
-def create_burst(topic_ids=("sinner",)):
-    """Create ten articles from one source, and an older one from another source."""
+def create_articles(title, count, topic_ids=("sinner",), **overrides):
+    return [create_article(title, topic_ids=list(topic_ids), **overrides) for _ in range(count)]
+
+
+def create_burst(count=6, topic_ids=("sinner",)):
+    """Create articles titled "Burst" from one source, and return that source."""
     source = create_source("Tour Wire")
-    for index in range(10):
-        create_article(str(index), source=source, age_hours=index / 60, topic_ids=list(topic_ids))
-    create_article("Other source", age_hours=1, topic_ids=["sinner"])
+    create_articles("Burst", count, topic_ids, source=source)
     return source
 
 
-def test_other_source_ranks_after_three_cards_of_burst(client):
-    create_burst()
+def list_indexes(client, title, followed_topics=(), **query):
+    titles = list_feed_titles(client, build_filter_headers(followed_topics), **query)
+    return [index for index, item in enumerate(titles) if item == title]
 
-    assert list_feed_titles(client) == [*"012", "Other source", *"3456789"]
+
+def test_source_has_three_cards_and_then_one_in_eight(client):
+    create_burst()
+    create_articles("Other", 30, age_hours=30)
+
+    assert list_indexes(client, "Burst") == [0, 1, 2, 8, 16, 24]
 
 
 @pytest.mark.parametrize("topic_ids", [["sinner", "betting"], []])
-def test_other_source_ranks_after_one_low_relevance_card(client, topic_ids):
-    create_burst(topic_ids)
+def test_all_sources_share_one_low_relevance_card_in_thirty(client, topic_ids):
+    create_articles("Low relevance", 2, topic_ids)
+    create_articles("Other", 35, age_hours=1)
 
-    assert list_feed_titles(client).index("Other source") == 1
-
-
-def test_followed_betting_topic_has_default_cost(client):
-    create_burst(["betting"])
-    headers = build_filter_headers(followed_topics=["betting", "sinner"])
-
-    assert list_feed_titles(client, headers).index("Other source") == 3
+    assert list_indexes(client, "Low relevance") == [0, 30]
 
 
-def test_cluster_with_several_sources_has_no_penalty(client):
-    lead = create_article("Covered", source=create_burst(), age_hours=1, topic_ids=["gauff"])
+def test_followed_betting_topic_is_not_deferred(client):
+    create_articles("Tip", 3, ["betting"])
+    create_articles("Other", 1, age_hours=1)
+
+    assert list_indexes(client, "Tip", ["betting", "sinner"]) == [0, 1, 2]
+
+
+def test_cluster_with_several_sources_is_not_deferred(client):
+    [lead] = create_articles("Covered", 1, source=create_burst(), age_hours=1)
     create_article(cluster_id=lead.cluster_id, age_hours=2)
+    create_articles("Other", 1, age_hours=2)
 
-    titles = list_feed_titles(client)
-
-    assert titles.index("Covered") < titles.index("Other source")
-
-
-def test_penalized_followed_card_ranks_above_equally_recent_others(client):
-    create_burst(["gauff"])
-    create_article("Not followed", topic_ids=["sinner"])
-
-    titles = list_feed_titles(client, build_filter_headers(followed_topics=["gauff"]))
-
-    assert titles[-2:] == ["Not followed", "Other source"]
+    assert list_indexes(client, "Covered") == [3]
 
 
-def test_latest_has_no_penalty(client):
+@pytest.mark.parametrize("topic_ids", [["gauff"], ["gauff", "betting"]])
+def test_followed_cards_rank_above_equally_recent_others_despite_quotas(client, topic_ids):
+    create_burst(topic_ids=topic_ids)
+    create_articles("Other", 1)
+
+    assert list_indexes(client, "Other", ["gauff"]) == [6]
+
+
+def test_only_source_keeps_score_order(client):
+    source = create_source("Tour Wire")
+    expected_titles = [str(index) for index in range(MAX_LOOKAHEAD_COUNT + 5)]
+    for index, title in enumerate(expected_titles):
+        create_article(title, source=source, age_hours=index / 60)
+
+    assert list_feed_titles(client) == expected_titles
+
+
+@pytest.mark.parametrize("limit", [1, 4])
+def test_pages_hold_every_deferred_card_once(client, limit):
+    create_burst(count=10)
+    create_articles("Other", 10, age_hours=1)
+
+    items = list_feed_items(client, limit=limit)
+
+    assert items == list_feed_items(client, limit=100)
+    assert len({item["id"] for item in items}) == 20
+
+
+def test_latest_has_no_quota(client):
     create_burst()
+    create_articles("Other", 1, age_hours=1)
 
-    assert list_feed_titles(client, sort="latest")[-1] == "Other source"
+    assert list_indexes(client, "Other", sort="latest") == [6]

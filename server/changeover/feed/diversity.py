@@ -6,9 +6,8 @@ from collections import Counter
 from collections.abc import Iterable, Iterator
 from typing import NamedTuple
 
-from changeover.feed.cards import FeedCriteria
+from changeover.feed.cards import Card, FeedCriteria
 from changeover.feed.cursor import RankKey
-from changeover.feed.entries import ArticleEntry
 from changeover.feed.ranking import RankedCard
 from changeover.feed.scoring import FOLLOWED_TOPIC_WEIGHT, count_followed_topics
 from changeover.topics.models import BETTING_TOPIC_ID
@@ -31,27 +30,30 @@ class Quota(NamedTuple):
 
 
 SOURCE_QUOTA = Quota(initial_count=3, interval=8)
-LOW_RELEVANCE_QUOTA = Quota(initial_count=1, interval=30)
+BETTING_QUOTA = Quota(initial_count=1, interval=30)
+# An article without any topic is often about another sport, or an advertisement.
+NO_TOPIC_CARD_WEIGHT = 3
 
 
 class PendingCard(NamedTuple):
     ranked_card: RankedCard
     source_id: str
     has_one_source: bool
-    has_low_relevance: bool
+    has_topic: bool
+    is_unfollowed_betting: bool
     is_followed: bool
 
 
 class QuotaUsage:
     def __init__(self) -> None:
         self.card_count = 0
-        self.low_relevance_count = 0
+        self.betting_count = 0
         self.counts_by_source: Counter[str] = Counter()
 
     def add_card(self, card: PendingCard) -> None:
         self.card_count += 1
-        self.low_relevance_count += card.has_low_relevance
-        self.counts_by_source[card.source_id] += 1
+        self.betting_count += card.is_unfollowed_betting
+        self.counts_by_source[card.source_id] += 1 if card.has_topic else NO_TOPIC_CARD_WEIGHT
 
     def calculate_delay(self, card: PendingCard) -> int:
         """Return the number of cards that must be added before `card` is within the quotas."""
@@ -59,9 +61,8 @@ class QuotaUsage:
         if card.has_one_source:
             used_count = self.counts_by_source[card.source_id]
             min_index = max(min_index, SOURCE_QUOTA.calculate_min_index(used_count))
-        if card.has_low_relevance:
-            used_count = self.low_relevance_count
-            min_index = max(min_index, LOW_RELEVANCE_QUOTA.calculate_min_index(used_count))
+        if card.is_unfollowed_betting:
+            min_index = max(min_index, BETTING_QUOTA.calculate_min_index(self.betting_count))
         return min_index - self.card_count
 
 
@@ -84,16 +85,16 @@ def classify_card(ranked_card: RankedCard, criteria: FeedCriteria) -> PendingCar
         ranked_card,
         source_id=card.newest_entry.source_id,
         has_one_source=card.source_count == 1,
-        has_low_relevance=all(has_low_relevance(entry, criteria) for entry in card.scoped_entries),
+        has_topic=any(entry.topic_ids for entry in card.scoped_entries),
+        is_unfollowed_betting=is_unfollowed_betting(card, criteria),
         is_followed=count_followed_topics(card, criteria) > 0,
     )
 
 
-def has_low_relevance(entry: ArticleEntry, criteria: FeedCriteria) -> bool:
-    """An article without any topic is usually about another sport, or an advertisement."""
-    if BETTING_TOPIC_ID in entry.topic_ids:
-        return BETTING_TOPIC_ID not in criteria.content_filter.followed_topic_ids
-    return not entry.topic_ids
+def is_unfollowed_betting(card: Card, criteria: FeedCriteria) -> bool:
+    if BETTING_TOPIC_ID in criteria.content_filter.followed_topic_ids:
+        return False
+    return all(BETTING_TOPIC_ID in entry.topic_ids for entry in card.scoped_entries)
 
 
 def iterate_buffered(

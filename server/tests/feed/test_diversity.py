@@ -29,12 +29,18 @@ def test_source_has_three_cards_and_then_one_in_eight(client):
     assert list_indexes(client, "Burst") == [0, 1, 2, 8, 16, 24]
 
 
-@pytest.mark.parametrize("topic_ids", [["sinner", "betting"], []])
-def test_all_sources_share_one_low_relevance_card_in_thirty(client, topic_ids):
-    create_articles("Low relevance", 2, topic_ids)
+def test_card_without_topic_counts_three_times_for_its_source(client):
+    create_burst(count=3, topic_ids=[])
     create_articles("Other", 35, age_hours=1)
 
-    assert list_indexes(client, "Low relevance") == [0, 30]
+    assert list_indexes(client, "Burst") == [0, 8, 32]
+
+
+def test_all_sources_share_one_betting_card_in_thirty(client):
+    create_articles("Tip", 2, ["sinner", "betting"])
+    create_articles("Other", 35, age_hours=1)
+
+    assert list_indexes(client, "Tip") == [0, 30]
 
 
 def test_followed_betting_topic_is_not_deferred(client):

@@ -47,7 +47,7 @@ def test_cursor_excludes_articles_ingested_later(client, clock, sort):
 
 def test_cursor_fixes_ranking_time(client, clock):
     create_article("Newest")
-    create_article("Recent", age_hours=1, topic_ids=["gauff"])
+    create_article("Recent", age_hours=1)
     create_article("Followed", age_hours=70, topic_ids=["sinner"])
     create_article("Old", age_hours=40)
     headers = build_filter_headers(followed_topics=["sinner"])

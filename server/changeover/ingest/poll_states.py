@@ -31,10 +31,10 @@ class PollRequest:
     retry_at: datetime | None
 
 
-def load_poll_requests(source_ids: list[str] | None = None) -> list[PollRequest]:
-    """Build the next request of every active source, or of those among `source_ids`.
+def load_poll_requests(source_id: str | None = None) -> list[PollRequest]:
+    """Build the next request of every active source, or of `source_id` if it is active.
 
-    Failing sources come last, so that their timeouts occupy no thread while others wait.
+    Failing sources come last, so that their timeouts occupy no worker while others wait.
     """
     query = (
         select(Source, PollState)
@@ -42,8 +42,8 @@ def load_poll_requests(source_ids: list[str] | None = None) -> list[PollRequest]
         .where(Source.active)
         .order_by(func.coalesce(PollState.error_count, 0), Source.id)
     )
-    if source_ids is not None:
-        query = query.where(Source.id.in_(source_ids))
+    if source_id is not None:
+        query = query.where(Source.id == source_id)
     return [
         PollRequest(
             source_id=source.id,

@@ -1,5 +1,4 @@
 import logging
-import random
 from datetime import timedelta
 
 from celery import shared_task
@@ -13,8 +12,6 @@ from changeover.ingest.polling import PollStatus, poll_sources
 logger = logging.getLogger(__name__)
 
 POLL_INTERVAL = timedelta(minutes=10)
-# One batch per worker process. A batch downloads concurrently, so no source waits for a slow one.
-POLL_BATCH_COUNT = 4
 # feedparser's time is quadratic in an entry's category count, so the size limits do not bound it.
 POLL_TIME_LIMIT_SECONDS = 120
 TASK_INTERVALS = {
@@ -25,18 +22,14 @@ TASK_INTERVALS = {
 
 @shared_task(name="ingest.enqueue_source_polls")
 def enqueue_source_polls() -> None:
-    source_ids = [request.source_id for request in load_poll_requests()]
-    # A document that exceeds the time limit then interrupts different sources each time.
-    random.shuffle(source_ids)
-    for index in range(min(POLL_BATCH_COUNT, len(source_ids))):
-        batch = source_ids[index::POLL_BATCH_COUNT]
+    for request in load_poll_requests():
         # After an outage, the next interval's task replaces one that is still queued.
-        poll_source_batch.apply_async((batch,), expires=POLL_INTERVAL.total_seconds())
+        poll_source.apply_async((request.source_id,), expires=POLL_INTERVAL.total_seconds())
 
 
-@shared_task(name="ingest.poll_source_batch", time_limit=POLL_TIME_LIMIT_SECONDS)
-def poll_source_batch(source_ids: list[str]) -> None:
-    for result in poll_sources(load_poll_requests(source_ids), get_downloader()):
+@shared_task(name="ingest.poll_source", time_limit=POLL_TIME_LIMIT_SECONDS)
+def poll_source(source_id: str) -> None:
+    for result in poll_sources(load_poll_requests(source_id), get_downloader()):
         level = logging.WARNING if result.status is PollStatus.FAILED else logging.INFO
         logger.log(level, "%s", result)
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 from celery.signals import beat_init
 
 from changeover.core.database import db
-from changeover.ingest.tasks import enqueue_source_polls, poll_source_batch, prune_articles
+from changeover.ingest.tasks import enqueue_source_polls, poll_source, prune_articles
 from tests.factories.sources import create_source
 from tests.support.feed_documents import build_item
 from tests.support.polls import load_titles
@@ -30,7 +30,7 @@ def test_source_that_was_disabled_after_enqueueing_is_not_polled(feed_server, po
     polled_source.active = False
     db.session.commit()
 
-    poll_source_batch.delay([polled_source.id])
+    poll_source.delay(polled_source.id)
 
     assert feed_server.request_headers == []
 

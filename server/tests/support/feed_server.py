@@ -24,8 +24,6 @@ class FeedRequestHandler(BaseHTTPRequestHandler):
 
 
 class FeedServer(ThreadingHTTPServer):
-    request_queue_size = 64
-
     def __init__(self):
         super().__init__(("127.0.0.1", 0), FeedRequestHandler)
         self.responders = {}

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import {API_URL} from './support/environment';
 import {expect, test as base} from './support/test';
 
@@ -9,6 +10,8 @@ const test = base.extend({
     const {createServer} = await import('vite');
     const server = await createServer({
       configFile: 'dev/preview/vite.config.mts',
+      // A shared cache would be rewritten under a running `npm run dev`.
+      cacheDir: path.resolve('build/vite-test-cache'),
       server: {port: 0, strictPort: false, proxy: {'/api/': {target: API_URL}}},
     });
     await server.listen();

@@ -8,6 +8,8 @@ from weakref import WeakValueDictionary
 
 from flask import current_app
 
+from changeover.core.database import db
+
 Result = TypeVar("Result")
 
 
@@ -33,8 +35,11 @@ class CallGroup(Generic[Result]):
 def coalesce_read(key: Hashable, read: Callable[[], Result]) -> Result:
     """Return the result of a `read` that starts after this call does, so it is never stale.
 
-    The result is shared: it must hold no database row, and the caller must not change it.
+    Only a read-only request may call this. The result is shared: it must hold no database row,
+    and the caller must not change it.
     """
+    # Releases the connection, which the read that this request waits for may need.
+    db.session.commit()
     groups = current_app.extensions.setdefault("call_groups", WeakValueDictionary())
     group: CallGroup[Result] = groups.setdefault(key, CallGroup())
     return group.share_call(read)

@@ -46,6 +46,8 @@ def test_blocked_source_and_topic_never_appear(app):
     create_article(topic_ids=["sinner", "doping"])
     source_id = create_article(topic_ids=["sinner"]).source_id
 
-    titles = list_related_titles(blocked_topic_ids={"doping"}, blocked_source_ids={source_id})
+    titles = list_related_titles(
+        blocked_topic_ids=frozenset({"doping"}), blocked_source_ids=frozenset({source_id})
+    )
 
     assert titles == ["Unblocked"]

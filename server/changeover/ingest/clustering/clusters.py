@@ -3,7 +3,18 @@
 import uuid
 from collections.abc import Collection, Mapping
 
-from sqlalchemy import Integer, any_, case, cast, func, literal, select, update
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    SQLColumnExpression,
+    any_,
+    case,
+    cast,
+    func,
+    literal,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from changeover.articles.models import Article, Cluster
@@ -34,7 +45,7 @@ class ClusterLoader:
         query = (
             select(Cluster.id, Cluster.transaction_id)
             .join(Article)
-            .where(Article.id == any_(build_uuid_array(article_ids)))
+            .where(build_id_condition(Article.id, article_ids))
             .distinct()
         )
         transaction_ids = dict(db.session.execute(query).all())
@@ -56,20 +67,26 @@ def load_members(
     """Order members oldest first. An article is not a member until its features are stored."""
     rows = db.session.execute(
         select(Article.id, Article.cluster_id, Article.image_url.is_not(None))
-        .join(ArticleFeatures)
-        .where(Article.cluster_id == any_(build_uuid_array(cluster_ids)))
+        .where(build_id_condition(Article.cluster_id, cluster_ids))
         .order_by(Article.published_at)
     ).all()
     loaded_documents = {}
     if missing_ids := [article_id for article_id, *_ in rows if article_id not in known_documents]:
-        is_missing = ArticleFeatures.article_id == any_(build_uuid_array(missing_ids))
+        is_missing = build_id_condition(ArticleFeatures.article_id, missing_ids)
         loaded_documents = {item.article_id: item for item in load_documents(is_missing)}
     members: MembersByCluster = {cluster_id: [] for cluster_id in cluster_ids}
     for article_id, cluster_id, has_image in rows:
-        # Pruning can delete an article between the two queries.
         if document := known_documents.get(article_id) or loaded_documents.get(article_id):
             members[cluster_id].append(ClusterMember(document, has_image))
     return members
+
+
+def build_id_condition(
+    column: SQLColumnExpression[uuid.UUID], ids: Collection[uuid.UUID]
+) -> ColumnElement[bool]:
+    """The subquery hides the count of `ids`, which with stale statistics causes a table scan."""
+    array = build_uuid_array(ids)
+    return column == any_(cast(select(array).scalar_subquery(), array.type))
 
 
 def build_states(members_by_cluster: MembersByCluster) -> list[ClusterState]:

@@ -1,5 +1,6 @@
 """Stores documents, and keeps the recent ones indexed in each process."""
 
+import threading
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
@@ -71,12 +72,14 @@ class DocumentCache:
 
 
 def get_document_cache(start_time: datetime) -> DocumentCache:
-    """Return this process's cache, updated to hold every document published since `start_time`."""
+    """Return this thread's cache, updated to hold every document published since `start_time`."""
     now = get_current_time()
-    cache: DocumentCache | None = current_app.extensions.get(EXTENSION_NAME)
+    # Polls cannot share a cache, because `load_new_documents` returns each document only once.
+    thread_state = current_app.extensions.setdefault(EXTENSION_NAME, threading.local())
+    cache: DocumentCache | None = getattr(thread_state, "cache", None)
     if cache is None or cache.expires_at <= now:
         cache = DocumentCache(start_time, expires_at=now + CACHE_LIFETIME)
-        current_app.extensions[EXTENSION_NAME] = cache
+        thread_state.cache = cache
     cache.move_window(start_time)
     cache.load_new_documents()
     return cache

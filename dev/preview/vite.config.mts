@@ -25,24 +25,21 @@ const LIBRARY_BUNDLER_OPTIONS = {
   shimMissingExports: true,
 } as const;
 
-export default defineConfig({
+export default defineConfig(({command}) => ({
   root: import.meta.dirname,
   cacheDir: path.join(BUILD_DIRECTORY, 'vite-cache'),
   clearScreen: false,
   plugins: [react()],
   define: {
     global: 'globalThis',
-    __DEV__: 'true',
+    // Under `__DEV__`, Expo opens WebSockets to Metro. Vite's dev server never answers them, and a
+    // browser then holds every later WebSocket to that host, including the one for live scores.
+    __DEV__: String(command === 'build'),
     'process.env.EXPO_OS': '"web"',
     'process.env.JEST_WORKER_ID': 'undefined',
   },
   resolve: {
-    alias: {
-      'react-native': 'react-native-web',
-      // `expo` opens WebSockets to Metro. Vite never answers them, and a browser holds
-      // every later WebSocket to that host, including the one for live scores.
-      expo: 'expo-modules-core',
-    },
+    alias: {'react-native': 'react-native-web'},
     tsconfigPaths: true,
     extensions: EXTENSIONS,
     // Omits `jsnext:main`, which would load moment twice.
@@ -74,4 +71,4 @@ export default defineConfig({
       '/dev/': DEV_SERVICES_URL,
     },
   },
-});
+}));

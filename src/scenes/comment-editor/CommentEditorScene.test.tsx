@@ -54,5 +54,5 @@ test('after a 401, signing in saves the edit', async () => {
 
   await completeSignIn(rendered);
 
-  expect(await screen.findByText('Changes saved.')).toBeOnTheScreen();
+  expect(await screen.findByText('Changes saved')).toBeOnTheScreen();
 });

@@ -45,7 +45,7 @@ test('a match link launches Match detail above Home', async ({
 
   await phone.launch({link: `changeover://match/${match.id}`});
 
-  await expect(page.getByText(match.playerA, {exact: true})).toBeVisible();
+  await expect(page.getByRole('link', {name: match.playerA})).toBeVisible();
   await expectBackToOpenTab(page, 'Home');
   await deleteMatch(devServices, match);
 });
@@ -132,7 +132,7 @@ test.describe('the widget', () => {
 
     await getWidget(page).getByRole('button', {name: shortName}).click();
 
-    await expect(page.getByText(match.playerB, {exact: true})).toBeVisible();
+    await expect(page.getByRole('link', {name: match.playerB})).toBeVisible();
     await deleteMatch(devServices, match);
   });
 

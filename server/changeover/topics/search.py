@@ -1,7 +1,7 @@
 """Lists and searches topics."""
 
 from pydantic import BaseModel, Field
-from sqlalchemy import ColumnElement, Select, case, func, literal, select, tuple_
+from sqlalchemy import ColumnElement, Select, Text, bindparam, case, func, literal, select, tuple_
 
 from changeover.core.database import db
 from changeover.core.pagination import Page, build_page, decode_cursor
@@ -19,9 +19,35 @@ class TopicCursor(BaseModel):
     id: Slug
 
 
+def match_terms(parameter_name: str) -> ColumnElement[bool]:
+    terms = bindparam(parameter_name, type_=Text)
+    return Topic.search_vector.bool_op("@@")(func.to_tsquery("simple", terms))
+
+
+HAS_WHOLE_WORDS = match_terms("words")
+MATCH_RANK = case(
+    (Topic.is_in_catalog & HAS_WHOLE_WORDS, 0),
+    (Topic.is_in_catalog, 1),
+    (HAS_WHOLE_WORDS, 2),
+    else_=LAST_MATCH_RANK,
+)
+MATCH_SORT_KEY = (MATCH_RANK, Topic.sort_order, Topic.id)
+# Built once: constructing this statement takes longer than running it.
+MATCHING_TOPICS_QUERY = (
+    select(Topic, MATCH_RANK).where(match_terms("prefixes")).order_by(*MATCH_SORT_KEY)
+)
+BEST_TOPICS_QUERY = MATCHING_TOPICS_QUERY.limit(bindparam("limit"))
+
+
+def build_match_parameters(text: str) -> dict[str, object]:
+    words = normalize_text(text).split()
+    return {"words": " & ".join(words), "prefixes": " & ".join(f"{word}:*" for word in words)}
+
+
 def search_topics(text: str, *, limit: int) -> list[Topic]:
     """Return the topics that have a word starting with each word of `text`, best match first."""
-    return list(db.session.scalars(select_matching_topics(text, cursor=None).limit(limit)))
+    parameters = build_match_parameters(text) | {"limit": limit}
+    return list(db.session.scalars(BEST_TOPICS_QUERY, parameters))
 
 
 def list_topics(query: TopicListQuery) -> Page[Topic]:
@@ -51,21 +77,8 @@ def select_all_topics(cursor: TopicCursor | None) -> Select[Topic, int]:
 
 
 def select_matching_topics(text: str, cursor: TopicCursor | None) -> Select[Topic, int]:
-    words = normalize_text(text).split()
-    has_whole_words = match_terms(words)
-    match_rank = case(
-        (Topic.is_in_catalog & has_whole_words, 0),
-        (Topic.is_in_catalog, 1),
-        (has_whole_words, 2),
-        else_=LAST_MATCH_RANK,
-    )
-    sort_key = (match_rank, Topic.sort_order, Topic.id)
-    has_prefixes = match_terms([f"{word}:*" for word in words])
-    statement = select(Topic, match_rank).where(has_prefixes).order_by(*sort_key)
+    statement = MATCHING_TOPICS_QUERY.params(build_match_parameters(text))
     if cursor is None:
         return statement
-    return statement.where(tuple_(*sort_key) > (cursor.match_rank, cursor.sort_order, cursor.id))
-
-
-def match_terms(terms: list[str]) -> ColumnElement[bool]:
-    return Topic.search_vector.bool_op("@@")(func.to_tsquery("simple", " & ".join(terms)))
+    cursor_key = (cursor.match_rank, cursor.sort_order, cursor.id)
+    return statement.where(tuple_(*MATCH_SORT_KEY) > cursor_key)

@@ -9,7 +9,8 @@ from typing import Annotated, Any
 from apiflask import APIBlueprint
 from flask import after_this_request
 from pydantic import AfterValidator, Field
-from sqlalchemy import ColumnElement, and_, bindparam
+from sqlalchemy import ColumnElement, Text, all_, and_, bindparam
+from sqlalchemy.dialects.postgresql import ARRAY
 from werkzeug import Response
 
 from changeover.articles.models import Article
@@ -40,7 +41,7 @@ class ContentFilter:
         """Return `is_unblocked` as SQL. `article` is the model or an alias of it."""
         source_ids, topic_ids = list(self.blocked_source_ids), list(self.blocked_topic_ids)
         return and_(
-            article.source_id.not_in(bindparam("blocked_source_ids", source_ids)),
+            article.source_id != all_(bindparam("blocked_source_ids", source_ids, ARRAY(Text))),
             ~article.topic_ids.overlap(bindparam("blocked_topic_ids", topic_ids)),
         )
 

@@ -3,13 +3,14 @@
 import uuid
 from collections.abc import Sequence
 
-from sqlalchemy import any_, bindparam, distinct, func, select, true
+from sqlalchemy import Text, Uuid, any_, bindparam, cast, distinct, func, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Bundle, aliased
 
 from changeover.articles.content_filter import ContentFilter
 from changeover.articles.models import Article
 from changeover.articles.schemas import ArticleSchema
-from changeover.core.database import db
+from changeover.core.database import db, format_uuid_array
 from changeover.sources.models import Source
 from changeover.topics.models import Topic
 
@@ -39,7 +40,7 @@ ARTICLE_QUERY = (
     )
     .join_from(Article, Source)
     .join(CLUSTER_COUNTS, true())
-    .where(Article.id.in_(bindparam("article_ids")))
+    .where(Article.id == any_(cast(bindparam("article_ids", type_=Text), ARRAY(Uuid))))
 )
 
 
@@ -50,7 +51,7 @@ def load_article_schemas(
 
     `content_filter` applies to the counts only: a blocked article is still returned.
     """
-    parameters = content_filter.build_parameters() | {"article_ids": list(article_ids)}
+    parameters = content_filter.build_parameters() | {"article_ids": format_uuid_array(article_ids)}
     result = db.session.execute(ARTICLE_QUERY, parameters)
     # Pydantic reads a dict much faster than the attributes of a row.
     column_names = list(result.keys())

@@ -59,9 +59,13 @@ def build_driver_url(database_url: str) -> str:
     return url.render_as_string(hide_password=False)
 
 
+def format_uuid_array(ids: Iterable[uuid.UUID]) -> str:
+    return "{" + ",".join(item.hex for item in ids) + "}"
+
+
 def build_uuid_array(ids: Iterable[uuid.UUID]) -> ColumnElement[Sequence[uuid.UUID]]:
     """Bind `ids` as one literal, which is faster to send and to plan than hundreds of them."""
-    return cast(literal("{" + ",".join(item.hex for item in ids) + "}"), ARRAY(Uuid))
+    return cast(literal(format_uuid_array(ids)), ARRAY(Uuid))
 
 
 def acquire_transaction_lock(key: str) -> None:

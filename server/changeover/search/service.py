@@ -16,22 +16,23 @@ from changeover.topics.search import search_topics
 
 # Only the newest matches are ordered by relevance, so a common word costs no more than a rare one.
 MAX_ARTICLE_CANDIDATES = 200
-RECENT_PERIOD = timedelta(days=2)
+# Searched first. Videos are about a tenth of all articles, so both periods hold as many rows.
+RECENT_PERIODS = {ArticleKind.ARTICLE: timedelta(days=2), ArticleKind.VIDEO: timedelta(days=20)}
 MAX_TOPIC_CANDIDATES = 50
 MAX_TOPICS_PER_TYPE = 8
 
 
-def select_matching_ids() -> Select[uuid.UUID]:
+def select_matching_ids(kind: ArticleKind) -> Select[uuid.UUID]:
     """Select one unblocked match per cluster: title matches first, then the newest."""
     text_query = build_prefix_query(bindparam("text", type_=Text))
     newest_matches = (
         select(Article.id, Article.cluster_id, Article.published_at, Article.search_vector)
-        .where(Article.search_vector.bool_op("@@")(text_query), Article.kind == bindparam("kind"))
+        .where(Article.search_vector.bool_op("@@")(text_query), Article.kind == kind)
         .where(ContentFilter().build_unblocked_condition())
         .order_by(Article.published_at.desc())
         .limit(MAX_ARTICLE_CANDIDATES)
     )
-    is_recent = Article.published_at >= bindparam("recent_time")
+    is_recent = Article.published_at >= bindparam(f"recent_{kind}_time")
     # PostgreSQL runs the branches in order, and skips the second if the first fills the limit.
     branches = union_all(newest_matches.where(is_recent), newest_matches.where(~is_recent))
     candidates = branches.limit(MAX_ARTICLE_CANDIDATES).subquery()
@@ -40,20 +41,14 @@ def select_matching_ids() -> Select[uuid.UUID]:
 
 
 # Built once: constructing this statement takes about as long as running it.
-MATCHING_IDS_QUERY = select_matching_ids()
+MATCHING_IDS_QUERY = union_all(*map(select_matching_ids, ArticleKind))
 
 
 def search_content(text: str, limit: int, content_filter: ContentFilter) -> SearchResultsSchema:
-    parameters = content_filter.build_parameters() | {
-        "text": text,
-        "limit": limit,
-        "recent_time": get_current_time() - RECENT_PERIOD,
-    }
-    article_ids = [
-        article_id
-        for kind in ArticleKind
-        for article_id in db.session.scalars(MATCHING_IDS_QUERY, parameters | {"kind": kind})
-    ]
+    parameters = content_filter.build_parameters() | {"text": text, "limit": limit}
+    for kind, period in RECENT_PERIODS.items():
+        parameters[f"recent_{kind}_time"] = get_current_time() - period
+    article_ids = db.session.scalars(MATCHING_IDS_QUERY, parameters).all()
     articles = load_article_schemas(article_ids, content_filter)
     topics = [
         topic

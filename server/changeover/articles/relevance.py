@@ -1,6 +1,7 @@
 import uuid
 
-from sqlalchemy import ColumnElement, Select, Subquery, func, select
+from sqlalchemy import ColumnElement, Select, Subquery, select
+from sqlalchemy.dialects.postgresql import distinct_on
 
 
 def select_ids_by_relevance(
@@ -11,10 +12,11 @@ def select_ids_by_relevance(
     `candidates` has the `id`, `cluster_id` and `published_at` columns of articles.
     """
     columns = candidates.c
-    order = [is_preferred.desc(), columns.published_at.desc(), columns.id.desc()]
-    ranks = select(
-        columns.id,
-        func.rank().over(order_by=order).label("overall_rank"),
-        func.rank().over(order_by=order, partition_by=columns.cluster_id).label("cluster_rank"),
-    ).subquery()
-    return select(ranks.c.id).where(ranks.c.cluster_rank == 1).order_by(ranks.c.overall_rank)
+    sort_key = [is_preferred.label("is_preferred"), columns.published_at, columns.id]
+    best_articles = (
+        select(*sort_key)
+        .ext(distinct_on(columns.cluster_id))
+        .order_by(columns.cluster_id, *(column.desc() for column in sort_key))
+        .subquery()
+    )
+    return select(best_articles.c.id).order_by(*(column.desc() for column in best_articles.c))

@@ -11,6 +11,9 @@ from changeover.articles.full_text import build_search_vector
 from changeover.core.database import Base
 from changeover.sources.models import Source
 
+# Every search scans the whole pending list, 4 MB by default. A lower limit slows inserts.
+SEARCH_PENDING_LIST_KB = 256
+
 
 class ArticleKind(enum.StrEnum):
     ARTICLE = "article"
@@ -55,6 +58,7 @@ class Article(ChangeTrackingMixin, Base):
                 "search_vector",
                 postgresql_using="gin",
                 postgresql_where=f"kind = '{kind}'",
+                postgresql_with={"gin_pending_list_limit": SEARCH_PENDING_LIST_KB},
             )
             for kind in ArticleKind
         ),

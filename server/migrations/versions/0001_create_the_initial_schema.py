@@ -262,6 +262,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_where="kind = 'article'",
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_index(
         "ix_articles_search_vector_video",
@@ -270,6 +271,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_where="kind = 'video'",
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_index(
         op.f("ix_articles_source_id_published_at"),
@@ -1106,12 +1108,14 @@ def downgrade() -> None:
         table_name="articles",
         postgresql_using="gin",
         postgresql_where="kind = 'video'",
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.drop_index(
         "ix_articles_search_vector_article",
         table_name="articles",
         postgresql_using="gin",
         postgresql_where="kind = 'article'",
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.drop_index(op.f("ix_articles_published_at_id"), table_name="articles")
     op.drop_index(op.f("ix_articles_kind_published_at"), table_name="articles")

@@ -71,6 +71,7 @@ test('a deleted post stays as “[removed]” until its last comment is deleted'
   await selectPostAction(page, post.title, 'Delete post');
   await confirmButton.click();
   await expect(page.getByText('Post deleted')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await phone.openLink(createPostLink(post));
   await expect(findPost(page, '[removed]')).toBeVisible();
 

@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {expectLabelWithin, pauseClock} from './support/clock';
 import {
   ageMatch,
@@ -13,6 +14,16 @@ import {expect, test} from './support/test';
 
 const NEW_SCORE = {sets: [{a: 5, b: 2}]};
 const UPDATE_DEADLINE_MS = 15_000;
+
+/** Repeats, because a poll that joins a request in flight gets no response of its own. */
+async function advanceToPollResponse(page: Page) {
+  await expect(() =>
+    Promise.all([
+      page.waitForResponse(/\/api\/scores\?/, {timeout: 5000}),
+      page.clock.fastForward(UPDATE_DEADLINE_MS),
+    ]),
+  ).toPass();
+}
 
 test('acceptance 4: a changed set score arrives by socket', async ({
   phone,
@@ -46,9 +57,7 @@ test('acceptance 4: a changed set score arrives by polling within 15 s', async (
   await expect(page.getByRole('status')).toContainText('Reconnecting');
   await pauseClock(page);
   // The worst case is a change just after a poll.
-  const pollResponse = page.waitForResponse(/\/api\/scores\?/);
-  await page.clock.fastForward(UPDATE_DEADLINE_MS);
-  await pollResponse;
+  await advanceToPollResponse(page);
 
   await updateMatch(devServices, match, NEW_SCORE);
 

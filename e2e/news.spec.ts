@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 import type {
   Article,
   Cluster,
+  FeedPage,
   SourceList,
 } from '../src/data/api/generated/client';
 import {
@@ -15,6 +16,7 @@ import {
 import {completeOnboarding} from './support/onboarding';
 import {expect, test} from './support/test';
 
+const FIRST_PAGE_URL_PATTERN = /\/api\/feed\?sort=top$/;
 const THIRD_PAGE_INDEX = 60;
 
 function getButton(page: Page, name: string) {
@@ -161,16 +163,26 @@ test('Full Coverage opens offline after it has been read', async ({
   await expect(page.getByText(/^3 articles/)).toBeVisible();
 });
 
-test('endless scroll shows every story once', async ({phone, page, api}) => {
-  const articles = await fetchFeed(api);
+test('endless scroll shows every story once, in order', async ({
+  phone,
+  page,
+  api,
+}) => {
+  const response = page.waitForResponse(FIRST_PAGE_URL_PATTERN);
   await phone.launch();
+  // The app's own cursor fixes the ranking time.
+  const {items, nextCursor}: FeedPage = await (await response).json();
+  const articles = [...items, ...(await fetchFeed(api, nextCursor))];
+  const titles = articles.map(({title}) => title);
 
   const steps = await scrollToCard(page, articles.at(-1)!);
 
-  const headlines = steps.flatMap((step, index) =>
-    step.filter(headline => !steps[index - 1]?.includes(headline)),
-  );
-  expect(headlines.sort()).toEqual(articles.map(({title}) => title).sort());
+  expect([...new Set(steps.flat())].sort()).toEqual(titles.toSorted());
+  for (const headlines of steps) {
+    expect(headlines).toEqual(
+      titles.filter(title => headlines.includes(title)),
+    );
+  }
 });
 
 test('endless scroll continues after a block on a later page', async ({
@@ -185,7 +197,7 @@ test('endless scroll continues after a block on a later page', async ({
     .find(({sourceId}) => sourceId !== lastArticle.sourceId)!;
   await phone.launch();
   await scrollToCard(page, blockedArticle);
-  const refetch = page.waitForResponse(/\/api\/feed\?sort=top$/);
+  const refetch = page.waitForResponse(FIRST_PAGE_URL_PATTERN);
   await selectAction(page, blockedArticle, 'Block source');
   await refetch;
 

@@ -2,12 +2,13 @@ import type {APIRequestContext, Page} from '@playwright/test';
 import type {Article, FeedPage} from '../../src/data/api/generated/client';
 import {expect} from './test';
 
-const SCROLL_STEP = 600;
-
-/** Every card of the ranked feed without follows or blocks, in order. */
-export async function fetchFeed(api: APIRequestContext) {
+/** Every card of the ranked feed from `startCursor` on, without follows or blocks, in order. */
+export async function fetchFeed(
+  api: APIRequestContext,
+  startCursor: string | null = null,
+) {
   const articles: Article[] = [];
-  let cursor: string | null = null;
+  let cursor = startCursor;
   do {
     const response = await api.get('/feed', {
       params: {limit: 100, ...(cursor && {cursor})},
@@ -43,7 +44,7 @@ export async function readHeadlines(page: Page) {
 }
 
 /** Scrolls Home by `distance`, and waits until the list has handled the scroll event. */
-export async function scrollFeed(page: Page, distance = SCROLL_STEP) {
+export async function scrollFeed(page: Page, distance: number) {
   await page.getByTestId('news-feed').evaluate(async (list, offset) => {
     list.scrollTop += offset;
     await new Promise(requestAnimationFrame);
@@ -51,17 +52,20 @@ export async function scrollFeed(page: Page, distance = SCROLL_STEP) {
   }, distance);
 }
 
-/** Scrolls Home down to `article`, and returns the headlines rendered at each step. */
+/**
+ * Scrolls Home down to `article`, and returns the headlines rendered at each step. Recycling can
+ * drop a card outside the viewport from one step and render it again in the next.
+ */
 export async function scrollToCard(page: Page, article: Article) {
   const steps: string[][] = [];
   await expect(async () => {
     const headlines = await readHeadlines(page);
     steps.push(headlines);
-    if (!headlines.includes(article.title)) {
-      await scrollFeed(page);
-    }
+    // A step never passes the last rendered card, so a slow render cannot skip one.
+    const isRendered = headlines.includes(article.title);
+    const title = isRendered ? article.title : headlines.at(-1)!;
+    await getCard(page, {title}).scrollIntoViewIfNeeded({timeout: 1000});
     expect(headlines).toContain(article.title);
   }).toPass({intervals: [50]});
-  await getCard(page, article).scrollIntoViewIfNeeded();
   return steps;
 }

@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {
   createDisplayName,
   createEmail,
@@ -12,6 +13,11 @@ import {
   signInThroughScreens,
 } from './support/members';
 import {expect, test} from './support/test';
+
+async function confirmDeletion(page: Page) {
+  await page.getByRole('button', {name: 'Delete my account'}).click();
+  await page.getByRole('button', {name: 'Delete for good'}).click();
+}
 
 test('a reader signs up with an emailed code and stays signed in', async ({
   devServices,
@@ -157,12 +163,33 @@ test('a member deletes their account', async ({devServices, page, phone}) => {
   await openFromProfile(page, 'Settings', 'Delete my account and data');
 
   await page.getByRole('checkbox', {name: 'Also erase my posts'}).click();
-  await page.getByRole('button', {name: 'Delete my account'}).click();
-  await page.getByRole('button', {name: 'Delete for good'}).click();
+  await confirmDeletion(page);
 
   await expect(page.getByText('Account deleted')).toBeVisible();
   await openFromProfile(page, 'Sign in');
   expect((await createSession(devServices, member.email)).id).not.toBe(
     member.id,
   );
+});
+
+test('a retry after a lost deletion response leaves no member data on the phone', async ({
+  devServices,
+  page,
+  phone,
+}) => {
+  const member = await createMember(devServices);
+  await launchSignedIn(phone, member);
+  await openFromProfile(page, 'Settings', 'Delete my account and data');
+  await phone.dropResponses('/me');
+  await confirmDeletion(page);
+  await expect(page.getByText('We can’t reach Changeover.')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await phone.restoreRequests();
+  await confirmDeletion(page);
+
+  await expect(page.getByText('Account deleted')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(member.email);
 });

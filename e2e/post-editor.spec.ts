@@ -162,10 +162,7 @@ test('a retry after a lost response creates one post, with the latest text', asy
   await launchSignedIn(phone, member);
   await openEditor(phone);
   await findField(page, 'Title').fill(title);
-  await page.route('**/api/posts', async route => {
-    await route.fetch();
-    await route.abort();
-  });
+  await phone.dropResponses('/posts');
   await submitPost(page);
   await expect(page.getByText('We can’t reach Changeover.')).toBeVisible();
 

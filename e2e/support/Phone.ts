@@ -121,6 +121,14 @@ export class Phone {
     await this.interceptRequests(path, () => {});
   }
 
+  /** Sends requests to `path` to the real server, and loses their responses. */
+  async dropResponses(path: string) {
+    await this.interceptRequests(path, async route => {
+      await route.fetch();
+      await route.abort();
+    });
+  }
+
   async setError(
     path: string,
     status = 500,

@@ -77,6 +77,27 @@ test('a failure shows an error and keeps the member', async () => {
   expect(selectStoredMember(store.getState())).not.toBeNull();
 });
 
+test('a retry that gets 401 confirms the earlier attempt', async () => {
+  const {navigation, server, store} = await renderForm();
+  server.setError('DELETE /me', 504);
+  await confirmDeletion();
+  server.setError('DELETE /me', 401);
+
+  await confirmDeletion();
+
+  expect(selectStoredMember(store.getState())).toBeNull();
+  expect(navigation.getCurrentRoute().name).toBe('Tabs');
+});
+
+test('a first attempt that gets 401 keeps the member’s data', async () => {
+  const {server, store} = await renderForm();
+  server.setError('DELETE /me', 401);
+
+  await confirmDeletion();
+
+  expect(selectStoredMember(store.getState())).not.toBeNull();
+});
+
 test('deletion is disabled offline', async () => {
   const {dependencies} = await renderForm();
 

@@ -2,8 +2,12 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useDeleteAccountMutation} from 'data/api/accountApi';
 import {getErrorMessage} from 'data/api/errors';
+import {
+  selectHasUnconfirmedDeletion,
+  selectStoredMember,
+} from 'data/redux/account/slice';
 import {selectIsOnline} from 'data/redux/device/slice';
-import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
+import {useAppDispatch, useAppSelector, useAppStore} from 'data/redux/hooks';
 import {clearMemberData} from 'data/redux/session/actions';
 import {translate} from 'i18n';
 import {showToast} from 'utils/toast';
@@ -11,7 +15,9 @@ import {showToast} from 'utils/toast';
 export function useDeleteAccountViewModel() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const isOnline = useAppSelector(selectIsOnline);
+  const isRetry = useAppSelector(selectHasUnconfirmedDeletion);
   const [sendDeletion, {error, isLoading}] = useDeleteAccountMutation();
   const [eraseContent, setEraseContent] = useState(false);
   const [isConfirming, setConfirming] = useState(false);
@@ -19,7 +25,9 @@ export function useDeleteAccountViewModel() {
   async function deleteAccount() {
     const result = await sendDeletion({eraseContent});
     setConfirming(false);
-    if (!result.error) {
+    // If an earlier attempt completed, the 401 of this one has cleared the member.
+    const wasDeleted = isRetry && !selectStoredMember(store.getState());
+    if (!result.error || wasDeleted) {
       navigation.dispatch(StackActions.popTo('Tabs'));
       dispatch(clearMemberData());
       showToast(translate('account.deletion.deleted'));

@@ -1,6 +1,7 @@
 import {accountApi} from 'data/api/accountApi';
 import {baseApi, refetchQueries} from 'data/api/baseApi';
 import {expireSession} from 'data/api/responseActions';
+import {selectHasUnconfirmedDeletion} from '../account/slice';
 import {isResumeAction} from '../startup';
 import type {StartListening} from '../types';
 import {clearMemberData, signOut, startSession} from './actions';
@@ -15,7 +16,11 @@ export function addSessionListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: expireSession,
-    effect: async (_action, {dispatch, extra}) => {
+    effect: async (_action, {dispatch, getState, extra}) => {
+      if (selectHasUnconfirmedDeletion(getState())) {
+        dispatch(clearMemberData());
+        return;
+      }
       dispatch(refetchQueries());
       await extra.tokenStorage.deleteToken();
     },

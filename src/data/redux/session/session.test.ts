@@ -17,7 +17,7 @@ import {selectToken, setToken} from './slice';
 // Drafts are written at intervals.
 const STORAGE_WRITE_DELAY_MS = 5000;
 
-const {getHealth, getOwnProfile} = accountApi.endpoints;
+const {deleteAccount, getHealth, getOwnProfile} = accountApi.endpoints;
 
 let dependencies;
 let store;
@@ -137,5 +137,32 @@ describe('a 401', () => {
     await store.dispatch(getOwnProfile.initiate());
 
     expect(selectToken(store.getState())).toBe('newer-token');
+  });
+});
+
+describe('after an account deletion without a response', () => {
+  beforeEach(async () => {
+    await store.dispatch(deleteAccount.initiate({eraseContent: false}));
+    await jest.advanceTimersByTimeAsync(STORAGE_WRITE_DELAY_MS);
+  });
+
+  test('a 401 at the next launch erases the stored member', async () => {
+    dependencies.server.setError('GET /me', 401);
+
+    await launchApp(dependencies);
+
+    expect(await readStoredText()).not.toContain('kim');
+  });
+
+  test('a 401 that follows a profile response keeps the stored member', async () => {
+    await store.dispatch(
+      getOwnProfile.initiate(undefined, {forceRefetch: true}),
+    );
+    dependencies.server.setError('GET /me', 401);
+
+    store.dispatch(setForeground(true));
+
+    expect(await readStoredText()).toContain('kim');
+    expect(selectToken(store.getState())).toBeNull();
   });
 });

@@ -1,6 +1,7 @@
 import type {APIRequestContext} from '@playwright/test';
 import type {Post} from '../../src/data/api/generated/client';
 import {captureScreen} from '../support/captureScreen';
+import {zoomByDoubleTap} from '../support/imageViewer';
 import {createMember, launchSignedIn} from '../support/members';
 import {
   createComment,
@@ -85,6 +86,8 @@ test('Post detail and the image viewer', async ({api, page, phone}) => {
   await page.getByRole('button', {name: 'Photo 2 of 3'}).click();
   await page.getByText('Photo 2 of 3').waitFor();
   await captureScreen(page, 'image-viewer-content');
+  await zoomByDoubleTap(page);
+  await captureScreen(page, 'image-viewer-zoomed');
 
   await page.getByRole('button', {name: 'Close'}).click();
   await page

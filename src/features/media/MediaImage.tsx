@@ -1,16 +1,18 @@
-import {Image, type ImageContentFit, type ImageSource} from 'expo-image';
+import {Image, type ImageProps, type ImageSource} from 'expo-image';
 import {useState} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Icon} from 'components/Icon';
 import {styles} from './styles';
 import {useMediaSource} from './useMediaSource';
 
-interface MediaImageProps {
+interface MediaImageProps extends Pick<
+  ImageProps,
+  'allowDownscaling' | 'contentFit' | 'onLoad'
+> {
   /** The URL of an upload, or the URI of a picked image. */
   url: string;
   /** Read by screen readers. Without it, the image is decorative. */
   label?: string;
-  contentFit?: ImageContentFit;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -18,8 +20,8 @@ interface MediaImageProps {
 export function MediaImage({
   url,
   label = '',
-  contentFit,
   style,
+  ...imageProps
 }: MediaImageProps) {
   const source = useMediaSource(url);
   // Holds the source rather than a flag, because lists reuse this component for other rows.
@@ -33,10 +35,10 @@ export function MediaImage({
         <Image
           source={source}
           recyclingKey={url}
-          contentFit={contentFit}
           accessibilityLabel={label}
           style={StyleSheet.absoluteFill}
           onError={() => setFailedSource(source)}
+          {...imageProps}
         />
       )}
     </View>

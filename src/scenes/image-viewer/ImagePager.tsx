@@ -1,10 +1,11 @@
+import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
-import {MediaImage} from 'features/media/MediaImage';
 import {translate} from 'i18n';
 import {styles} from './styles';
 import {usePager} from './usePager';
+import {ZoomableImage} from './ZoomableImage';
 
 interface ImagePagerProps {
   urls: string[];
@@ -16,6 +17,12 @@ export function ImagePager({urls, initialIndex}: ImagePagerProps) {
     urls.length,
     initialIndex,
   );
+  const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
+
+  function showImage(imageIndex: number): void {
+    setZoomedIndex(null);
+    scrollToPage(imageIndex);
+  }
 
   function describeImage(imageIndex: number): string {
     return translate('community.photos.label', {
@@ -30,17 +37,21 @@ export function ImagePager({urls, initialIndex}: ImagePagerProps) {
         horizontal
         pagingEnabled
         testID="image-pager"
+        scrollEnabled={zoomedIndex !== index}
         scrollEventThrottle={16}
         showsHorizontalScrollIndicator={false}
         style={styles.pager}
         {...scrollViewProps}>
         {urls.map((url, imageIndex) => (
-          <MediaImage
+          <ZoomableImage
             key={url}
             url={url}
             label={describeImage(imageIndex)}
-            contentFit="contain"
-            style={[styles.page, pageSize]}
+            pageSize={pageSize}
+            isZoomed={zoomedIndex === imageIndex}
+            onZoomChange={isZoomed =>
+              setZoomedIndex(isZoomed ? imageIndex : null)
+            }
           />
         ))}
       </ScrollView>
@@ -52,7 +63,7 @@ export function ImagePager({urls, initialIndex}: ImagePagerProps) {
               label={translate('community.photos.previous')}
               disabled={index === 0}
               style={styles.button}
-              onPress={() => scrollToPage(index - 1)}
+              onPress={() => showImage(index - 1)}
             />
             <Text variant="label" color="bodyText" aria-live="polite">
               {describeImage(index)}
@@ -62,7 +73,7 @@ export function ImagePager({urls, initialIndex}: ImagePagerProps) {
               label={translate('community.photos.next')}
               disabled={index === urls.length - 1}
               style={styles.button}
-              onPress={() => scrollToPage(index + 1)}
+              onPress={() => showImage(index + 1)}
             />
           </>
         )}

@@ -3,7 +3,8 @@ import {colors, radii, spacing, TOUCH_TARGET_SIZE} from 'theme';
 
 export const styles = StyleSheet.create({
   pager: {flex: 1},
-  page: {backgroundColor: colors.background},
+  page: {overflow: 'hidden'},
+  image: {backgroundColor: colors.background},
   controls: {
     minHeight: TOUCH_TARGET_SIZE + 2 * spacing.lg,
     flexDirection: 'row',

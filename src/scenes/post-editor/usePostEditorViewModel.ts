@@ -26,7 +26,7 @@ export function usePostEditorViewModel(subject: EditorSubject) {
   const {form, hasDraft, isRestored, resetForm, deleteDraft} =
     useDraftForm(subject);
   const {uploadImages, progressByFileName} = useImageUpload();
-  const savePost = useSavePost(editedPost);
+  const savePost = useSavePost(editedPost, isRestored);
   const handleSubmitError = useSubmitErrorHandler({
     itemType: 'post',
     resubmitForm: submitPost,

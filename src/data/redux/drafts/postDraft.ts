@@ -66,3 +66,12 @@ export function isDraftPublished(draft: PostDraft, post: Post): boolean {
     areFieldsEqual(getDraftFields(draft, post.imageUrls), getPostFields(post))
   );
 }
+
+/** True if both the title and the content of `draft` differ from those of `post`. */
+export function isDraftRewritten(draft: PostDraft, post: Post): boolean {
+  const {title, body, pollOptions} = getDraftFields(draft);
+  const hasSameContent =
+    body === post.body &&
+    shallowEqual(pollOptions, getPostFields(post).pollOptions);
+  return title !== post.title && !hasSameContent;
+}

@@ -97,6 +97,6 @@ test('delete account', async ({api, devServices, page, phone}) => {
 
   await revokeSession(api, member);
   await phone.setOffline(false);
-  await page.getByRole('button', {name: 'Close'}).click();
+  await page.getByText('Sign in to delete your account.').waitFor();
   await captureScreen(page, 'delete-account-signed-out');
 });
